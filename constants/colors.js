@@ -1,0 +1,33 @@
+export const COLORS = {
+  backgroundTop: "#0a4652",
+  backgroundBottom: "#06232a",
+  surface: "rgba(102, 217, 232, 0.11)",
+  surfaceRaised: "rgba(102, 217, 232, 0.16)",
+  surfaceSelected: "#0c5562",
+  surfaceFocused: "#0b7285",
+  surfaceInset: "rgba(0, 0, 0, 0.26)",
+  dialog: "#0e3841",
+  scrim: "rgba(3, 18, 22, 0.86)",
+  control: "rgba(255, 255, 255, 0.12)",
+  controlStrong: "rgba(255, 255, 255, 0.22)",
+  border: "rgba(102, 217, 232, 0.55)",
+  focusOutline: "#ffffff",
+  accent: "#66d9e8",
+  onAccent: "#06232a",
+  text: "#f1f9fa",
+  textSecondary: "#a9cdd4",
+  danger: "#ffa8a8",
+  dangerSurface: "rgba(255, 168, 168, 0.14)",
+  success: "#8ce99a",
+  successSurface: "rgba(105, 219, 124, 0.16)",
+  warning: "#fcc419",
+  warningSurface: "rgba(252, 196, 25, 0.14)",
+  transparent: "transparent",
+};
+
+export const PHASE_COLORS = {
+  getReady: { background: "#fab005", text: "#2b1d00", segment: "#fcc419" },
+  work: { background: "#237a36", text: "#ffffff", segment: "#51cf66" },
+  rest: { background: "#1864ab", text: "#ffffff", segment: "#4dabf7" },
+  recovery: { background: "#5f3dc4", text: "#ffffff", segment: "#b197fc" },
+};

@@ -1,0 +1,141 @@
+import mitt from "mitt";
+
+// Within this time of a phase's start, `goBack` moves to the previous phase instead of restarting.
+const GO_BACK_THRESHOLD_MS = 3000;
+
+/**
+ * Creates the timer of one workout. `clock` is { now, setTimeout, clearTimeout } on monotonic time.
+ *
+ * `events` emits "phase", "tick", "pause", "resume", "complete" and "abandon", each with a
+ * snapshot: { state, phaseIndex, remainingMs, remainingSec, deadlineMs }. `deadlineMs` is the
+ * clock time at which the phase ends, and null unless `state` is "running".
+ */
+export function createSession({ phases, clock }) {
+  const events = mitt();
+  const doneRounds = new Set();
+  let snapshot = createSnapshot("idle", 0, getDurationMs(0), 0);
+  let skippedCount = 0;
+  let elapsedMs = 0;
+  let transitionAtMs = 0;
+  let timeoutId;
+
+  // Whole milliseconds keep deadline arithmetic exact, so rounding up never adds a second.
+  function getNowMs() {
+    return Math.floor(clock.now());
+  }
+
+  function getDurationMs(phaseIndex) {
+    return phases[phaseIndex].durationSec * 1000;
+  }
+
+  function isInProgress() {
+    return snapshot.state === "running" || snapshot.state === "paused";
+  }
+
+  function armTimeout() {
+    clock.clearTimeout(timeoutId);
+    if (snapshot.state !== "running") return;
+    const nextSecondAtMs = snapshot.deadlineMs - (snapshot.remainingSec - 1) * 1000;
+    timeoutId = clock.setTimeout(() => advanceTo(getNowMs()), nextSecondAtMs - getNowMs());
+  }
+
+  function transition(eventName, { state, phaseIndex, remainingMs }, atMs) {
+    if (snapshot.state === "running") elapsedMs += atMs - transitionAtMs;
+    transitionAtMs = atMs;
+    snapshot = createSnapshot(state, phaseIndex, remainingMs, atMs);
+    armTimeout();
+    if (eventName) events.emit(eventName, snapshot);
+  }
+
+  function enterPhase(phaseIndex, state, atMs) {
+    transition("phase", { state, phaseIndex, remainingMs: getDurationMs(phaseIndex) }, atMs);
+  }
+
+  function complete(atMs) {
+    const phaseIndex = phases.length - 1;
+    transition("complete", { state: "completed", phaseIndex, remainingMs: 0 }, atMs);
+  }
+
+  /** Passes every deadline up to `nowMs`, and emits one event for the position it reaches. */
+  function advanceTo(nowMs) {
+    if (snapshot.state !== "running") return;
+    let { phaseIndex, deadlineMs } = snapshot;
+    while (deadlineMs <= nowMs) {
+      if (phases[phaseIndex].kind === "work") doneRounds.add(phases[phaseIndex].round);
+      if (phaseIndex === phases.length - 1) {
+        complete(deadlineMs);
+        return;
+      }
+      phaseIndex += 1;
+      deadlineMs += getDurationMs(phaseIndex);
+    }
+
+    const remainingMs = deadlineMs - nowMs;
+    let eventName = null;
+    if (phaseIndex !== snapshot.phaseIndex) eventName = "phase";
+    else if (Math.ceil(remainingMs / 1000) !== snapshot.remainingSec) eventName = "tick";
+    transition(eventName, { state: "running", phaseIndex, remainingMs }, nowMs);
+  }
+
+  /** Returns a command that first passes overdue deadlines, and is ignored outside a workout. */
+  function createCommand(applyCommand) {
+    return () => {
+      const nowMs = getNowMs();
+      advanceTo(nowMs);
+      if (isInProgress()) applyCommand(nowMs);
+    };
+  }
+
+  return {
+    phases,
+    events,
+    getSnapshot: () => snapshot,
+
+    /** `elapsedMs` excludes pauses, and is current as of the latest event. */
+    getResult: () => ({
+      elapsedMs,
+      doneRoundCount: doneRounds.size,
+      skippedCount,
+    }),
+
+    start() {
+      if (snapshot.state === "idle") enterPhase(0, "running", getNowMs());
+    },
+
+    pause: createCommand((nowMs) => {
+      if (snapshot.state === "running")
+        transition("pause", { ...snapshot, state: "paused" }, nowMs);
+    }),
+
+    resume: createCommand((nowMs) => {
+      if (snapshot.state === "paused")
+        transition("resume", { ...snapshot, state: "running" }, nowMs);
+    }),
+
+    skip: createCommand((nowMs) => {
+      skippedCount += 1;
+      if (snapshot.phaseIndex === phases.length - 1) complete(nowMs);
+      else enterPhase(snapshot.phaseIndex + 1, snapshot.state, nowMs);
+    }),
+
+    goBack: createCommand((nowMs) => {
+      const { phaseIndex, remainingMs, state } = snapshot;
+      const isNearStart = getDurationMs(phaseIndex) - remainingMs < GO_BACK_THRESHOLD_MS;
+      enterPhase(isNearStart ? Math.max(0, phaseIndex - 1) : phaseIndex, state, nowMs);
+    }),
+
+    abandon: createCommand((nowMs) => {
+      transition("abandon", { ...snapshot, state: "abandoned" }, nowMs);
+    }),
+  };
+}
+
+function createSnapshot(state, phaseIndex, remainingMs, atMs) {
+  return {
+    state,
+    phaseIndex,
+    remainingMs,
+    remainingSec: Math.ceil(remainingMs / 1000),
+    deadlineMs: state === "running" ? atMs + remainingMs : null,
+  };
+}

@@ -1,0 +1,28 @@
+const IGNORED_MODULE_PATHS = ["<rootDir>/dev/(dist|package.json)", "<rootDir>/dist"];
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js"],
+    modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  };
+}
+
+const nodeProject = {
+  displayName: "node",
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/{constants,domain,i18n,plugins,scripts,services,utils}/**/*.test.js"],
+  modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
+  transform: {
+    "\\.js$": "babel-jest",
+    "\\.(mp3|wav)$": "<rootDir>/test/assetTransformer.js",
+  },
+};
+
+module.exports = {
+  projects: [nodeProject, createNativeProject("android"), createNativeProject("ios")],
+  testTimeout: 60_000,
+};
