@@ -1,0 +1,111 @@
+const exercises = require("../../assets/data/exercises.json");
+
+const ROUND_COUNT = 50;
+
+// Speech rates relative to the voice's own. The cues that share a 5 s phase with the countdown are
+// the fastest, and the lines for stretches are the slowest.
+const CALM_RATE = 0.85;
+const NORMAL_RATE = 0.92;
+const FAST_RATE = 1.05;
+const FASTEST_RATE = 1.3;
+
+const LONG_NAME_LENGTH = 16;
+
+const ENCOURAGEMENT_TEXTS = [
+  "Keep it going.",
+  "You're doing great.",
+  "Halfway there.",
+  "Stay strong.",
+  "Keep pushing.",
+  "Looking good.",
+  "Don't stop now.",
+  "You can do this.",
+  "Hold that pace.",
+  "Stay with it.",
+  "Good work, keep breathing.",
+  "Make it count.",
+  "Give it all you have.",
+  "Finish strong.",
+];
+
+const CALM_TEXTS = [
+  "Breathe slowly.",
+  "Relax into the stretch.",
+  "Take a deep breath.",
+  "Let your shoulders relax.",
+  "Nice and easy.",
+  "Let the tension go.",
+];
+
+/** Festival lexicon entries: syllables as [phones, stress], for words that it mispronounces. */
+const PRONUNCIATIONS = {
+  triceps: [
+    ["t r ay", 1],
+    ["s eh p s", 0],
+  ],
+  burpees: [
+    ["b er", 1],
+    ["p iy z", 0],
+  ],
+  superman: [
+    ["s uw", 1],
+    ["p er", 0],
+    ["m ae n", 0],
+  ],
+  inchworms: [
+    ["ih n ch", 1],
+    ["w er m z", 0],
+  ],
+  uppercuts: [
+    ["ah", 1],
+    ["p er", 0],
+    ["k ah t s", 0],
+  ],
+};
+
+function createLine(clipId, text, rate = NORMAL_RATE) {
+  return { clipId, text, rate };
+}
+
+function spellNumber(number) {
+  const units = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
+    fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+  if (number < 20) return units[number - 1];
+  const tens = ["twenty", "thirty", "forty", "fifty"][Math.floor(number / 10) - 2];
+  return number % 10 === 0 ? tens : `${tens} ${units[(number % 10) - 1]}`;
+}
+
+function createExerciseLine({ voiceClip, name }) {
+  const rate = name.length >= LONG_NAME_LENGTH ? FAST_RATE : NORMAL_RATE;
+  return createLine(voiceClip, `${name.replaceAll("-", " ")}.`, rate);
+}
+
+function createRoundLine(round) {
+  const rate = round > 10 ? FAST_RATE : NORMAL_RATE;
+  return createLine(`round-${round}`, `Round ${spellNumber(round)}.`, rate);
+}
+
+/** Every voice clip, as { clipId, text, rate }. */
+const LINES = [
+  createLine("count-3", "Three."),
+  createLine("count-2", "Two."),
+  createLine("count-1", "One."),
+  createLine("get-ready", "Get ready."),
+  createLine("first-up", "First up,"),
+  createLine("next-up", "Next up,"),
+  createLine("rest", "Rest."),
+  createLine("recovery", "Recovery."),
+  createLine("switch-sides", "Switch sides."),
+  createLine("switch", "Switch.", FASTEST_RATE),
+  createLine("last-round", "Last round."),
+  createLine("one-minute-left", "One minute left."),
+  createLine("ten-seconds", "Ten seconds."),
+  createLine("finish", "Workout complete. Well done."),
+  createLine("sample", "This is your coach."),
+  ...ENCOURAGEMENT_TEXTS.map((text, index) => createLine(`encouragement-${index + 1}`, text)),
+  ...CALM_TEXTS.map((text, index) => createLine(`calm-${index + 1}`, text, CALM_RATE)),
+  ...Array.from({ length: ROUND_COUNT }, (_, index) => createRoundLine(index + 1)),
+  ...exercises.map(createExerciseLine),
+];
+
+module.exports = { LINES, PRONUNCIATIONS };

@@ -1,0 +1,56 @@
+import { createPlayer } from "./createPlayer";
+
+/**
+ * Creates a fixed pool of `size` players for the one-shot sounds in `sources`. A sound is loaded
+ * into the least recently used player, so the sound before it plays to its end.
+ */
+export function createPlayerPool({ audioModule, sources, size }) {
+  // Ordered from least to most recently used. `readyId` is the sound that is loaded and unplayed.
+  const slots = Array.from({ length: size }, createSlot);
+
+  function createSlot() {
+    const slot = { readyId: null, onError: null };
+    slot.player = createPlayer({ audioModule, onError: () => slot.onError?.() });
+    return slot;
+  }
+
+  function acquireSlot(soundId) {
+    const readyIndex = slots.findIndex((slot) => slot.readyId === soundId);
+    const [slot] = slots.splice(Math.max(0, readyIndex), 1);
+    slots.push(slot);
+    if (readyIndex === -1) {
+      slot.readyId = soundId;
+      slot.onError = null;
+      slot.player.load(sources[soundId]);
+    }
+    return slot;
+  }
+
+  return {
+    players: slots.map((slot) => slot.player),
+
+    preload(soundId) {
+      acquireSlot(soundId);
+    },
+
+    /** Plays `soundId`. `onError` is called if it failed to load, or fails before `stop`. */
+    play(soundId, onError = null) {
+      const slot = acquireSlot(soundId);
+      slot.readyId = null;
+      slot.onError = onError;
+      if (slot.player.hasFailed()) onError?.();
+      else slot.player.play();
+    },
+
+    stop() {
+      for (const slot of slots) {
+        slot.onError = null;
+        slot.player.stop();
+      }
+    },
+
+    setVolume(volume) {
+      for (const slot of slots) slot.player.setVolume(volume);
+    },
+  };
+}

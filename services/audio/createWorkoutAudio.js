@@ -1,0 +1,135 @@
+import { getPhaseToneId, getToneEndMs } from "../../domain/coach/clips";
+import { createCoach } from "../../domain/coach/createCoach";
+import { FINISH_CUE } from "../../domain/coach/cues";
+import { MAX_STALE_MS } from "../../domain/coach/selectWording";
+import { createCueQueue } from "./createCueQueue";
+import { createTimer } from "./createTimer";
+
+// Loading blocks the JavaScript thread on Android, so it waits for the new phase to render.
+const PRELOAD_DELAY_MS = 50;
+
+/** Subscribes to `session`, and plays its tones, voice and background. */
+export function createWorkoutAudio({ session, channels, clock, random, getSettings }) {
+  const { phases } = session;
+  const { effects, background } = channels;
+  const coach = createCoach({ phases, random });
+  const queue = createCueQueue({
+    ...channels,
+    clock,
+    getSettings,
+    onClipSpoken: coach.recordSpokenClip,
+  });
+  const preloadTimer = createTimer(clock);
+  let isAttached = true;
+  let isPhaseAnnounced = false;
+  let hasCompleted = false;
+
+  function getToneId(phaseIndex) {
+    return phaseIndex < phases.length ? getPhaseToneId(phases[phaseIndex]) : "complete";
+  }
+
+  function getPhaseStartMs({ phaseIndex, deadlineMs }) {
+    return deadlineMs - phases[phaseIndex].durationSec * 1000;
+  }
+
+  function playTone(toneId) {
+    effects.stop();
+    effects.play(toneId);
+  }
+
+  function announcePhase(snapshot) {
+    const { phaseIndex, remainingMs } = snapshot;
+    const toneId = getToneId(phaseIndex);
+    const durationMs = phases[phaseIndex].durationSec * 1000;
+    const isStale = durationMs - remainingMs > MAX_STALE_MS;
+    if (!isStale) playTone(toneId);
+    queue.start({
+      cues: coach.enterPhase(phaseIndex),
+      startMs: getPhaseStartMs(snapshot),
+      durationMs,
+      minDelayMs: isStale ? 0 : getToneEndMs(toneId),
+    });
+    isPhaseAnnounced = true;
+    preloadTimer.start(PRELOAD_DELAY_MS, () => {
+      queue.preloadNextCue();
+      effects.preload(getToneId(phaseIndex + 1));
+    });
+  }
+
+  function playBackground() {
+    background.play(getSettings().bgTrack);
+  }
+
+  function handlePhase(snapshot) {
+    isPhaseAnnounced = false;
+    if (snapshot.state === "running") handleResume(snapshot);
+  }
+
+  function handleResume(snapshot) {
+    if (isPhaseAnnounced) queue.resume(getPhaseStartMs(snapshot));
+    else announcePhase(snapshot);
+    playBackground();
+  }
+
+  function handlePause() {
+    queue.stop();
+    effects.stop();
+    background.pause();
+  }
+
+  function handleComplete() {
+    hasCompleted = true;
+    background.stop();
+    playTone("complete");
+    queue.start({ cues: [FINISH_CUE], startMs: clock.now(), durationMs: Infinity });
+    preloadTimer.start(PRELOAD_DELAY_MS, queue.preloadNextCue);
+  }
+
+  function stopSounds() {
+    preloadTimer.cancel();
+    queue.stop();
+    effects.stop();
+    background.stop();
+  }
+
+  const handlerEntries = Object.entries({
+    phase: handlePhase,
+    resume: handleResume,
+    pause: handlePause,
+    complete: handleComplete,
+    abandon: stopSounds,
+  });
+
+  function unsubscribe() {
+    isAttached = false;
+    for (const [eventName, handler] of handlerEntries) session.events.off(eventName, handler);
+  }
+
+  function dispose() {
+    unsubscribe();
+    stopSounds();
+  }
+
+  for (const [eventName, handler] of handlerEntries) session.events.on(eventName, handler);
+  effects.preload(getToneId(0));
+
+  return {
+    dispose,
+    isAttached: () => isAttached,
+
+    /** Returns whether the workout holds the channels: while attached, and through the finish line. */
+    isActive: () => isAttached || queue.isActive(),
+
+    /** Unsubscribes and stops all sound, except the completion tone and the finish line. */
+    detach() {
+      if (!isAttached) return;
+      if (hasCompleted) unsubscribe();
+      else dispose();
+    },
+
+    applySettings() {
+      if (isAttached && session.getSnapshot().state === "running") playBackground();
+      if (getSettings().voiceVol === 0) background.restore();
+    },
+  };
+}
