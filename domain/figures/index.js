@@ -1,10 +1,15 @@
 import { getExercise } from "../exercises";
+import { BOXING_FIGURES } from "./data/boxing";
+import { CARDIO_FIGURES } from "./data/cardio";
+import { CORE_FIGURES } from "./data/core";
+import { LOWER_FIGURES } from "./data/lower";
+import { STRETCH_FIGURES } from "./data/stretch";
 import { UPPER_FIGURES } from "./data/upper";
+import { createKeyframes } from "./keyframes";
 import { buildPaths, formatPolyline } from "./paths";
-import { createKeyframes } from "./poses";
 import { fitViewBox } from "./viewBox";
 
-const DEFINITIONS = { ...UPPER_FIGURES };
+const DEFINITIONS = { ...UPPER_FIGURES, ...LOWER_FIGURES, ...CORE_FIGURES, ...CARDIO_FIGURES, ...STRETCH_FIGURES, ...BOXING_FIGURES };
 
 const figuresByKey = new Map();
 
@@ -16,6 +21,7 @@ function createFigure({
   poses,
   moveMs,
   yawDeg = 18,
+  pitchDeg = 0,
   dimmedLimbs = ["farArm", "farLeg"],
   hasGloves = false,
   props = [],
@@ -27,7 +33,7 @@ function createFigure({
   const figure = {
     keyframes,
     cycleMs: keyframes.reduce((totalMs, keyframe) => totalMs + keyframe.durationMs, 0),
-    yawDeg,
+    camera: { yawDeg, pitchDeg },
     dimmedLimbs,
     hasGloves,
     propPath: propLines.map(formatPolyline).join(""),
@@ -43,8 +49,11 @@ function createFigure({
 /** Returns the figure of `exerciseId`. Its geometry is computed on first use and cached. */
 export function getFigure(exerciseId) {
   const key = getExercise(exerciseId)?.iconAsset;
+  if (!(key in DEFINITIONS)) {
+    throw new RangeError(`exerciseId must name an exercise with a figure, received ${exerciseId}`);
+  }
   if (!figuresByKey.has(key)) {
-    figuresByKey.set(key, createFigure(DEFINITIONS[key] ?? DEFINITIONS["push-ups"]));
+    figuresByKey.set(key, createFigure(DEFINITIONS[key]));
   }
   return figuresByKey.get(key);
 }

@@ -46,5 +46,11 @@ export function interpolatePose(figure, elapsedMs) {
       pose[part][channel] = interpolateChannel(neighbors, part, channel, progress);
     }
   }
+
+  // A hand or foot that steps to its next position follows an arc instead of sliding.
+  const { stepHeights } = keyframes[index];
+  for (const limbName of Object.keys(stepHeights)) {
+    pose[limbName].y += stepHeights[limbName] * Math.sin(Math.PI * progress) ** 2;
+  }
   return pose;
 }

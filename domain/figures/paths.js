@@ -36,25 +36,26 @@ function formatGlove([x, y]) {
   return `${formatPolyline(vertices)}Z`;
 }
 
-/** Returns the shoulder line and the two flanks, whose strokes overlap into a solid torso. */
-function formatTorso(skeleton, yawDeg) {
+/** Returns the spine and the torso's outline, whose strokes overlap into a solid shape. */
+function formatTorso(skeleton, camera) {
   "worklet";
-  const [pelvis, waist] = skeleton.spine;
-  const formatJoint = (joint) => formatPoint(projectPoint(joint, yawDeg));
+  const [pelvis, waist, neck] = skeleton.spine;
+  const formatJoint = (joint) => formatPoint(projectPoint(joint, camera));
   const formatFlank = (hip) => formatJoint(addScaled(waist, addScaled(hip, pelvis, -1), 1));
   const nearHip = skeleton.nearLeg[0];
   const farHip = skeleton.farLeg[0];
   return (
+    `M${formatJoint(pelvis)}Q${formatJoint(waist)} ${formatJoint(neck)}` +
     `M${formatJoint(nearHip)}Q${formatFlank(nearHip)} ${formatJoint(skeleton.nearArm[0])}` +
     `L${formatJoint(skeleton.farArm[0])}Q${formatFlank(farHip)} ${formatJoint(farHip)}Z`
   );
 }
 
 /** Returns a curve from hand to hand whose apex is `apexHeight` above the floor. */
-function formatRope(skeleton, apexHeight, yawDeg) {
+function formatRope(skeleton, apexHeight, camera) {
   "worklet";
-  const left = projectPoint(skeleton.nearArm[2], yawDeg);
-  const right = projectPoint(skeleton.farArm[2], yawDeg);
+  const left = projectPoint(skeleton.nearArm[2], camera);
+  const right = projectPoint(skeleton.farArm[2], camera);
   // A symmetric cubic curve covers 3/4 of the distance to its control points.
   const controlY = left[1] + ((-apexHeight - left[1]) * 4) / 3;
   const leftControl = formatPoint([left[0] - ROPE_BULGE, controlY]);
@@ -65,18 +66,18 @@ function formatRope(skeleton, apexHeight, yawDeg) {
 /** Returns the SVG path data of `figure` at `elapsedMs`, keyed by layer name. */
 export function buildPaths(figure, elapsedMs) {
   "worklet";
-  const { yawDeg } = figure;
+  const { camera } = figure;
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
   const paths = {
-    lines: figure.arrowPath + (pose.rope ? formatRope(skeleton, pose.rope.height, yawDeg) : ""),
+    lines: figure.arrowPath + (pose.rope ? formatRope(skeleton, pose.rope.height, camera) : ""),
     dimmed: figure.propPath,
-    solid: formatTorso(skeleton, yawDeg),
-    head: formatHead(projectPoint(skeleton.head, yawDeg)),
+    solid: formatTorso(skeleton, camera),
+    head: formatHead(projectPoint(skeleton.head, camera)),
   };
 
   for (const limbName of LIMB_NAMES) {
-    const points = skeleton[limbName].map((joint) => projectPoint(joint, yawDeg));
+    const points = skeleton[limbName].map((joint) => projectPoint(joint, camera));
     const hasGlove = figure.hasGloves && limbName.endsWith("Arm");
     const layerName = figure.dimmedLimbs.includes(limbName) ? "dimmed" : "solid";
     paths[layerName] += formatPolyline(points) + (hasGlove ? formatGlove(points[2]) : "");

@@ -1,21 +1,6 @@
 // The vocabulary of the files in data/. docs/figures.md describes the units and the angles.
 import { BODY } from "./body";
 
-const DEFAULT_TORSO = {
-  x: 0,
-  y: 2 * BODY.legBoneLength,
-  z: 0,
-  pivotOffset: 0,
-  leanDeg: 0,
-  curlDeg: 0,
-  tiltDeg: 0,
-  sideCurlDeg: 0,
-  twistDeg: 0,
-  hipTwistDeg: 0,
-  nodDeg: 0,
-  headTiltDeg: 0,
-};
-
 export const FRONT_VIEW = { yawDeg: 90, dimmedLimbs: [] };
 
 /** Returns a limb whose bones point at absolute angles: 0 is down, 90 forward, 180 up. */
@@ -73,18 +58,17 @@ export function createHold(pose, inhaleChanges) {
   return { moveMs: 2000, poses: [pose, varyPose(pose, inhaleChanges)] };
 }
 
-/** Returns the keyframes of `poses`, with shorthands expanded and defaults filled in. */
-export function createKeyframes(poses, defaultMoveMs) {
-  return poses.flatMap(({ torso, arms, legs, rope, holdMs, moveMs = defaultMoveMs, ...limbs }) => {
-    const pose = {
-      torso: { ...DEFAULT_TORSO, ...torso },
-      nearArm: limbs.nearArm ?? arms,
-      farArm: limbs.farArm ?? arms,
-      nearLeg: limbs.nearLeg ?? legs,
-      farLeg: limbs.farLeg ?? legs,
-      ...(rope && { rope }),
-    };
-    const move = { pose, durationMs: moveMs };
-    return holdMs ? [{ pose, durationMs: holdMs }, move] : [move];
-  });
+/** Returns a torso in line with straight legs, pivoting at the ankles of PLANK_LEG. */
+export function createPlankTorso(leanDeg, overrides = {}) {
+  return { y: 5.6, pivotOffset: 2 * BODY.legBoneLength, leanDeg, ...overrides };
 }
+
+export const PLANK_LEG = placeToe(2, 0, 20, { z: 3 });
+
+export const ALL_FOURS = {
+  torso: { y: BODY.legBoneLength, leanDeg: 70, nodDeg: -5 },
+  arms: placeHand(26, 0),
+  legs: aimLimb(0, -90, { footDeg: -90 }),
+};
+
+export const HAND_ON_HIP = spreadLimb(50, -42);

@@ -115,8 +115,9 @@ export function solveSkeleton(pose) {
   };
 }
 
-/** Returns the SVG coordinates [x, y] of `point`. `yawDeg` is 0 from the side, 90 from the front. */
-export function projectPoint(point, yawDeg) {
+/** Returns the SVG coordinates [x, y] of `point`. A camera yaw of 90 is the front view. */
+export function projectPoint(point, { yawDeg, pitchDeg }) {
   "worklet";
-  return [rotate(point, X_AXIS, Z_AXIS, yawDeg)[0], -point[1]];
+  const viewPoint = rotate(rotate(point, X_AXIS, Z_AXIS, yawDeg), Y_AXIS, Z_AXIS, pitchDeg);
+  return [viewPoint[0], -viewPoint[1]];
 }

@@ -11,6 +11,7 @@ function getBounds(discs) {
     left: Math.min(...discs.map(({ center, radius }) => center[0] - radius)),
     right: Math.max(...discs.map(({ center, radius }) => center[0] + radius)),
     top: Math.min(...discs.map(({ center, radius }) => center[1] - radius)),
+    bottom: Math.max(...discs.map(({ center, radius }) => center[1] + radius)),
   };
 }
 
@@ -18,7 +19,7 @@ function getBounds(discs) {
 function getCoveringDiscs(figure, elapsedMs) {
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
-  const createDisc = (point, radius) => ({ center: projectPoint(point, figure.yawDeg), radius });
+  const createDisc = (point, radius) => ({ center: projectPoint(point, figure.camera), radius });
   const jointRadius = figure.hasGloves ? BODY.gloveRadius : BODY.limbWidth / 2;
   return [
     createDisc(skeleton.head, BODY.headRadius),
@@ -40,7 +41,7 @@ function getSampleTimesMs(keyframes) {
 
 /**
  * Returns the square SVG viewBox that holds the whole cycle of `figure` and its `staticPoints`.
- * The floor is at the same height in every box. The still is centred as far as the cycle allows.
+ * The lowest point rests on the bottom margin. The still is centred as far as the cycle allows.
  */
 export function fitViewBox(figure, staticPoints) {
   const staticDiscs = staticPoints.map((center) => ({ center, radius: BODY.limbWidth / 2 }));
@@ -48,13 +49,12 @@ export function fitViewBox(figure, staticPoints) {
   const still = getBounds([...staticDiscs, ...frames[0]]);
   const cycle = getBounds([...staticDiscs, ...frames.flat()]);
 
-  const floorY = BODY.limbWidth / 2;
-  const innerSide = Math.max(MIN_SIDE, cycle.right - cycle.left, floorY - cycle.top);
+  const innerSide = Math.max(MIN_SIDE, cycle.right - cycle.left, cycle.bottom - cycle.top);
   const centeredLeft = (still.left + still.right - innerSide) / 2;
   const left = Math.min(cycle.left, Math.max(cycle.right - innerSide, centeredLeft));
   const margin = innerSide * MARGIN_RATIO;
   const side = innerSide + 2 * margin;
-  return [left - margin, floorY - innerSide - margin, side, side]
+  return [left - margin, cycle.bottom - innerSide - margin, side, side]
     .map((value) => value.toFixed(2))
     .join(" ");
 }

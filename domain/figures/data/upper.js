@@ -1,10 +1,127 @@
-import { placeHand, placeToe } from "../poses";
+import { aimLimb, createPlankTorso, FRONT_VIEW, placeHand, placeToe, PLANK_LEG, plantFoot, plantFootOutward, swapSides, varyPose } from "../poses";
+import { createArcArrow, createArrow, createBench } from "../shapes";
 
-const PUSH_UP = { arms: placeHand(58, 0), legs: placeToe(0, 0, 0) };
+function createPushUp(leanDeg, arms = placeHand(58, 0)) {
+  return { torso: createPlankTorso(leanDeg), arms, legs: PLANK_LEG };
+}
+
+function createKneePushUp(leanDeg) {
+  return {
+    torso: { y: 0, pivotOffset: 19, leanDeg },
+    arms: placeHand(36, 0),
+    legs: aimLimb(-leanDeg, -135, { footDeg: -115 }),
+  };
+}
+
+function createArmCircle(x, y) {
+  return { arms: placeHand(x, 63 + y, 31.6), legs: plantFootOutward(7), torso: { y: 37.7 } };
+}
+
+const HIGH_PLANK = createPushUp(69.2);
+const WIDE_HAND = placeHand(60, 0, 22, [0, 3, 6]);
+const INCLINE_HAND = placeHand(52, 23.2);
+const PIKE = { arms: placeHand(47, 0), legs: PLANK_LEG };
+const DIP = { arms: placeHand(-9, 23.2), legs: plantFoot(29) };
+
+const PIKE_MIDDLE = { ...PIKE, torso: { x: 22, y: 36.7, leanDeg: 126 } };
+
+const ROTATION_TOP = varyPose(HIGH_PLANK, {
+  torso: { leanDeg: 65.5, twistDeg: -85, hipTwistDeg: -70 },
+  nearArm: placeHand(54, 63.4, 0),
+  holdMs: 500,
+});
+const ROTATION_MIDDLE = varyPose(HIGH_PLANK, {
+  torso: { leanDeg: 67, twistDeg: -40, hipTwistDeg: -30 },
+  nearArm: placeHand(56, 31, 29),
+});
+
+const SHOULDER_TAP = varyPose(HIGH_PLANK, {
+  nearArm: placeHand(60, 23, -3, [0, -2, 3]),
+  holdMs: 150,
+});
+
+function createInchworm(torso, nearHandX, farHandX, footDeg) {
+  return {
+    torso,
+    nearArm: placeHand(nearHandX, 0),
+    farArm: placeHand(farHandX, 0),
+    legs: placeToe(6, 0, footDeg),
+  };
+}
+
+const INCHWORM_FOLD = createInchworm({ x: -1, y: 38, leanDeg: 120, nodDeg: -25 }, 24, 24, 90);
+const INCHWORM_PIKE = createInchworm({ x: 10, y: 36.7, leanDeg: 108, curlDeg: 14, nodDeg: -35 }, 43, 24, 90);
+const INCHWORM_REACH = createInchworm({ x: 27, y: 31.5, leanDeg: 104, nodDeg: -20 }, 43, 62, 50);
+const INCHWORM_PLANK = createInchworm({ x: 39.5, y: 19.1, leanDeg: 70 }, 62, 62, 20);
 
 export const UPPER_FIGURES = {
-  "push-ups": {
-    moveMs: 1000,
-    poses: [70, 86].map((leanDeg) => ({ ...PUSH_UP, torso: { y: 6, pivotOffset: 38, leanDeg } })),
+  "push-ups": { moveMs: 950, poses: [HIGH_PLANK, createPushUp(85)] },
+  "knee-push-ups": { moveMs: 1000, poses: [createKneePushUp(50.8), createKneePushUp(75)] },
+  "wide-push-ups": {
+    yawDeg: 58,
+    pitchDeg: 24,
+    dimmedLimbs: ["nearLeg", "farLeg"],
+    moveMs: 500,
+    poses: [79, 85, 79, 75.8].map((leanDeg) => varyPose(createPushUp(leanDeg, WIDE_HAND), { torso: { nodDeg: -30 } })),
+  },
+  "incline-push-ups": {
+    props: [createBench(44, 66, 17)],
+    moveMs: 950,
+    poses: [createPushUp(45, INCLINE_HAND), createPushUp(59, INCLINE_HAND)],
+  },
+  "pike-push-ups": {
+    moveMs: 500,
+    poses: [
+      PIKE_MIDDLE,
+      { ...PIKE, torso: { x: 28, y: 31.3, leanDeg: 130 } },
+      PIKE_MIDDLE,
+      { ...PIKE, torso: { x: 15, y: 40.5, leanDeg: 129 } },
+    ],
+  },
+  "push-up-and-rotation": {
+    dimmedLimbs: ["farLeg"],
+    arrows: [createArcArrow([58, 36], [24, 24], 22, 72)],
+    moveMs: 400,
+    poses: [
+      ROTATION_TOP,
+      ROTATION_MIDDLE,
+      { ...HIGH_PLANK, moveMs: 800 },
+      { ...createPushUp(85), moveMs: 800 },
+      HIGH_PLANK,
+      ROTATION_MIDDLE,
+    ],
+  },
+  "triceps-dips": {
+    props: [createBench(-27, -9, 17)],
+    moveMs: 950,
+    poses: [
+      { ...DIP, torso: { x: 3, y: 14, leanDeg: 0, nodDeg: 8 } },
+      { ...DIP, torso: { x: 1, y: 26, leanDeg: -12, nodDeg: 16 } },
+    ],
+  },
+  "shoulder-taps": {
+    yawDeg: 45,
+    pitchDeg: 10,
+    dimmedLimbs: ["nearLeg", "farLeg"],
+    moveMs: 350,
+    poses: [SHOULDER_TAP, HIGH_PLANK, swapSides(SHOULDER_TAP), HIGH_PLANK],
+  },
+  "arm-circles": {
+    ...FRONT_VIEW,
+    arrows: [createArcArrow([-33, 63], [7, 13], 40, 310), createArcArrow([33, 63], [7, 13], 140, -130)],
+    moveMs: 130,
+    poses: [0, 45, 90, 135, 180, 225, 270, 315].map((angleDeg) => createArmCircle(5.5 * Math.cos(angleDeg * Math.PI / 180), 5.5 * Math.sin(angleDeg * Math.PI / 180))),
+  },
+  inchworms: {
+    arrows: [createArrow([53, 2], [67, 2])],
+    moveMs: 550,
+    poses: [
+      { ...INCHWORM_PIKE, stepHeights: { farArm: 5 } },
+      { ...INCHWORM_REACH, stepHeights: { nearArm: 5 } },
+      { ...INCHWORM_PLANK, stepHeights: { nearArm: 5 }, holdMs: 400 },
+      { ...INCHWORM_REACH, stepHeights: { farArm: 5 } },
+      { ...INCHWORM_PIKE, stepHeights: { nearArm: 5 } },
+      { ...INCHWORM_FOLD, stepHeights: { nearArm: 5 }, holdMs: 400 },
+    ],
   },
 };
