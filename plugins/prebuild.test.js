@@ -119,7 +119,7 @@ describe.each(["tv", "phone"])("Android project for %s", (variant) => {
     );
   });
 
-  test("requests only network and audio-settings permissions, libraries included", async () => {
+  test("requests only network and audio-settings permissions, with npm packages", async () => {
     const { permissions } = await readManifest(variant);
     const declaredNames = [
       ...permissions.map(getAndroidName),
