@@ -6,7 +6,6 @@ import Animated, {
   useDerivedValue,
   useReducedMotion,
   useSharedValue,
-  withRepeat,
   withTiming,
 } from "react-native-reanimated";
 import { Path } from "react-native-svg";
@@ -17,7 +16,25 @@ import { Pictogram } from "./Pictogram";
 import { PictogramFrame } from "./PictogramFrame";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const REPEAT_FOREVER = -1;
+
+// One linear timing that outlasts any phase; withRepeat would drop part of a frame at each restart.
+const MAX_PLAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns a shared value that counts the time spent with `isPlaying` true, on the UI thread. */
+function useElapsedMs(isPlaying) {
+  const elapsedMs = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isPlaying) {
+      return undefined;
+    }
+    const timing = { duration: MAX_PLAY_MS, easing: Easing.linear };
+    elapsedMs.set(withTiming(elapsedMs.get() + MAX_PLAY_MS, timing));
+    return () => cancelAnimation(elapsedMs);
+  }, [elapsedMs, isPlaying]);
+
+  return elapsedMs;
+}
 
 function AnimatedLayer({ paths, name, attributes }) {
   const animatedProps = useAnimatedProps(() => ({ d: paths.get()[name] }));
@@ -33,18 +50,8 @@ const AnimatedFigure = memo(function AnimatedFigure({
   isPlaying,
 }) {
   const figure = getFigure(exerciseId);
-  const elapsedMs = useSharedValue(0);
+  const elapsedMs = useElapsedMs(isPlaying);
   const paths = useDerivedValue(() => buildPaths(figure, elapsedMs.get()));
-
-  useEffect(() => {
-    if (!isPlaying) {
-      return undefined;
-    }
-    // Each repetition spans one cycle from the current time, so both of its ends are the same pose.
-    const timing = { duration: figure.cycleMs, easing: Easing.linear };
-    elapsedMs.set(withRepeat(withTiming(elapsedMs.get() + figure.cycleMs, timing), REPEAT_FOREVER));
-    return () => cancelAnimation(elapsedMs);
-  }, [elapsedMs, figure, isPlaying]);
 
   return (
     <PictogramFrame viewBox={figure.viewBox} size={size} isMirrored={isMirrored}>

@@ -8,7 +8,7 @@ export const BODY = {
   shoulderHalfWidth: 4,
   hipHalfWidth: 2,
   headRadius: 6.6,
-  gloveRadius: 4.8,
+  fistRadius: 4.8,
   limbWidth: 6.2,
   lineWidth: 2.6,
 };

@@ -9,7 +9,14 @@ import { createKeyframes } from "./keyframes";
 import { buildPaths, formatPolyline } from "./paths";
 import { fitViewBox } from "./viewBox";
 
-const DEFINITIONS = { ...UPPER_FIGURES, ...LOWER_FIGURES, ...CORE_FIGURES, ...CARDIO_FIGURES, ...STRETCH_FIGURES, ...BOXING_FIGURES };
+const DEFINITIONS = {
+  ...UPPER_FIGURES,
+  ...LOWER_FIGURES,
+  ...CORE_FIGURES,
+  ...CARDIO_FIGURES,
+  ...STRETCH_FIGURES,
+  ...BOXING_FIGURES,
+};
 
 const figuresByKey = new Map();
 
@@ -23,7 +30,7 @@ function createFigure({
   yawDeg = 18,
   pitchDeg = 0,
   dimmedLimbs = ["farArm", "farLeg"],
-  hasGloves = false,
+  hasFists = false,
   props = [],
   arrows = [],
 }) {
@@ -35,7 +42,7 @@ function createFigure({
     cycleMs: keyframes.reduce((totalMs, keyframe) => totalMs + keyframe.durationMs, 0),
     camera: { yawDeg, pitchDeg },
     dimmedLimbs,
-    hasGloves,
+    hasFists,
     propPath: propLines.map(formatPolyline).join(""),
     arrowPath: arrowLines.map(formatPolyline).join(""),
   };

@@ -3,7 +3,7 @@ import { interpolatePose } from "./interpolation";
 import { projectPoint, solveSkeleton } from "./skeleton";
 import { addScaled } from "./vector";
 
-const GLOVE_VERTEX_COUNT = 8;
+const FIST_VERTEX_COUNT = 8;
 const ROPE_BULGE = 14;
 
 function formatPoint(point) {
@@ -25,12 +25,12 @@ function formatHead([x, y]) {
 }
 
 /** Returns a small polygon that the limb's round-joined stroke widens into a disc. */
-function formatGlove([x, y]) {
+function formatFist([x, y]) {
   "worklet";
-  const radius = BODY.gloveRadius - BODY.limbWidth / 2;
+  const radius = BODY.fistRadius - BODY.limbWidth / 2;
   const vertices = [];
-  for (let index = 0; index < GLOVE_VERTEX_COUNT; index += 1) {
-    const angle = (2 * Math.PI * index) / GLOVE_VERTEX_COUNT;
+  for (let index = 0; index < FIST_VERTEX_COUNT; index += 1) {
+    const angle = (2 * Math.PI * index) / FIST_VERTEX_COUNT;
     vertices.push([x + radius * Math.cos(angle), y + radius * Math.sin(angle)]);
   }
   return `${formatPolyline(vertices)}Z`;
@@ -69,8 +69,10 @@ export function buildPaths(figure, elapsedMs) {
   const { camera } = figure;
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
+  // Arrows stand in for the movement, so only the still has them.
+  const arrowPath = elapsedMs === 0 ? figure.arrowPath : "";
   const paths = {
-    lines: figure.arrowPath + (pose.rope ? formatRope(skeleton, pose.rope.height, camera) : ""),
+    lines: arrowPath + (pose.rope ? formatRope(skeleton, pose.rope.height, camera) : ""),
     dimmed: figure.propPath,
     solid: formatTorso(skeleton, camera),
     head: formatHead(projectPoint(skeleton.head, camera)),
@@ -78,9 +80,9 @@ export function buildPaths(figure, elapsedMs) {
 
   for (const limbName of LIMB_NAMES) {
     const points = skeleton[limbName].map((joint) => projectPoint(joint, camera));
-    const hasGlove = figure.hasGloves && limbName.endsWith("Arm");
+    const hasFist = figure.hasFists && limbName.endsWith("Arm");
     const layerName = figure.dimmedLimbs.includes(limbName) ? "dimmed" : "solid";
-    paths[layerName] += formatPolyline(points) + (hasGlove ? formatGlove(points[2]) : "");
+    paths[layerName] += formatPolyline(points) + (hasFist ? formatFist(points[2]) : "");
   }
   return paths;
 }

@@ -6,11 +6,19 @@ const ARC_SEGMENT_COUNT = 16;
 
 /** Returns the two legs and the top of a bench, as one polyline. */
 export function createBench(leftX, rightX, height) {
-  return [[leftX, 0], [leftX, height], [rightX, height], [rightX, 0]];
+  return [
+    [leftX, 0],
+    [leftX, height],
+    [rightX, height],
+    [rightX, 0],
+  ];
 }
 
 export function createWall(x, height) {
-  return [[x, 0], [x, height]];
+  return [
+    [x, 0],
+    [x, height],
+  ];
 }
 
 /** Returns the polyline `points`, extended with an arrowhead at its last point. */
@@ -23,7 +31,12 @@ export function createArrow(...points) {
   ];
   const firstBarb = createBarb(backwardRad - ARROWHEAD_ANGLE_RAD);
   const secondBarb = createBarb(backwardRad + ARROWHEAD_ANGLE_RAD);
-  return [...points, firstBarb, tip, secondBarb];
+  return [...points, firstBarb, tip, secondBarb, tip];
+}
+
+/** Returns a straight line from `start` to `end` with an arrowhead at each end. */
+export function createDoubleArrow(start, end) {
+  return [...createArrow(start, end), ...createArrow(end, start)];
 }
 
 /** Returns an arrow along an ellipse, from `fromDeg` to `toDeg`: 0 is right and 90 is up. */

@@ -20,10 +20,12 @@ function getCoveringDiscs(figure, elapsedMs) {
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
   const createDisc = (point, radius) => ({ center: projectPoint(point, figure.camera), radius });
-  const jointRadius = figure.hasGloves ? BODY.gloveRadius : BODY.limbWidth / 2;
+  const joints = LIMB_NAMES.flatMap((limbName) => skeleton[limbName]);
+  const fists = figure.hasFists ? [skeleton.nearArm[2], skeleton.farArm[2]] : [];
   return [
     createDisc(skeleton.head, BODY.headRadius),
-    ...LIMB_NAMES.flatMap((name) => skeleton[name].map((joint) => createDisc(joint, jointRadius))),
+    ...joints.map((joint) => createDisc(joint, BODY.limbWidth / 2)),
+    ...fists.map((fist) => createDisc(fist, BODY.fistRadius)),
     ...(pose.rope ? [createDisc([0, pose.rope.height, 0], BODY.lineWidth / 2)] : []),
   ];
 }

@@ -40,7 +40,11 @@ function writeGrid(filePath, cells, columnCount) {
   const width = columnCount * CELL_WIDTH;
   const height = Math.ceil(cells.length / columnCount) * CELL_HEIGHT;
   const content = cells.map((cell, index) =>
-    formatCell(cell, (index % columnCount) * CELL_WIDTH, Math.floor(index / columnCount) * CELL_HEIGHT),
+    formatCell(
+      cell,
+      (index % columnCount) * CELL_WIDTH,
+      Math.floor(index / columnCount) * CELL_HEIGHT,
+    ),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content.join("")}</svg>`;
   const renderer = new Resvg(svg, {
@@ -68,7 +72,11 @@ if (!outputDirectory) {
 }
 
 mkdirSync(outputDirectory, { recursive: true });
-writeGrid(path.join(outputDirectory, "figures.png"), EXERCISES.map(createStillCell), SHEET_COLUMN_COUNT);
+writeGrid(
+  path.join(outputDirectory, "figures.png"),
+  EXERCISES.map(createStillCell),
+  SHEET_COLUMN_COUNT,
+);
 for (const category of CATEGORIES) {
   const cells = getExercisesInCategory(category).flatMap(createStripCells);
   writeGrid(path.join(outputDirectory, `strips-${category}.png`), cells, STRIP_FRAME_COUNT);

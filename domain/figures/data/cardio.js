@@ -1,7 +1,21 @@
-import { aimLimb, createPlankTorso, FRONT_VIEW, placeHand, placeToe, PLANK_LEG, plantFoot, plantFootOutward, spreadLimb, swapSides, varyPose } from "../poses";
+import {
+  aimLimb,
+  FRONT_VIEW,
+  placeHand,
+  placeToe,
+  PLANK_LEG,
+  plantFoot,
+  plantFootOutward,
+  spreadLimb,
+  swapSides,
+} from "../poses";
 import { createArrow } from "../shapes";
 
-const JACK_AIRBORNE = { torso: { y: 41 }, arms: spreadLimb(85, 100), legs: plantFootOutward(11, 4) };
+const JACK_AIRBORNE = {
+  torso: { y: 41 },
+  arms: spreadLimb(85, 100),
+  legs: plantFootOutward(11, 4),
+};
 
 const HIGH_KNEE = {
   torso: { y: 42, leanDeg: 2 },
@@ -10,7 +24,11 @@ const HIGH_KNEE = {
   nearLeg: placeToe(22, 24, 60),
   farLeg: placeToe(2, 0, 45),
 };
-const RUN_AIRBORNE = { torso: { y: 44, leanDeg: 2 }, arms: aimLimb(-5, 80), legs: placeToe(7, 7, 50) };
+const RUN_AIRBORNE = {
+  torso: { y: 44, leanDeg: 2 },
+  arms: aimLimb(-5, 80),
+  legs: placeToe(7, 7, 50),
+};
 
 const BUTT_KICK = {
   torso: { y: 41.5, leanDeg: 10 },
@@ -20,10 +38,28 @@ const BUTT_KICK = {
   farLeg: aimLimb(8, -6, { footDeg: 52 }),
 };
 
+const BUTT_KICK_AIRBORNE = {
+  torso: { y: 43.5, leanDeg: 10 },
+  arms: aimLimb(-15, 70),
+  legs: aimLimb(6, -38, { footDeg: 20 }),
+};
+
 const BURPEE_HAND = placeHand(58, 0);
-const BURPEE_CROUCH = { torso: { x: 29, y: 17, leanDeg: 68, nodDeg: -10 }, arms: BURPEE_HAND, legs: placeToe(46, 0, 65) };
-const BURPEE_KICK = { torso: { x: 32, y: 33, leanDeg: 103, nodDeg: -20 }, arms: BURPEE_HAND, legs: placeToe(1, 17, -25) };
-const BURPEE_RISE = { torso: { x: 35, y: 33, leanDeg: 22 }, arms: placeHand(66, 50), legs: placeToe(46, 0, 80) };
+const BURPEE_CROUCH = {
+  torso: { x: 29, y: 17, leanDeg: 68, nodDeg: -10 },
+  arms: BURPEE_HAND,
+  legs: placeToe(46, 0, 65),
+};
+const BURPEE_KICK = {
+  torso: { x: 32, y: 33, leanDeg: 103, nodDeg: -20 },
+  arms: BURPEE_HAND,
+  legs: placeToe(1, 17, -25),
+};
+const BURPEE_RISE = {
+  torso: { x: 35, y: 33, leanDeg: 22 },
+  arms: placeHand(66, 50),
+  legs: placeToe(46, 0, 80),
+};
 
 const CLIMBER = {
   torso: { x: 34, y: 23, leanDeg: 79 },
@@ -33,16 +69,29 @@ const CLIMBER = {
 };
 
 const SKATER = {
-  torso: { x: -6, y: 28, z: -12, leanDeg: 30, tiltDeg: -22 },
+  torso: { x: -6, y: 28, z: -8, leanDeg: 30, tiltDeg: -22 },
   nearArm: spreadLimb(95, 100),
-  farArm: spreadLimb(50, 75),
-  nearLeg: placeToe(-14, 5, 30, { z: 22, footSpreadDeg: 40 }),
-  farLeg: plantFootOutward(16),
+  farArm: spreadLimb(36, 30),
+  nearLeg: placeToe(-14, 5, 30, { z: 26, footSpreadDeg: 40 }),
+  farLeg: plantFootOutward(12),
 };
-const SKATER_AIRBORNE = { torso: { y: 41, leanDeg: 15 }, arms: spreadLimb(35, 20), legs: plantFootOutward(10, 7) };
+const SKATER_AIRBORNE = {
+  torso: { y: 41, leanDeg: 15 },
+  arms: spreadLimb(35, 20),
+  legs: plantFootOutward(10, 7),
+};
 
-const JUMP_CROUCH = { torso: { x: -13, y: 21, leanDeg: 48, nodDeg: -20 }, nearArm: aimLimb(-88, -82), farArm: aimLimb(-102, -96), legs: plantFoot(0) };
-const JUMP_TAKEOFF = { torso: { x: 0, y: 40, leanDeg: 8 }, arms: aimLimb(35, 70), legs: placeToe(6, 0, 55) };
+const JUMP_CROUCH = {
+  torso: { x: -13, y: 21, leanDeg: 48, nodDeg: -20 },
+  nearArm: aimLimb(-88, -82),
+  farArm: aimLimb(-102, -96),
+  legs: plantFoot(0),
+};
+const JUMP_TAKEOFF = {
+  torso: { x: 0, y: 40, leanDeg: 8 },
+  arms: aimLimb(35, 70),
+  legs: placeToe(6, 0, 55),
+};
 
 function createRopeJump(toeY, ropeHeight) {
   return {
@@ -72,30 +121,50 @@ export const CARDIO_FIGURES = {
       JACK_AIRBORNE,
     ],
   },
-  "high-knees": { moveMs: 180, poses: [HIGH_KNEE, RUN_AIRBORNE, swapSides(HIGH_KNEE), RUN_AIRBORNE] },
+  "high-knees": {
+    moveMs: 180,
+    poses: [HIGH_KNEE, RUN_AIRBORNE, swapSides(HIGH_KNEE), RUN_AIRBORNE],
+  },
   burpees: {
     arrows: [createArrow([24, 3], [6, 3]), createArrow([44, 48], [44, 72])],
-    moveMs: 320,
+    moveMs: 360,
     poses: [
-      { ...BURPEE_KICK, moveMs: 200 },
-      { torso: { x: 35.5, y: 19.1, leanDeg: 70 }, arms: BURPEE_HAND, legs: PLANK_LEG, moveMs: 200, holdMs: 300 },
-      { ...BURPEE_KICK, moveMs: 200 },
+      { ...BURPEE_KICK, moveMs: 260 },
+      {
+        torso: { x: 35.5, y: 19.1, leanDeg: 70 },
+        arms: BURPEE_HAND,
+        legs: PLANK_LEG,
+        moveMs: 260,
+        holdMs: 300,
+      },
+      { ...BURPEE_KICK, moveMs: 260 },
       BURPEE_CROUCH,
       BURPEE_RISE,
       { torso: { x: 41, y: 46 }, arms: placeHand(61, 90.5), legs: placeToe(44, 3, 30) },
       BURPEE_RISE,
-      { ...BURPEE_CROUCH, moveMs: 200 },
+      { ...BURPEE_CROUCH, moveMs: 260 },
     ],
   },
   "mountain-climbers": {
     moveMs: 380,
-    poses: [CLIMBER, swapSides(CLIMBER)].map((pose) => ({ ...pose, stepHeights: { nearLeg: 5, farLeg: 5 } })),
+    poses: [CLIMBER, swapSides(CLIMBER)].map((pose) => ({
+      ...pose,
+      stepHeights: { nearLeg: 5, farLeg: 5 },
+    })),
   },
-  "butt-kicks": { moveMs: 340, poses: [BUTT_KICK, swapSides(BUTT_KICK)] },
+  "butt-kicks": {
+    moveMs: 180,
+    poses: [BUTT_KICK, BUTT_KICK_AIRBORNE, swapSides(BUTT_KICK), BUTT_KICK_AIRBORNE],
+  },
   skaters: {
     ...FRONT_VIEW,
     moveMs: 330,
-    poses: [{ ...SKATER, holdMs: 120 }, SKATER_AIRBORNE, { ...swapSides(SKATER), holdMs: 120 }, SKATER_AIRBORNE],
+    poses: [
+      { ...SKATER, holdMs: 120 },
+      SKATER_AIRBORNE,
+      { ...swapSides(SKATER), holdMs: 120 },
+      SKATER_AIRBORNE,
+    ],
   },
   "jump-squats": {
     arrows: [createArrow([32, 30], [32, 74])],
@@ -107,7 +176,11 @@ export const CARDIO_FIGURES = {
       { ...JUMP_TAKEOFF, moveMs: 450 },
     ],
   },
-  "jump-rope": { ...FRONT_VIEW, moveMs: 320, poses: [createRopeJump(0, 92), createRopeJump(7, -1.5)] },
+  "jump-rope": {
+    ...FRONT_VIEW,
+    moveMs: 320,
+    poses: [createRopeJump(0, 92), createRopeJump(7, -1.5)],
+  },
   "bear-crawl": {
     moveMs: 600,
     poses: [
@@ -121,7 +194,11 @@ export const CARDIO_FIGURES = {
     poses: [
       { torso: { x: -6, y: 46, leanDeg: 12 }, arms: aimLimb(65, 95), legs: placeToe(9, 28, 45) },
       JUMP_TAKEOFF,
-      { torso: { x: -9, y: 28, leanDeg: 28, nodDeg: -10 }, arms: aimLimb(-45, -20), legs: plantFoot(0) },
+      {
+        torso: { x: -9, y: 28, leanDeg: 28, nodDeg: -10 },
+        arms: aimLimb(-45, -20),
+        legs: plantFoot(0),
+      },
       JUMP_TAKEOFF,
     ],
   },

@@ -1,29 +1,49 @@
-import { aimLimb, ALL_FOURS, createHold, createPlankTorso, placeHand, placeToe, PLANK_LEG, plantFoot, spreadLimb, swapSides, varyPose } from "../poses";
-import { createArcArrow, createArrow } from "../shapes";
+import {
+  aimLimb,
+  ALL_FOURS,
+  createHold,
+  createPlankTorso,
+  placeHand,
+  PLANK_LEG,
+  plantFoot,
+  spreadLimb,
+  swapSides,
+  varyPose,
+} from "../poses";
+import { createArcArrow, createDoubleArrow } from "../shapes";
 
 const SUPINE_TORSO = { y: 0, leanDeg: -90, nodDeg: 18 };
 const ARM_ON_FLOOR = aimLimb(90);
 
 const BICYCLE = {
-  torso: { y: 0, leanDeg: -75, curlDeg: 25, nodDeg: 10, twistDeg: 25 },
-  nearArm: aimLimb(125, 255),
-  farArm: aimLimb(135, 262),
+  torso: { y: 0, leanDeg: -75, curlDeg: 25, nodDeg: 0, twistDeg: 25 },
+  arms: aimLimb(138, 262),
   nearLeg: aimLimb(178, 85, { footDeg: 130 }),
   farLeg: aimLimb(102, 102, { footDeg: 150 }),
 };
 
 const RUSSIAN_TWIST = {
   torso: { y: 0, leanDeg: -35, nodDeg: 20, twistDeg: -50 },
-  nearArm: placeHand(-8, 8, 22),
-  farArm: placeHand(-8, 8, -19),
+  nearArm: placeHand(-12, 9, 23),
+  farArm: placeHand(-12, 9, -23),
   legs: aimLimb(128, 78, { footDeg: 125 }),
 };
-const RUSSIAN_CENTER = varyPose(RUSSIAN_TWIST, { torso: { twistDeg: 0 }, nearArm: placeHand(11, 28, 0), farArm: placeHand(11, 28, 0) });
+const RUSSIAN_CENTER = varyPose(RUSSIAN_TWIST, {
+  torso: { twistDeg: 0 },
+  nearArm: placeHand(11, 28, 0),
+  farArm: placeHand(11, 28, 0),
+});
 
 const DEAD_BUG_CENTER = { torso: SUPINE_TORSO, arms: aimLimb(178), legs: aimLimb(178, 90) };
-const DEAD_BUG = { ...DEAD_BUG_CENTER, farArm: aimLimb(255), farLeg: aimLimb(105), holdMs: 200 };
+const DEAD_BUG = { ...DEAD_BUG_CENTER, farArm: aimLimb(245), nearLeg: aimLimb(105), holdMs: 200 };
 
-const BIRD_DOG = { ...ALL_FOURS, torso: { ...ALL_FOURS.torso, nodDeg: -28 }, nearArm: placeHand(51.6, 26.5), farLeg: aimLimb(-97, -97, { footDeg: -50 }), holdMs: 700 };
+const BIRD_DOG = {
+  ...ALL_FOURS,
+  torso: { ...ALL_FOURS.torso, nodDeg: -28 },
+  nearArm: placeHand(51.6, 26.5),
+  farLeg: aimLimb(-97, -97, { footDeg: -50 }),
+  holdMs: 700,
+};
 
 const FLUTTER = {
   torso: { y: 0, leanDeg: -86, curlDeg: 15, nodDeg: 20 },
@@ -36,12 +56,21 @@ export const CORE_FIGURES = {
   crunches: {
     moveMs: 800,
     poses: [
-      { torso: { y: 0, leanDeg: -68, curlDeg: 32, nodDeg: 12 }, arms: aimLimb(112), legs: plantFoot(27), holdMs: 200 },
+      {
+        torso: { y: 0, leanDeg: -68, curlDeg: 32, nodDeg: 12 },
+        arms: aimLimb(112),
+        legs: plantFoot(27),
+        holdMs: 200,
+      },
       { torso: SUPINE_TORSO, arms: aimLimb(132), legs: plantFoot(27) },
     ],
   },
   plank: createHold(
-    { torso: createPlankTorso(82.3, { nodDeg: -12 }), arms: placeHand(76.5, 0, 4), legs: PLANK_LEG },
+    {
+      torso: createPlankTorso(82.3, { nodDeg: -12 }),
+      arms: placeHand(76.5, 0, 4),
+      legs: PLANK_LEG,
+    },
     { torso: { leanDeg: 81.5, nodDeg: -15 } },
   ),
   "side-plank": {
@@ -58,19 +87,30 @@ export const CORE_FIGURES = {
       { torso: { headTiltDeg: -14 }, farArm: spreadLimb(126, 39) },
     ),
   },
-  "bicycle-crunches": { arrows: [createArcArrow([24, 34], [9, 9], 200, -60)], dimmedLimbs: ["nearArm", "farArm", "farLeg"], moveMs: 750, poses: [BICYCLE, swapSides(BICYCLE)] },
+  "bicycle-crunches": {
+    arrows: [createArcArrow([24, 34], [9, 9], 200, -60)],
+    dimmedLimbs: ["nearArm", "farArm", "farLeg"],
+    moveMs: 750,
+    poses: [BICYCLE, swapSides(BICYCLE)],
+  },
   "leg-raises": {
     arrows: [createArcArrow([0, 0], [36, 36], 8, 55)],
     moveMs: 1300,
-    poses: [165, 98].map((angleDeg) => ({ torso: SUPINE_TORSO, arms: ARM_ON_FLOOR, legs: aimLimb(angleDeg, angleDeg, { footDeg: angleDeg + 50 }) })),
+    poses: [165, 98].map((angleDeg) => ({
+      torso: SUPINE_TORSO,
+      arms: ARM_ON_FLOOR,
+      legs: aimLimb(angleDeg, angleDeg, { footDeg: angleDeg + 50 }),
+    })),
   },
   "russian-twists": {
-    hasGloves: true,
-    arrows: [createArcArrow([-8, 48], [18, 7], 160, 20)],
-    moveMs: 380,
+    yawDeg: 38,
+    hasFists: true,
+    arrows: [createArcArrow([-8, 44], [18, 7], 160, 20)],
+    moveMs: 420,
     poses: [RUSSIAN_CENTER, RUSSIAN_TWIST, RUSSIAN_CENTER, swapSides(RUSSIAN_TWIST)],
   },
   "dead-bug": {
+    dimmedLimbs: ["farArm", "nearLeg"],
     moveMs: 900,
     poses: [DEAD_BUG, DEAD_BUG_CENTER, swapSides(DEAD_BUG), DEAD_BUG_CENTER],
   },
@@ -82,9 +122,24 @@ export const CORE_FIGURES = {
   superman: {
     moveMs: 900,
     poses: [
-      { torso: { y: 0, leanDeg: 80, curlDeg: -26, nodDeg: -32 }, nearArm: aimLimb(102), farArm: aimLimb(112), nearLeg: aimLimb(-108, -116, { footDeg: -100 }), farLeg: aimLimb(-116, -126, { footDeg: -110 }), holdMs: 900 },
-      { torso: { y: 0, leanDeg: 90, curlDeg: -4, nodDeg: -50 }, arms: aimLimb(89), legs: aimLimb(-90, -92, { footDeg: -85 }) },
+      {
+        torso: { y: 0, leanDeg: 80, curlDeg: -26, nodDeg: -32 },
+        nearArm: aimLimb(102),
+        farArm: aimLimb(112),
+        nearLeg: aimLimb(-108, -116, { footDeg: -100 }),
+        farLeg: aimLimb(-116, -126, { footDeg: -110 }),
+        holdMs: 900,
+      },
+      {
+        torso: { y: 0, leanDeg: 90, curlDeg: -4, nodDeg: -50 },
+        arms: aimLimb(89),
+        legs: aimLimb(-90, -92, { footDeg: -85 }),
+      },
     ],
   },
-  "flutter-kicks": { arrows: [createArrow([36, 38], [36, 47]), createArrow([36, 42], [36, 32])], moveMs: 320, poses: [FLUTTER, swapSides(FLUTTER)] },
+  "flutter-kicks": {
+    arrows: [createDoubleArrow([50, 4], [50, 28])],
+    moveMs: 320,
+    poses: [FLUTTER, swapSides(FLUTTER)],
+  },
 };

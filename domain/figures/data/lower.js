@@ -1,8 +1,20 @@
-import { aimLimb, ALL_FOURS, createHold, FRONT_VIEW, HAND_ON_HIP, placeHand, placeToe, plantFoot, plantFootOutward, spreadLimb, swapSides, varyPose } from "../poses";
+import {
+  aimLimb,
+  ALL_FOURS,
+  createHold,
+  FRONT_VIEW,
+  HAND_ON_HIP,
+  placeToe,
+  plantFoot,
+  plantFootOutward,
+  spreadLimb,
+  swapSides,
+  varyPose,
+} from "../poses";
 import { createArrow, createBench, createWall } from "../shapes";
 
 const SIDE_HAND_ON_HIP = aimLimb(-48, 32);
-const CLASPED_HAND = spreadLimb(62, -62);
+const CLASPED_HAND = spreadLimb(58, -52);
 
 const LUNGE = {
   torso: { y: 21, leanDeg: 3 },
@@ -17,7 +29,9 @@ const SIDE_LUNGE = {
   arms: CLASPED_HAND,
   legs: plantFootOutward(22),
 };
-const SIDE_LUNGE_STAND = varyPose(SIDE_LUNGE, { torso: { x: 0, y: 32.3, z: 0, leanDeg: 0, tiltDeg: 0 } });
+const SIDE_LUNGE_STAND = varyPose(SIDE_LUNGE, {
+  torso: { x: 0, y: 31.8, z: 0, leanDeg: 0, tiltDeg: 0 },
+});
 
 const FOOT_ON_STEP = placeToe(27, 15.2);
 const STEP_UP = {
@@ -40,14 +54,29 @@ export const LOWER_FIGURES = {
   squats: {
     moveMs: 1000,
     poses: [
-      { torso: { x: -15, y: 19, leanDeg: 36, nodDeg: -18 }, nearArm: aimLimb(90), farArm: aimLimb(76), legs: plantFoot(0) },
-      { torso: {}, nearArm: aimLimb(8, 20), farArm: aimLimb(8, 20), legs: plantFoot(0), holdMs: 200 },
+      {
+        torso: { x: -15, y: 19, leanDeg: 36, nodDeg: -18 },
+        nearArm: aimLimb(90),
+        farArm: aimLimb(76),
+        legs: plantFoot(0),
+      },
+      {
+        torso: {},
+        nearArm: aimLimb(25, 70),
+        farArm: aimLimb(25, 70),
+        legs: plantFoot(0),
+        holdMs: 200,
+      },
     ],
   },
   "sumo-squats": {
     ...FRONT_VIEW,
     moveMs: 1100,
-    poses: [20.5, 33].map((y) => ({ torso: { y }, arms: CLASPED_HAND, legs: { ...plantFootOutward(20.5), poleZ: 9, poleY: 4 } })),
+    poses: [20.5, 33].map((y) => ({
+      torso: { y },
+      arms: CLASPED_HAND,
+      legs: { ...plantFootOutward(20.5), poleZ: 9, poleY: 4 },
+    })),
   },
   lunges: {
     moveMs: 900,
@@ -75,22 +104,43 @@ export const LOWER_FIGURES = {
     moveMs: 650,
     poses: [
       { ...STEP_UP, stepHeights: { farLeg: 14 } },
-      { torso: { x: 20, y: 53.2 }, arms: aimLimb(-5, 15), legs: FOOT_ON_STEP, stepHeights: { farLeg: 14 }, holdMs: 150 },
+      {
+        torso: { x: 20, y: 53.2 },
+        arms: aimLimb(-5, 15),
+        legs: FOOT_ON_STEP,
+        stepHeights: { farLeg: 14 },
+        holdMs: 150,
+      },
       { ...STEP_UP, stepHeights: { nearLeg: 12 } },
-      { torso: { x: -3 }, arms: aimLimb(-5, 15), legs: plantFoot(-3), stepHeights: { nearLeg: 12 } },
+      {
+        torso: { x: -3 },
+        arms: aimLimb(-5, 15),
+        legs: plantFoot(-3),
+        stepHeights: { nearLeg: 12 },
+      },
     ],
   },
   "glute-bridge": {
     dimmedLimbs: ["nearArm", "farArm", "farLeg"],
     moveMs: 950,
-    poses: [{ ...createBridge(-126), holdMs: 450 }, createBridge(-92)],
+    poses: [{ ...createBridge(-123), holdMs: 450 }, createBridge(-92)],
   },
   "calf-raises": {
-    props: [[[9, 0], [24, 0]]],
+    props: [
+      [
+        [7, 0],
+        [22, 0],
+      ],
+    ],
     arrows: [createArrow([-9, 8], [-9, 28])],
     moveMs: 750,
     poses: [
-      { torso: { x: 5.5, y: 48.8 }, arms: SIDE_HAND_ON_HIP, legs: placeToe(9, 6.2, 40), holdMs: 300 },
+      {
+        torso: { x: 5.5, y: 48.8 },
+        arms: SIDE_HAND_ON_HIP,
+        legs: placeToe(9, 6.2, 40),
+        holdMs: 300,
+      },
       { torso: { x: 4, y: 42.6 }, arms: SIDE_HAND_ON_HIP, legs: placeToe(9, 6.2, 105) },
     ],
   },
@@ -105,8 +155,19 @@ export const LOWER_FIGURES = {
     ...FRONT_VIEW,
     moveMs: 850,
     poses: [
-      { torso: { tiltDeg: 9 }, arms: HAND_ON_HIP, nearLeg: plantFootOutward(3), farLeg: spreadLimb(58, 58, { footSpreadDeg: 130, footDeg: 20 }), holdMs: 150 },
-      { torso: {}, arms: HAND_ON_HIP, nearLeg: plantFootOutward(3), farLeg: spreadLimb(8, 8, { footSpreadDeg: 60, footDeg: 90 }) },
+      {
+        torso: { tiltDeg: 9 },
+        arms: HAND_ON_HIP,
+        nearLeg: plantFootOutward(3),
+        farLeg: spreadLimb(58, 58, { footSpreadDeg: 130, footDeg: 20 }),
+        holdMs: 150,
+      },
+      {
+        torso: {},
+        arms: HAND_ON_HIP,
+        nearLeg: plantFootOutward(3),
+        farLeg: spreadLimb(8, 8, { footSpreadDeg: 60, footDeg: 90 }),
+      },
     ],
   },
 };

@@ -1,4 +1,13 @@
-import { aimLimb, createHold, FRONT_VIEW, HAND_ON_HIP, placeHand, placeToe, plantFoot, plantFootOutward, spreadLimb } from "../poses";
+import {
+  aimLimb,
+  createHold,
+  FRONT_VIEW,
+  placeHand,
+  placeToe,
+  plantFoot,
+  plantFootOutward,
+  spreadLimb,
+} from "../poses";
 import { createArcArrow, createWall } from "../shapes";
 
 const STANCE = { torso: { y: 37.6 }, legs: plantFootOutward(7.5) };
@@ -6,10 +15,15 @@ const STANCE = { torso: { y: 37.6 }, legs: plantFootOutward(7.5) };
 export const STRETCH_FIGURES = {
   "neck-stretch": {
     ...FRONT_VIEW,
-    arrows: [createArcArrow([0, 64], [24, 24], 100, 30)],
+    dimmedLimbs: ["farArm"],
     ...createHold(
-      { ...STANCE, torso: { ...STANCE.torso, headTiltDeg: -32 }, arms: HAND_ON_HIP },
-      { torso: { headTiltDeg: -40 } },
+      {
+        ...STANCE,
+        torso: { ...STANCE.torso, headTiltDeg: -34 },
+        nearArm: spreadLimb(24),
+        farArm: spreadLimb(122, 212),
+      },
+      { torso: { headTiltDeg: -41 }, nearArm: spreadLimb(28), farArm: spreadLimb(116, 207) },
     ),
   },
   "shoulder-stretch": {
@@ -21,56 +35,109 @@ export const STRETCH_FIGURES = {
     ),
   },
   "triceps-stretch": createHold(
-    { torso: { nodDeg: 36 }, nearArm: aimLimb(198, 325), farArm: aimLimb(150, 245), nearLeg: plantFoot(-4), farLeg: plantFoot(4) },
+    {
+      torso: { nodDeg: 36 },
+      nearArm: aimLimb(198, 325),
+      farArm: aimLimb(150, 245),
+      nearLeg: plantFoot(-4),
+      farLeg: plantFoot(4),
+    },
     { torso: { nodDeg: 39 }, nearArm: aimLimb(203, 333), farArm: aimLimb(156, 250) },
   ),
-  "chest-opener": { hasGloves: true, arrows: [createArcArrow([0, 60], [20, 20], -25, 35)], ...createHold(
-    { torso: { x: 2, leanDeg: 12, curlDeg: -26, nodDeg: 4 }, arms: aimLimb(-52, -56), nearLeg: plantFoot(-2), farLeg: plantFoot(4) },
-    { torso: { curlDeg: -31 }, arms: aimLimb(-60, -64) },
-  ) },
+  "chest-opener": {
+    hasFists: true,
+    arrows: [createArcArrow([0, 60], [20, 20], -25, 35)],
+    ...createHold(
+      {
+        torso: { x: 2, leanDeg: 12, curlDeg: -26, nodDeg: 4 },
+        arms: aimLimb(-52, -56),
+        nearLeg: plantFoot(-2),
+        farLeg: plantFoot(4),
+      },
+      { torso: { curlDeg: -31 }, arms: aimLimb(-60, -64) },
+    ),
+  },
   "side-bend": {
     ...FRONT_VIEW,
     ...createHold(
-      { torso: { y: 36.6, z: 3, tiltDeg: -12, sideCurlDeg: -24, headTiltDeg: -18 }, nearArm: spreadLimb(182, 228), farArm: spreadLimb(22, -60), legs: plantFootOutward(9) },
+      {
+        torso: { y: 37.6, z: 1, tiltDeg: -12, sideCurlDeg: -24, headTiltDeg: -18 },
+        nearArm: spreadLimb(182, 228),
+        farArm: spreadLimb(22, -60),
+        legs: plantFootOutward(8),
+      },
       { torso: { sideCurlDeg: -30 }, nearArm: spreadLimb(188, 235), farArm: spreadLimb(16, -62) },
     ),
   },
   "quad-stretch": createHold(
-    { torso: { leanDeg: 5 }, nearArm: placeHand(-14, 39, 3), farArm: aimLimb(88), nearLeg: aimLimb(-14, -152, { footDeg: -140 }), farLeg: plantFoot(1) },
+    {
+      torso: { leanDeg: 5 },
+      nearArm: placeHand(-13.5, 40, 3),
+      farArm: aimLimb(88),
+      nearLeg: aimLimb(-14, -152, { footDeg: -140 }),
+      farLeg: plantFoot(1),
+    },
     { torso: { leanDeg: 3 }, farArm: aimLimb(92), nearLeg: aimLimb(-17, -157, { footDeg: -145 }) },
   ),
   "calf-stretch": {
-    props: [createWall(44, 78)],
+    props: [createWall(42, 78)],
     ...createHold(
-      { torso: { x: 0, y: 31, leanDeg: 32, nodDeg: -8 }, arms: placeHand(38.5, 56, 4), nearLeg: plantFoot(-22), farLeg: plantFoot(14) },
+      {
+        torso: { x: 0, y: 31, leanDeg: 32, nodDeg: -8 },
+        arms: placeHand(38.5, 56, 4),
+        nearLeg: plantFoot(-22),
+        farLeg: plantFoot(14),
+      },
       { torso: { x: 1.2, y: 30.1, leanDeg: 34 } },
     ),
   },
   "forward-fold": createHold(
-    { torso: { x: -5, y: 37.7, leanDeg: 100, curlDeg: 42, nodDeg: -14 }, arms: placeHand(13, 0), legs: plantFoot(0) },
-    { torso: { leanDeg: 98, curlDeg: 39 } },
+    {
+      torso: { x: -5, y: 37.7, leanDeg: 100, curlDeg: 36, nodDeg: -14 },
+      arms: placeHand(8, 0),
+      legs: plantFoot(0),
+    },
+    { torso: { leanDeg: 102, curlDeg: 38 } },
   ),
   "hip-flexor-stretch": createHold(
-    { torso: { y: 16.5, leanDeg: -2, curlDeg: -8, nodDeg: 36 }, nearArm: aimLimb(208, 204), farArm: placeHand(19, 24), nearLeg: placeToe(-34.5, 0, -90), farLeg: plantFoot(20) },
+    {
+      torso: { y: 16.5, leanDeg: -2, curlDeg: -8, nodDeg: 36 },
+      nearArm: aimLimb(208, 204),
+      farArm: placeHand(18, 24),
+      nearLeg: placeToe(-34.5, 0, -90),
+      farLeg: plantFoot(20),
+    },
     { torso: { curlDeg: -13 }, nearArm: aimLimb(213, 210) },
   ),
   "butterfly-stretch": {
     ...FRONT_VIEW,
-    pitchDeg: 35,
+    pitchDeg: 44,
     dimmedLimbs: ["nearArm", "farArm"],
     ...createHold(
-      { torso: { y: 0, leanDeg: -12 }, arms: placeHand(10, 5, 11, [0, 0, 9]), legs: placeToe(23, 0, 90, { z: 1.5, pole: [0, 2, 12] }) },
-      { torso: { leanDeg: -6 }, legs: placeToe(23, 0, 90, { z: 1.5, pole: [0, 0, 12] }) },
+      {
+        torso: { y: 0, leanDeg: -28 },
+        arms: placeHand(4, 5, 15, [0, 0, 9]),
+        legs: placeToe(24, 0, 90, { z: 1.5, pole: [0, 2, 12] }),
+      },
+      { torso: { leanDeg: -22 }, legs: placeToe(24, 0, 90, { z: 1.5, pole: [0, 0, 12] }) },
     ),
   },
   cobra: createHold(
-    { torso: { y: 3, leanDeg: 56, curlDeg: -34, nodDeg: -8 }, arms: placeHand(31, 0), legs: aimLimb(-81, -90, { footDeg: -90 }) },
+    {
+      torso: { y: 3, leanDeg: 56, curlDeg: -34, nodDeg: -8 },
+      arms: placeHand(31, 0),
+      legs: aimLimb(-81, -90, { footDeg: -90 }),
+    },
     { torso: { leanDeg: 54, curlDeg: -37, nodDeg: -11 } },
   ),
   "childs-pose": {
     dimmedLimbs: ["nearArm", "farArm", "farLeg"],
     ...createHold(
-      { torso: { y: 13, leanDeg: 68, curlDeg: 48, nodDeg: -6 }, arms: placeHand(49, 0), legs: aimLimb(47, -90, { footDeg: -90 }) },
+      {
+        torso: { y: 13, leanDeg: 68, curlDeg: 48, nodDeg: -6 },
+        arms: placeHand(47, 0),
+        legs: aimLimb(47, -90, { footDeg: -90 }),
+      },
       { torso: { leanDeg: 63, curlDeg: 54 } },
     ),
   },

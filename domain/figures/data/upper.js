@@ -1,5 +1,17 @@
-import { aimLimb, createPlankTorso, FRONT_VIEW, placeHand, placeToe, PLANK_LEG, plantFoot, plantFootOutward, swapSides, varyPose } from "../poses";
+import {
+  aimLimb,
+  createPlankTorso,
+  FRONT_VIEW,
+  placeHand,
+  placeToe,
+  PLANK_LEG,
+  plantFoot,
+  plantFootOutward,
+  swapSides,
+  varyPose,
+} from "../poses";
 import { createArcArrow, createArrow, createBench } from "../shapes";
+import { rotate, X_AXIS, Y_AXIS } from "../vector";
 
 function createPushUp(leanDeg, arms = placeHand(58, 0)) {
   return { torso: createPlankTorso(leanDeg), arms, legs: PLANK_LEG };
@@ -13,8 +25,9 @@ function createKneePushUp(leanDeg) {
   };
 }
 
-function createArmCircle(x, y) {
-  return { arms: placeHand(x, 63 + y, 31.6), legs: plantFootOutward(7), torso: { y: 37.7 } };
+function createArmCircle(angleDeg) {
+  const [x, y] = rotate([7.5, 0, 0], X_AXIS, Y_AXIS, angleDeg);
+  return { torso: { y: 37.7 }, arms: placeHand(x, 62.7 + y, 31.5), legs: plantFootOutward(7) };
 }
 
 const HIGH_PLANK = createPushUp(69.2);
@@ -26,17 +39,18 @@ const DIP = { arms: placeHand(-9, 23.2), legs: plantFoot(29) };
 const PIKE_MIDDLE = { ...PIKE, torso: { x: 22, y: 36.7, leanDeg: 126 } };
 
 const ROTATION_TOP = varyPose(HIGH_PLANK, {
-  torso: { leanDeg: 65.5, twistDeg: -85, hipTwistDeg: -70 },
-  nearArm: placeHand(54, 63.4, 0),
+  torso: { leanDeg: 66, twistDeg: -85, hipTwistDeg: -70 },
+  nearArm: placeHand(54, 62.8, 0, [-4, 0, 0]),
   holdMs: 500,
 });
 const ROTATION_MIDDLE = varyPose(HIGH_PLANK, {
-  torso: { leanDeg: 67, twistDeg: -40, hipTwistDeg: -30 },
-  nearArm: placeHand(56, 31, 29),
+  torso: { leanDeg: 67.6, twistDeg: -40, hipTwistDeg: -30 },
+  nearArm: placeHand(57, 32, 30, [-4, 0, 0]),
 });
 
-const SHOULDER_TAP = varyPose(HIGH_PLANK, {
-  nearArm: placeHand(60, 23, -3, [0, -2, 3]),
+const WIDE_STANCE_PLANK = { ...HIGH_PLANK, legs: placeToe(4.2, 0, 20, { z: 14 }) };
+const SHOULDER_TAP = varyPose(WIDE_STANCE_PLANK, {
+  nearArm: placeHand(66, 21, -2),
   holdMs: 150,
 });
 
@@ -50,7 +64,12 @@ function createInchworm(torso, nearHandX, farHandX, footDeg) {
 }
 
 const INCHWORM_FOLD = createInchworm({ x: -1, y: 38, leanDeg: 120, nodDeg: -25 }, 24, 24, 90);
-const INCHWORM_PIKE = createInchworm({ x: 10, y: 36.7, leanDeg: 108, curlDeg: 14, nodDeg: -35 }, 43, 24, 90);
+const INCHWORM_PIKE = createInchworm(
+  { x: 10, y: 36.7, leanDeg: 108, curlDeg: 14, nodDeg: -35 },
+  43,
+  24,
+  90,
+);
 const INCHWORM_REACH = createInchworm({ x: 27, y: 31.5, leanDeg: 104, nodDeg: -20 }, 43, 62, 50);
 const INCHWORM_PLANK = createInchworm({ x: 39.5, y: 19.1, leanDeg: 70 }, 62, 62, 20);
 
@@ -58,11 +77,13 @@ export const UPPER_FIGURES = {
   "push-ups": { moveMs: 950, poses: [HIGH_PLANK, createPushUp(85)] },
   "knee-push-ups": { moveMs: 1000, poses: [createKneePushUp(50.8), createKneePushUp(75)] },
   "wide-push-ups": {
-    yawDeg: 58,
-    pitchDeg: 24,
-    dimmedLimbs: ["nearLeg", "farLeg"],
+    yawDeg: 44,
+    pitchDeg: 5,
+    dimmedLimbs: ["farLeg"],
     moveMs: 500,
-    poses: [79, 85, 79, 75.8].map((leanDeg) => varyPose(createPushUp(leanDeg, WIDE_HAND), { torso: { nodDeg: -30 } })),
+    poses: [78, 83, 78, 75.8].map((leanDeg) =>
+      varyPose(createPushUp(leanDeg, WIDE_HAND), { torso: { nodDeg: -48 } }),
+    ),
   },
   "incline-push-ups": {
     props: [createBench(44, 66, 17)],
@@ -75,11 +96,11 @@ export const UPPER_FIGURES = {
       PIKE_MIDDLE,
       { ...PIKE, torso: { x: 28, y: 31.3, leanDeg: 130 } },
       PIKE_MIDDLE,
-      { ...PIKE, torso: { x: 15, y: 40.5, leanDeg: 129 } },
+      { ...PIKE, torso: { x: 15, y: 40.5, leanDeg: 129, nodDeg: -25 } },
     ],
   },
   "push-up-and-rotation": {
-    dimmedLimbs: ["farLeg"],
+    dimmedLimbs: [],
     arrows: [createArcArrow([58, 36], [24, 24], 22, 72)],
     moveMs: 400,
     poses: [
@@ -100,17 +121,20 @@ export const UPPER_FIGURES = {
     ],
   },
   "shoulder-taps": {
-    yawDeg: 45,
-    pitchDeg: 10,
-    dimmedLimbs: ["nearLeg", "farLeg"],
+    yawDeg: 32,
+    arrows: [createArcArrow([57, 14], [12, 12], -70, 35)],
     moveMs: 350,
-    poses: [SHOULDER_TAP, HIGH_PLANK, swapSides(SHOULDER_TAP), HIGH_PLANK],
+    poses: [SHOULDER_TAP, WIDE_STANCE_PLANK, swapSides(SHOULDER_TAP), WIDE_STANCE_PLANK],
   },
   "arm-circles": {
     ...FRONT_VIEW,
-    arrows: [createArcArrow([-33, 63], [7, 13], 40, 310), createArcArrow([33, 63], [7, 13], 140, -130)],
+    yawDeg: 58,
+    arrows: [
+      createArcArrow([-25, 63], [9, 13], 55, 305),
+      createArcArrow([32, 63], [9, 13], 125, -125),
+    ],
     moveMs: 130,
-    poses: [0, 45, 90, 135, 180, 225, 270, 315].map((angleDeg) => createArmCircle(5.5 * Math.cos(angleDeg * Math.PI / 180), 5.5 * Math.sin(angleDeg * Math.PI / 180))),
+    poses: [0, 45, 90, 135, 180, 225, 270, 315].map(createArmCircle),
   },
   inchworms: {
     arrows: [createArrow([53, 2], [67, 2])],

@@ -1,0 +1,101 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { Profiler } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { Path } from "react-native-svg";
+import { getFigure } from "../../domain/figures";
+import { buildPaths } from "../../domain/figures/paths";
+import { AnimatedPictogram } from "./AnimatedPictogram";
+
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: jest.fn(),
+}));
+
+const PROPS = { exerciseId: "squats", size: 96, color: "white" };
+
+function advanceTime(durationMs) {
+  act(() => jest.advanceTimersByTime(durationMs));
+}
+
+/** Returns the current path data of the head, which is the last layer. */
+function getHeadPath() {
+  const { props } = screen.UNSAFE_getAllByType(Path).at(-1);
+  return props.jestAnimatedProps?.value.d ?? props.d;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useReducedMotion.mockReturnValue(false);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test("shows the still until it plays", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying={false} />);
+
+  advanceTime(500);
+
+  expect(getHeadPath()).toBe(getFigure("squats").stillPaths.head);
+});
+
+test("moves without a React render while it plays", () => {
+  const onRender = jest.fn();
+  render(
+    <Profiler id="pictogram" onRender={onRender}>
+      <AnimatedPictogram {...PROPS} isPlaying />
+    </Profiler>,
+  );
+  onRender.mockClear();
+
+  advanceTime(500);
+
+  expect(getHeadPath()).not.toBe(getFigure("squats").stillPaths.head);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test("keeps its pose while paused", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(500);
+  screen.rerender(<AnimatedPictogram {...PROPS} isPlaying={false} />);
+  advanceTime(50);
+  const pausedPath = getHeadPath();
+
+  advanceTime(500);
+
+  expect(pausedPath).not.toBe(getFigure("squats").stillPaths.head);
+  expect(getHeadPath()).toBe(pausedPath);
+});
+
+test("continues from the paused pose", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(600);
+  screen.rerender(<AnimatedPictogram {...PROPS} isPlaying={false} />);
+  advanceTime(700);
+
+  screen.rerender(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(550);
+
+  // The squat holds its standing pose from 1000 ms to 1200 ms of playing time.
+  expect(getHeadPath()).toBe(buildPaths(getFigure("squats"), 1100).head);
+});
+
+test("returns to the still when the exercise changes", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(500);
+
+  screen.rerender(<AnimatedPictogram {...PROPS} exerciseId="jab" isPlaying={false} />);
+
+  expect(getHeadPath()).toBe(getFigure("jab").stillPaths.head);
+});
+
+test("shows the still under reduced motion", () => {
+  useReducedMotion.mockReturnValue(true);
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+
+  advanceTime(500);
+
+  expect(getHeadPath()).toBe(getFigure("squats").stillPaths.head);
+});

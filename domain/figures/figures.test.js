@@ -1,0 +1,139 @@
+import { EXERCISES } from "../exercises";
+import { BODY, LIMB_NAMES } from "./body";
+import { interpolatePose } from "./interpolation";
+import { buildPaths } from "./paths";
+import { projectPoint, solveSkeleton } from "./skeleton";
+import { getDistance } from "./vector";
+import { getFigure } from ".";
+
+const EXERCISE_IDS = EXERCISES.map((exercise) => exercise.id);
+const FRAME_MS = 1000 / 60;
+
+// In figure units: 0.5 is under 2 px in a 300 px pictogram.
+const CONTACT_TOLERANCE = 0.5;
+const MAX_JOINT_TRAVEL_PER_FRAME = 6;
+const MIN_MEAN_STILL_DISTANCE = 3;
+
+function sampleSkeletons(figure, startMs = 0, durationMs = figure.cycleMs) {
+  return Array.from({ length: Math.ceil(durationMs / FRAME_MS) + 1 }, (_, index) =>
+    solveSkeleton(interpolatePose(figure, startMs + Math.min(index * FRAME_MS, durationMs))),
+  );
+}
+
+function getJoints(skeleton) {
+  return [skeleton.head, ...skeleton.spine, ...LIMB_NAMES.flatMap((name) => skeleton[name])];
+}
+
+function getBoneLengths(joints) {
+  return joints.slice(1).map((joint, index) => getDistance(joints[index], joint).toFixed(3));
+}
+
+function isPlanted(limb, nextLimb) {
+  return "x" in limb && ["x", "y", "z"].every((axis) => limb[axis] === nextLimb[axis]);
+}
+
+/** Returns how far each planted hand or toe is from its initial position, in every frame. */
+function measurePlantedDrifts(figure) {
+  const { keyframes } = figure;
+  let startMs = 0;
+  return keyframes.flatMap(({ pose, durationMs }, index) => {
+    const nextPose = keyframes[(index + 1) % keyframes.length].pose;
+    const skeletons = sampleSkeletons(figure, startMs, durationMs);
+    startMs += durationMs;
+    return LIMB_NAMES.filter((name) => isPlanted(pose[name], nextPose[name])).flatMap((name) =>
+      skeletons.map((skeleton) => getDistance(skeleton[name].at(-1), skeletons[0][name].at(-1))),
+    );
+  });
+}
+
+/** Returns the joints of the still in the picture plane, relative to the floor below the pelvis. */
+function getStillPoints(exerciseId) {
+  const figure = getFigure(exerciseId);
+  const skeleton = solveSkeleton(interpolatePose(figure, 0));
+  const [pelvisX] = projectPoint(skeleton.spine[0], figure.camera);
+  return getJoints(skeleton)
+    .map((joint) => projectPoint(joint, figure.camera))
+    .map(([x, y]) => [x - pelvisX, y, 0]);
+}
+
+function getMeanDistance(points, otherPoints) {
+  const distances = points.map((point, index) => getDistance(point, otherPoints[index]));
+  return distances.reduce((sum, distance) => sum + distance) / distances.length;
+}
+
+describe.each(EXERCISE_IDS)("the figure of %s", (exerciseId) => {
+  const figure = getFigure(exerciseId);
+  const skeletons = sampleSkeletons(figure);
+
+  test("keeps the length of every bone", () => {
+    const lengths = skeletons.map((skeleton) =>
+      LIMB_NAMES.flatMap((name) => getBoneLengths(skeleton[name]).map(Number)).join(" "),
+    );
+
+    expect([...new Set(lengths)]).toEqual(["14 14 14 14 19 19 6 19 19 6"]);
+  });
+
+  test("keeps planted hands and feet in position", () => {
+    expect(Math.max(0, ...measurePlantedDrifts(figure))).toBeLessThan(CONTACT_TOLERANCE);
+  });
+
+  test("stays above the floor", () => {
+    const heights = skeletons.flatMap(getJoints).map(([, y]) => y);
+
+    expect(Math.min(...heights)).toBeGreaterThan(-CONTACT_TOLERANCE);
+  });
+
+  test("stays inside its viewBox", () => {
+    const [left, top, width, height] = figure.viewBox.split(" ").map(Number);
+    const getClearance = (joint, radius) => {
+      const [x, y] = projectPoint(joint, figure.camera);
+      return Math.min(x - left, left + width - x, y - top, top + height - y) - radius;
+    };
+    const clearances = skeletons.flatMap((skeleton) => [
+      getClearance(skeleton.head, BODY.headRadius),
+      ...getJoints(skeleton).map((joint) => getClearance(joint, BODY.limbWidth / 2)),
+    ]);
+
+    expect(Math.min(...clearances)).toBeGreaterThan(0);
+  });
+
+  test("moves without a jump between frames", () => {
+    const frames = skeletons.map(getJoints);
+    const distances = frames
+      .slice(1)
+      .flatMap((joints, frame) =>
+        joints.map((joint, index) => getDistance(joint, frames[frame][index])),
+      );
+
+    expect(Math.max(...distances)).toBeGreaterThan(0);
+    expect(Math.max(...distances)).toBeLessThan(MAX_JOINT_TRAVEL_PER_FRAME);
+  });
+});
+
+test("no two stills have a similar pose", () => {
+  const stills = EXERCISE_IDS.map((id) => ({ id, points: getStillPoints(id) }));
+
+  const similarPairs = stills.flatMap((still, index) =>
+    stills
+      .slice(index + 1)
+      .filter((other) => getMeanDistance(still.points, other.points) < MIN_MEAN_STILL_DISTANCE)
+      .map((other) => [still.id, other.id]),
+  );
+
+  expect(similarPairs).toEqual([]);
+});
+
+test("draws arrows in the still only", () => {
+  const figure = getFigure("calf-raises");
+
+  expect(figure.stillPaths.lines).toMatch(/^M/);
+  expect(buildPaths(figure, figure.cycleMs).lines).toBe("");
+});
+
+test("returns the cached figure on a second call", () => {
+  expect(getFigure("squats")).toBe(getFigure("squats"));
+});
+
+test("rejects an unknown exerciseId", () => {
+  expect(() => getFigure("handstand")).toThrow("received handstand");
+});
