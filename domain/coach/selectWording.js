@@ -7,7 +7,7 @@ export const MAX_STALE_MS = 1000;
 export const CLIP_GAP_MS = 80;
 
 // Each clip after the first starts from a timeout, which may fire this late without losing the clip.
-const TIMEOUT_TOLERANCE_MS = 50;
+const TIMEOUT_TOLERANCE_MS = 100;
 
 function getWordingMs(clipIds) {
   const speechMs = clipIds.reduce((sum, clipId) => sum + getSpeechEndMs(clipId), 0);

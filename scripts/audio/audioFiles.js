@@ -16,7 +16,7 @@ function runSox(soxArguments, input) {
 }
 
 /** Returns the samples of the file at `inputPath` after the sox `effects`. */
-function readSamples(inputPath, effects = []) {
+function readSamples(inputPath, effects) {
   const bytes = runSox([inputPath, ...RAW_FORMAT, "-", ...effects]);
   return new Float32Array(Uint8Array.from(bytes).buffer);
 }

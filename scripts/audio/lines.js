@@ -37,30 +37,11 @@ const CALM_TEXTS = [
   "Let the tension go.",
 ];
 
-/** Festival lexicon entries: syllables as [phones, stress], for words that it mispronounces. */
+/** Festival's syllables, as ((phones) stress), for the words that its lexicon gets wrong. */
 const PRONUNCIATIONS = {
-  triceps: [
-    ["t r ay", 1],
-    ["s eh p s", 0],
-  ],
-  burpees: [
-    ["b er", 1],
-    ["p iy z", 0],
-  ],
-  superman: [
-    ["s uw", 1],
-    ["p er", 0],
-    ["m ae n", 0],
-  ],
-  inchworms: [
-    ["ih n ch", 1],
-    ["w er m z", 0],
-  ],
-  uppercuts: [
-    ["ah", 1],
-    ["p er", 0],
-    ["k ah t s", 0],
-  ],
+  triceps: "((t r ay) 1) ((s eh p s) 0)",
+  burpees: "((b er) 1) ((p iy z) 0)",
+  superman: "((s uw) 1) ((p er) 0) ((m ae n) 0)",
 };
 
 function createLine(clipId, text, rate = NORMAL_RATE) {

@@ -4,6 +4,7 @@ const NOTE_HZ = {
   E4: 329.63,
   G4: 392,
   A4: 440,
+  B4: 493.88,
   C5: 523.25,
   D5: 587.33,
   E5: 659.26,
@@ -13,75 +14,51 @@ const NOTE_HZ = {
 };
 
 /*
- * Each note is [name, startSec, durationSec]. The tones differ in note count, contour and register.
+ * A note is "name startSec durationSec". The tones differ in note count, contour and register.
  * A phase tone lasts at most 0.4 s, which leaves time for any exercise name in a 5 s phase.
  */
 const TONES = {
   // Two equal notes.
-  "get-ready": {
-    rmsDb: -18,
-    notes: [
-      ["D5", 0, 0.15],
-      ["D5", 0.2, 0.2],
-    ],
-  },
+  "get-ready": { rmsDb: -18, score: "D5 0 0.15, D5 0.2 0.2" },
   // Three fast notes, rising.
-  work: {
-    rmsDb: -16,
-    notes: [
-      ["G5", 0, 0.12],
-      ["C6", 0.08, 0.12],
-      ["E6", 0.16, 0.24],
-    ],
-  },
+  work: { rmsDb: -16, score: "G5 0 0.12, C6 0.08 0.12, E6 0.16 0.24" },
   // A short note falling to a long one.
-  rest: {
-    rmsDb: -18,
-    notes: [
-      ["E5", 0, 0.14],
-      ["A4", 0.11, 0.29],
-    ],
-  },
-  // One low, held chord.
-  recovery: {
-    rmsDb: -17,
-    notes: [
-      ["E4", 0, 0.4],
-      ["G4", 0, 0.4],
-    ],
-  },
+  rest: { rmsDb: -18, score: "E5 0 0.14, A4 0.11 0.29" },
+  // One low, held fifth.
+  recovery: { rmsDb: -17, score: "E4 0 0.4, B4 0 0.4" },
   // An arpeggio into a held chord.
   complete: {
     rmsDb: -18,
-    notes: [
-      ["C5", 0, 0.25],
-      ["E5", 0.14, 0.25],
-      ["G5", 0.28, 0.25],
-      ["C5", 0.48, 0.8],
-      ["G5", 0.48, 0.8],
-      ["C6", 0.48, 0.8],
-    ],
+    score: "C5 0 0.25, E5 0.14 0.25, G5 0.28 0.25, C5 0.48 0.8, G5 0.48 0.8, C6 0.48 0.8",
   },
   // One soft tick.
-  limit: { rmsDb: -24, notes: [["G4", 0, 0.11]] },
+  limit: { rmsDb: -24, score: "G4 0 0.11" },
 };
 
+function parseNote(text) {
+  const [name, startSec, durationSec] = text.split(" ");
+  return {
+    frequencyHz: NOTE_HZ[name],
+    startSec: Number(startSec),
+    durationSec: Number(durationSec),
+  };
+}
+
 /** Returns a mallet note, whose overtones decay faster than its fundamental. */
-function renderNote(noteName, durationSec) {
+function renderNote({ frequencyHz, durationSec }) {
   const partials = [
     [1, 1, durationSec * 0.6],
     [2, 0.3, durationSec * 0.35],
     [4, 0.1, 0.03],
   ];
-  return renderPartials({ frequencyHz: NOTE_HZ[noteName], partials, durationSec });
+  return renderPartials({ frequencyHz, partials, durationSec });
 }
 
-function renderTone({ notes, rmsDb }) {
-  const endSec = Math.max(...notes.map(([, startSec, durationSec]) => startSec + durationSec));
+function renderTone({ score, rmsDb }) {
+  const notes = score.split(", ").map(parseNote);
+  const endSec = Math.max(...notes.map((note) => note.startSec + note.durationSec));
   const samples = renderSignal(endSec, () => 0);
-  for (const [noteName, startSec, durationSec] of notes) {
-    mixInto(samples, renderNote(noteName, durationSec), startSec);
-  }
+  for (const note of notes) mixInto(samples, renderNote(note), note.startSec);
   return padOneShot(normalizeLevel(samples, rmsDb));
 }
 

@@ -8,33 +8,44 @@ const { fadeEdges, normalizeLevel, padOneShot } = require("./signal");
 
 const VOICE_RMS_DB = -18;
 
-const TRIM_START = "silence 1 0.005 -48d";
+// The release of the last phone, which extends into the closing pause.
+const RELEASE_SEC = 0.03;
+
+// Removes rumble, adds presence, and compresses, which lifts weak consonants.
 const SOX_EFFECTS = [
   "gain -6 highpass 90 equalizer 3000 1q 4 gain -n -3",
-  `${TRIM_START} reverse ${TRIM_START} reverse`,
-  "compand 0.002,0.06 6:-70,-70,-24,-24,0,-13 0 -20 0.004",
-]
-  .join(" ")
-  .split(" ");
+  "compand 0.002,0.05 6:-80,-80,-50,-43,-24,-21,0,-11 0 -30 0.004",
+].flatMap((effects) => effects.split(" "));
 
-function formatLexiconEntry([word, syllables]) {
-  const formattedSyllables = syllables.map(([phones, stress]) => `((${phones}) ${stress})`);
-  return `(lex.add.entry '("${word}" nil (${formattedSyllables.join(" ")})))`;
-}
-
-/** Writes `<clipId>.wav` to `outputDirectory` for every line, in one run of Festival. */
+/** Writes the audio (`.wav`) and the phone end times (`.lab`) of every line to `outputDirectory`. */
 function synthesizeLines(outputDirectory) {
   const script = [
     "(voice_cmu_us_slt_arctic_hts)",
     "(set! base_params hts_engine_params)",
-    ...Object.entries(PRONUNCIATIONS).map(formatLexiconEntry),
+    ...Object.entries(PRONUNCIATIONS).map(
+      ([word, syllables]) => `(lex.add.entry '("${word}" nil (${syllables})))`,
+    ),
     ...LINES.flatMap(({ clipId, text, rate }) => [
       `(set! hts_engine_params (append base_params '(("-r" ${rate}))))`,
-      `(utt.save.wave (utt.synth (Utterance Text "${text}")) "${clipId}.wav" 'riff)`,
+      `(set! utterance (utt.synth (Utterance Text "${text}")))`,
+      `(utt.save.wave utterance "${clipId}.wav" 'riff)`,
+      `(utt.save.segs utterance "${clipId}.lab")`,
     ]),
   ];
   fs.writeFileSync(path.join(outputDirectory, "lines.scm"), script.join("\n"));
   execFileSync("festival", ["--batch", "lines.scm"], { cwd: outputDirectory });
+}
+
+/**
+ * Returns the speech between the opening and the closing pause. The cut follows the phone times,
+ * because a level threshold would also remove weak consonants, such as the "th" of "three".
+ */
+function readSpeech(wavPath, labelPath) {
+  const labels = fs.readFileSync(labelPath, "utf8").trim().split("\n").slice(1);
+  const startSec = parseFloat(labels[0]);
+  const endSec = parseFloat(labels.at(-2)) + RELEASE_SEC;
+  const samples = readSamples(wavPath, [...SOX_EFFECTS, "trim", `${startSec}`, `=${endSec}`]);
+  return fadeEdges(samples, 0.005, RELEASE_SEC);
 }
 
 /** Writes every voice clip to `outputDirectory`, and returns the speechEndMs of each by clip id. */
@@ -45,7 +56,7 @@ function generateVoice(outputDirectory) {
     synthesizeLines(temporaryDirectory);
     for (const { clipId } of LINES) {
       const wavPath = path.join(temporaryDirectory, `${clipId}.wav`);
-      const speech = fadeEdges(readSamples(wavPath, SOX_EFFECTS), 0.003, 0.01);
+      const speech = readSpeech(wavPath, path.join(temporaryDirectory, `${clipId}.lab`));
       const { samples, endMs } = padOneShot(normalizeLevel(speech, VOICE_RMS_DB));
       writeWav(wavPath, samples);
       encodeMp3(wavPath, path.join(outputDirectory, `${clipId}.mp3`));

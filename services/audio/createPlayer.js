@@ -60,12 +60,12 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
     stop,
     hasFailed: () => hasFailed,
 
-    /** Creates the native player ahead of its first use. A failure recurs, and is reported, in `load`. */
+    /** Creates the native player ahead of its first use. */
     allocate() {
       try {
         allocateNativePlayer();
       } catch {
-        nativePlayer = null;
+        // `load` tries again, and reports the failure.
       }
     },
 

@@ -7,6 +7,7 @@ import { createPlayer } from "./createPlayer";
 export function createPlayerPool({ audioModule, sources, size }) {
   // Ordered from least to most recently used. `readyId` is the sound that is loaded and unplayed.
   const slots = Array.from({ length: size }, createSlot);
+  let currentPlayer = null;
 
   function createSlot() {
     const slot = { readyId: null, onError: null };
@@ -38,15 +39,15 @@ export function createPlayerPool({ audioModule, sources, size }) {
       const slot = acquireSlot(soundId);
       slot.readyId = null;
       slot.onError = onError;
+      currentPlayer = slot.player;
       if (slot.player.hasFailed()) onError?.();
       else slot.player.play();
     },
 
+    /** Stops the latest sound. Earlier ones are in their padding, and each native call has a cost. */
     stop() {
-      for (const slot of slots) {
-        slot.onError = null;
-        slot.player.stop();
-      }
+      for (const slot of slots) slot.onError = null;
+      currentPlayer?.stop();
     },
 
     setVolume(volume) {
