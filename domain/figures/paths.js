@@ -3,7 +3,7 @@ import { interpolatePose } from "./interpolation";
 import { projectPoint, solveSkeleton } from "./skeleton";
 import { addScaled } from "./vector";
 
-const FIST_VERTEX_COUNT = 8;
+const FIST_VERTEX_COUNT = 12;
 const ROPE_BULGE = 14;
 
 function formatPoint(point) {

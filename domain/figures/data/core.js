@@ -78,11 +78,11 @@ export const CORE_FIGURES = {
     dimmedLimbs: [],
     ...createHold(
       {
-        torso: { y: 0.6, pivotOffset: 38, tiltDeg: 72.6, headTiltDeg: -10 },
+        torso: { y: 0.6, pivotOffset: 38, tiltDeg: 73.9, headTiltDeg: -10 },
         nearArm: spreadLimb(0, 90),
         farArm: spreadLimb(122, 38),
-        nearLeg: spreadLimb(-75, -75, { footDeg: 90, footSpreadDeg: 0 }),
-        farLeg: spreadLimb(70, 70, { footDeg: 90, footSpreadDeg: 0 }),
+        nearLeg: spreadLimb(-76.4, -76.4, { footDeg: 90, footSpreadDeg: 0 }),
+        farLeg: spreadLimb(71.4, 71.4, { footDeg: 90, footSpreadDeg: 0 }),
       },
       { torso: { headTiltDeg: -14 }, farArm: spreadLimb(126, 39) },
     ),
