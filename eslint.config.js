@@ -1,14 +1,23 @@
 const js = require("@eslint/js");
+const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const reactNative = require("eslint-plugin-react-native");
-const { defineConfig, globalIgnores } = require("eslint/config");
 const globals = require("globals");
 
 const TEST_FILES = ["**/*.test.js", "test/**"];
 const TOOLING_FILES = ["dev/**", "e2e/**", "plugins/**", "scripts/**", "*.config.js"];
 
 // A layer may import only the layers after it.
-const LAYERS = ["screens", "components", "ui", "hooks", "context", "services", "domain"];
+const LAYERS = [
+  "navigation",
+  "screens",
+  "components",
+  "ui",
+  "hooks",
+  "context",
+  "services",
+  "domain",
+];
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./${layer}`,
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./${upperLayer}`),
@@ -43,6 +52,6 @@ module.exports = defineConfig([
       "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@expo/*", "@react*/*"] }],
     },
   },
-  { files: TOOLING_FILES, languageOptions: { globals: globals.node } },
+  { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.browser } } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

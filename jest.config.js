@@ -1,4 +1,5 @@
 const IGNORED_MODULE_PATHS = ["<rootDir>/dev/(dist|package.json)", "<rootDir>/dist"];
+const AUDIO_TRANSFORM = { "\\.(mp3|wav)$": "<rootDir>/test/assetTransformer.js" };
 
 function createNativeProject(platform) {
   return {
@@ -6,6 +7,7 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js"],
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
+    transform: AUDIO_TRANSFORM,
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   };
@@ -18,7 +20,7 @@ const nodeProject = {
   modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
   transform: {
     "\\.js$": "babel-jest",
-    "\\.(mp3|wav)$": "<rootDir>/test/assetTransformer.js",
+    ...AUDIO_TRANSFORM,
   },
 };
 

@@ -22,6 +22,8 @@ export const COLORS = {
   successSurface: "rgba(105, 219, 124, 0.16)",
   warning: "#fcc419",
   warningSurface: "rgba(252, 196, 25, 0.14)",
+  playerInset: "rgba(0, 0, 0, 0.22)",
+  playerControl: "rgba(255, 255, 255, 0.2)",
   transparent: "transparent",
 };
 

@@ -1,4 +1,5 @@
 import mitt from "mitt";
+import { getRoundCount } from "./phases";
 
 // Within this time of a phase's start, `goBack` moves to the previous phase instead of restarting.
 const GO_BACK_THRESHOLD_MS = 3000;
@@ -77,9 +78,17 @@ export function createSession({ phases, clock }) {
     transition(eventName, { state: "running", phaseIndex, remainingMs }, nowMs);
   }
 
-  /** Returns a command that first passes overdue deadlines, and is ignored outside a workout. */
+  function start() {
+    if (snapshot.state === "idle") enterPhase(0, "running", getNowMs());
+  }
+
+  /**
+   * Returns a command that starts an idle session and passes overdue deadlines before it applies,
+   * so that input during audio warm-up or a stall acts on the true position.
+   */
   function createCommand(applyCommand) {
     return () => {
+      start();
       const nowMs = getNowMs();
       advanceTo(nowMs);
       if (isInProgress()) applyCommand(nowMs);
@@ -91,16 +100,15 @@ export function createSession({ phases, clock }) {
     events,
     getSnapshot: () => snapshot,
 
-    /** `elapsedMs` excludes pauses, and is current as of the latest event. */
+    /** `elapsedSec` excludes pauses, and is current as of the latest event. */
     getResult: () => ({
-      elapsedMs,
+      elapsedSec: Math.floor(elapsedMs / 1000),
       doneRoundCount: doneRounds.size,
+      roundCount: getRoundCount(phases),
       skippedCount,
     }),
 
-    start() {
-      if (snapshot.state === "idle") enterPhase(0, "running", getNowMs());
-    },
+    start,
 
     pause: createCommand((nowMs) => {
       if (snapshot.state === "running")

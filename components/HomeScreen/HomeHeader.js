@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
+import { useServices } from "../../context/ServicesContext";
+import { useShowToast } from "../../context/ToastContext";
+import { useObservable } from "../../context/useObservable";
+import { Button } from "../../ui/Button";
+import { createStyles } from "../../ui/createStyles";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { Logo } from "../shared/Logo";
+
+export function HomeHeader({ onOpenHistory, onOpenSettings }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isPortrait } = useLayout();
+  const { userData } = useServices();
+  const showToast = useShowToast();
+  const hasSaveError = useObservable(userData.hasSaveError);
+
+  async function retrySave() {
+    await userData.synchronize();
+    if (userData.hasSaveError.getValue()) {
+      showToast({
+        icon: "warning",
+        tone: "warning",
+        title: t("storage.saveFailed"),
+        message: t("storage.retryFailedMessage"),
+      });
+    }
+  }
+
+  const retryButton = hasSaveError && (
+    <Button
+      variant="warning"
+      icon="warning"
+      label={t("storage.retry")}
+      onPress={retrySave}
+      style={isPortrait && styles.ownRow}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t("common.appName")} leading={<Logo />} hasControls>
+        {!isPortrait && retryButton}
+        <Button isIconOnly icon="stats-chart" label={t("history.title")} onPress={onOpenHistory} />
+        <Button isIconOnly icon="settings" label={t("settings.title")} onPress={onOpenSettings} />
+      </ScreenHeader>
+      {isPortrait && retryButton}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({ ownRow: { marginVertical: SPACING.sm } }));

@@ -1,0 +1,61 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { getTotalSec } from "../../domain/phases";
+import { usePhases } from "../../hooks/shared/usePhases";
+import { usePreset } from "../../hooks/shared/usePreset";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { IconTile } from "../../ui/IconTile";
+import { Row } from "../../ui/Row";
+import { formatDuration } from "../../utils/formatDuration";
+import { Dot } from "../shared/Dot";
+import { Timeline } from "../shared/Timeline";
+import { WorkoutCard } from "./WorkoutCard";
+
+export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, onOpenMenu }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { plan, isModified } = usePreset(presetId);
+  const phases = usePhases(plan);
+  const totalText = formatDuration(getTotalSec(phases));
+
+  return (
+    <WorkoutCard
+      plan={plan}
+      details={isModified ? [totalText, t("editor.modified")] : [totalText]}
+      style={styles.card}
+      onOpen={() => onOpen(presetId)}
+      onStart={onStart}
+      onOpenMenu={() => onOpenMenu(presetId)}
+    >
+      {(isFocused) => (
+        <>
+          <Row style={styles.iconRow}>
+            <IconTile name={plan.icon} tone={isFocused ? "focused" : "accent"} />
+            {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
+          </Row>
+          <View>
+            <AppText variant="label" numberOfLines={2}>
+              {plan.name}
+            </AppText>
+            <AppText variant="numeralMd">{totalText}</AppText>
+            <Timeline phases={phases} height={TIMELINE_HEIGHTS.sm} style={styles.timeline} />
+          </View>
+        </>
+      )}
+    </WorkoutCard>
+  );
+});
+
+const useStyles = createStyles((layout) => ({
+  card: { flex: 1, minHeight: layout.select(SIZES.presetCardHeight) },
+  iconRow: {
+    marginBottom: SPACING.xs,
+    justifyContent: layout.select({ tv: "space-between", phone: "flex-start" }),
+  },
+  timeline: { marginTop: SPACING.xs },
+}));

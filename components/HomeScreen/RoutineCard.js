@@ -1,0 +1,73 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { COLORS } from "../../constants/colors";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
+import { getTotalSec } from "../../domain/phases";
+import { createRoutinePlan } from "../../domain/routines";
+import { usePhases } from "../../hooks/shared/usePhases";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Row } from "../../ui/Row";
+import { formatDuration } from "../../utils/formatDuration";
+import { PictogramStrip } from "../shared/PictogramStrip";
+import { WorkoutCard } from "./WorkoutCard";
+
+const SLOT_COUNTS = { tv: 4, phone: 3 };
+const MAX_SINGLE_LINE_NAME_LENGTH = 21;
+
+export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart, onOpenMenu }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const layout = useLayout();
+  const totalText = formatDuration(getTotalSec(usePhases(routine)));
+  const countText = t("common.exerciseCount", { count: routine.exerciseIds.length });
+  const nameVariant = routine.name.length > MAX_SINGLE_LINE_NAME_LENGTH ? "captionBold" : "label";
+
+  return (
+    <WorkoutCard
+      plan={createRoutinePlan(routine)}
+      details={[totalText, countText]}
+      style={styles.card}
+      onOpen={() => onOpen(routine.id)}
+      onStart={onStart}
+      onOpenMenu={() => onOpenMenu(routine)}
+    >
+      {(isFocused) => (
+        <>
+          <PictogramStrip
+            exerciseIds={routine.exerciseIds}
+            slotCount={layout.select(SLOT_COUNTS)}
+            color={isFocused ? COLORS.text : COLORS.accent}
+          />
+          <AppText variant={nameVariant} numberOfLines={2}>
+            {routine.name}
+          </AppText>
+          <Row gap={SPACING.sm} style={styles.totals}>
+            <AppText variant="numeralSm">{totalText}</AppText>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              color={isFocused ? COLORS.text : COLORS.textSecondary}
+              style={styles.count}
+            >
+              {countText}
+            </AppText>
+          </Row>
+        </>
+      )}
+    </WorkoutCard>
+  );
+});
+
+const useStyles = createStyles((layout) => ({
+  card: {
+    width: SIZES.routineCard.width,
+    height: SIZES.routineCard.height * layout.fontScale,
+    marginVertical: SPACING.sm,
+    marginLeft: SPACING.md,
+  },
+  totals: { alignItems: "baseline" },
+  count: { flexShrink: 1 },
+}));

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
+import { createStyles } from "../../ui/createStyles";
+
+/** Arranges the Player's parts in one column in portrait, and beside the dial otherwise. */
+export function PlayerLayout({ stats, dial, featured, following, timeline, controls }) {
+  const styles = useStyles();
+  const { isTV, isPortrait } = useLayout();
+
+  if (isPortrait) {
+    return (
+      <View style={styles.column}>
+        {stats}
+        <View style={styles.portraitDial}>{dial}</View>
+        <View style={styles.portraitFeatured}>{featured}</View>
+        {following}
+        {timeline}
+        {controls}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.column}>
+      <View style={styles.row}>
+        <View style={styles.sideDial}>{dial}</View>
+        <View style={styles.column}>
+          {stats}
+          {featured}
+          {following}
+          {!isTV && controls}
+        </View>
+      </View>
+      {timeline}
+      {isTV && controls}
+    </View>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  column: { flex: 1, gap: layout.isPortrait ? SPACING.md : SPACING.xs + SPACING.xxs },
+  row: {
+    flex: 1,
+    flexDirection: "row",
+    gap: layout.select({ tv: SPACING.xxl, phone: SPACING.xl }),
+  },
+  sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "44%" }) },
+  portraitDial: { flex: 5 },
+  portraitFeatured: { flex: 2 },
+}));

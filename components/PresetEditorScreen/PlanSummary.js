@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS, PHASE_COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { TIMELINE_HEIGHTS } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { TEXT_VARIANTS } from "../../constants/typography";
+import { useLayout } from "../../context/LayoutContext";
+import { getTotalSec, getTotalSecByKind } from "../../domain/phases";
+import { usePhases } from "../../hooks/shared/usePhases";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Row } from "../../ui/Row";
+import { formatDuration } from "../../utils/formatDuration";
+import { Dot } from "../shared/Dot";
+import { PictogramStrip } from "../shared/PictogramStrip";
+import { Timeline } from "../shared/Timeline";
+
+const MAX_FULL_SIZE_TOTAL_LENGTH = 5;
+const PICTOGRAM_SLOT_COUNT = 7;
+
+/** The live total, timeline and time per phase kind of `plan`. */
+export function PlanSummary({ plan }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const layout = useLayout();
+  const phases = usePhases(plan);
+  const totalText = formatDuration(getTotalSec(phases));
+  const totalVariant = layout.isPhoneLandscape ? "numeralLg" : "numeralXl";
+  const shrinkRatio = Math.min(1, MAX_FULL_SIZE_TOTAL_LENGTH / totalText.length);
+  const totalFontSize = layout.select(TEXT_VARIANTS[totalVariant]) * layout.scale * shrinkRatio;
+
+  return (
+    <View style={styles.panel}>
+      <View>
+        <AppText variant="overline" align="center" color={COLORS.textSecondary}>
+          {t("editor.totalTime")}
+        </AppText>
+        <AppText testID="total-time" variant={totalVariant} align="center" fontSize={totalFontSize}>
+          {totalText}
+        </AppText>
+      </View>
+      <Timeline
+        phases={phases}
+        height={layout.isTV ? TIMELINE_HEIGHTS.xl : TIMELINE_HEIGHTS.lg}
+        style={styles.timeline}
+      />
+      <Row style={styles.legend}>
+        {Object.entries(getTotalSecByKind(phases)).map(([kind, totalSec]) => (
+          <Row key={kind} gap={SPACING.xs}>
+            <Dot color={PHASE_COLORS[kind].segment} />
+            <AppText variant="caption">{`${t(`phases.${kind}`)} ${formatDuration(totalSec)}`}</AppText>
+          </Row>
+        ))}
+      </Row>
+      {layout.isTV && plan.exerciseIds.length > 0 && (
+        <PictogramStrip exerciseIds={plan.exerciseIds} slotCount={PICTOGRAM_SLOT_COUNT} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  panel: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: layout.select({ tv: SPACING.lg, portrait: SPACING.md, landscape: SPACING.sm }),
+    padding: layout.select({ tv: SPACING.xl, portrait: SPACING.lg, landscape: SPACING.md }),
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.surfaceInset,
+  },
+  timeline: { alignSelf: "stretch" },
+  legend: { flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.xxs },
+}));

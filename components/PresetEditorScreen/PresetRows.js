@@ -1,0 +1,141 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS, PHASE_COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
+import { getExercise } from "../../domain/exercises";
+import { useValueControl } from "../../hooks/shared/useValueControl";
+import { Adjustable } from "../../ui/Adjustable";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Focusable } from "../../ui/Focusable";
+import { Icon } from "../../ui/Icon";
+import { Stepper } from "../../ui/Stepper";
+
+const MARKER_COLORS = {
+  workSec: PHASE_COLORS.work.segment,
+  restSec: PHASE_COLORS.rest.segment,
+  rounds: COLORS.textSecondary,
+  recoverySec: PHASE_COLORS.recovery.segment,
+};
+
+function RowTitle({ label, markerColor }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.marker, { backgroundColor: markerColor }]} />
+      <AppText variant="label" style={styles.title}>
+        {label}
+      </AppText>
+    </>
+  );
+}
+
+function ValueRow({ onLongPress, ...valueProps }) {
+  const styles = useStyles();
+  const { field } = valueProps;
+  const control = useValueControl(valueProps);
+
+  return (
+    <Adjustable
+      focusId={field}
+      containerStyle={styles.slot}
+      style={styles.row}
+      onLongPress={onLongPress}
+      {...control}
+    >
+      {(isFocused) => (
+        <>
+          <RowTitle label={control.label} markerColor={MARKER_COLORS[field]} />
+          <Stepper isFocused={isFocused} {...control} />
+        </>
+      )}
+    </Adjustable>
+  );
+}
+
+function ExercisesRow({ exerciseIds, ...focusableProps }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = t("fields.exercises");
+  const names = exerciseIds.map((exerciseId) => getExercise(exerciseId).name).join(", ");
+
+  return (
+    <Focusable
+      focusId="exercises"
+      label={`${label}, ${names}`}
+      style={[styles.row, styles.slot]}
+      {...focusableProps}
+    >
+      {(isFocused) => (
+        <>
+          <RowTitle label={label} markerColor={COLORS.accent} />
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            align="right"
+            color={isFocused ? COLORS.text : COLORS.textSecondary}
+            style={styles.names}
+          >
+            {names}
+          </AppText>
+          <Icon name="chevron-forward" />
+        </>
+      )}
+    </Focusable>
+  );
+}
+
+/** The adjustable rows of a preset. Holding OK on any of them restores the original values. */
+export function PresetRows({ editor }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { preset, plan } = editor;
+  const onLongPress = useLayout().isTV ? editor.restorePreset : undefined;
+
+  return (
+    <>
+      {preset.fields.map((field) => (
+        <ValueRow
+          key={field}
+          field={field}
+          label={t(preset.type === "emom" ? "fields.minutes" : `fields.${field}`)}
+          value={plan.values[field]}
+          onStep={(stepCount) => editor.stepField(field, stepCount)}
+          onLongPress={onLongPress}
+        />
+      ))}
+      {preset.hasEditableExercises && (
+        <ExercisesRow
+          exerciseIds={plan.exerciseIds}
+          onPress={editor.openPicker}
+          onLongPress={onLongPress}
+        />
+      )}
+      {preset.type === "emom" && (
+        <AppText color={COLORS.textSecondary} style={styles.note}>
+          {t("editor.emomNote")}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  slot: { flexGrow: 1, minHeight: SIZES.rowHeight.min, maxHeight: SIZES.rowHeight.max },
+  row: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: layout.select({ tv: SPACING.lg, phone: SPACING.sm }),
+    backgroundColor: COLORS.surface,
+  },
+  marker: { width: SIZES.markerWidth, height: SIZES.markerHeight, borderRadius: RADII.xs },
+  title: { flexGrow: 1 },
+  names: { flexShrink: 1 },
+  note: { padding: SPACING.lg },
+}));

@@ -1,0 +1,110 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { ICON_SIZES, SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
+import { FOCUS_IDS, STEPS } from "../../hooks/RoutineBuilderScreen/steps";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Focusable } from "../../ui/Focusable";
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/Row";
+
+function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
+  const styles = useStyles();
+  const { isTV } = useLayout();
+  const color = isCurrent || isFocused ? COLORS.text : COLORS.textSecondary;
+
+  return (
+    <>
+      <View style={[styles.marker, isCurrent && styles.currentMarker]}>
+        {isPassed ? (
+          <Icon name="checkmark" size={ICON_SIZES.xs} />
+        ) : (
+          <AppText variant="captionBold" color={isCurrent ? COLORS.onAccent : COLORS.text}>
+            {number}
+          </AppText>
+        )}
+      </View>
+      {isTV && (
+        <AppText variant="captionBold" color={color}>
+          {label}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** The six steps. They open a step when editing, and by touch; otherwise they show progress. */
+export function StepTabs({ builder, onKey }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isInteractive = !useLayout().isTV || builder.isEditing;
+  const currentIndex = STEPS.indexOf(builder.step);
+
+  function renderStep(step, index) {
+    const label = t(`fields.${step}`);
+    const isCurrent = index === currentIndex;
+    const labelProps = {
+      number: index + 1,
+      label,
+      isCurrent,
+      isPassed: !builder.isEditing && index < currentIndex,
+    };
+    if (!isInteractive)
+      return (
+        <View key={step} style={styles.tab}>
+          <StepLabel {...labelProps} />
+        </View>
+      );
+
+    return (
+      <Focusable
+        key={step}
+        focusId={FOCUS_IDS.getStepTab(step)}
+        role="tab"
+        label={label}
+        aria-selected={isCurrent}
+        radius={RADII.pill}
+        style={styles.tab}
+        onPress={() => builder.openStep(step)}
+        onKey={onKey}
+      >
+        {(isFocused) => <StepLabel isFocused={isFocused} {...labelProps} />}
+      </Focusable>
+    );
+  }
+
+  return (
+    <Row gap={0} role={isInteractive ? "tablist" : undefined} style={styles.tabs}>
+      {STEPS.map(renderStep)}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((layout) => {
+  const markerSide = layout.select(SIZES.stepMarker);
+  return {
+    tabs: { justifyContent: "space-between", gap: layout.select({ tv: SPACING.xs, phone: 0 }) },
+    tab: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: SPACING.xs + SPACING.xxs,
+      minWidth: SIZES.touchTarget,
+      height: layout.select({ tv: SIZES.tvTab, phone: SIZES.touchTarget }),
+      paddingHorizontal: layout.select({ tv: SPACING.sm, phone: 0 }),
+    },
+    marker: {
+      width: markerSide,
+      height: markerSide,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: RADII.pill,
+      backgroundColor: COLORS.control,
+    },
+    currentMarker: { backgroundColor: COLORS.accent },
+  };
+});

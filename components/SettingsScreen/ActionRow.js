@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { Focusable } from "../../ui/Focusable";
+import { Icon } from "../../ui/Icon";
+import { SettingTitle } from "./SettingTitle";
+import { useRowStyles } from "./useRowStyles";
+
+export function ActionRow({ name, isDanger = false, onPress }) {
+  const rowStyles = useRowStyles();
+  const { t } = useTranslation();
+
+  return (
+    <Focusable
+      focusId={name}
+      label={t(`settings.${name}.title`)}
+      style={rowStyles.row}
+      onPress={onPress}
+    >
+      {(isFocused) => (
+        <SettingTitle name={name} isFocused={isFocused} isDanger={isDanger}>
+          {!isDanger && <Icon name="chevron-forward" />}
+        </SettingTitle>
+      )}
+    </Focusable>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { TILE_SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { useFocusScope } from "../../context/FocusScopeContext";
+import { useObservable } from "../../context/useObservable";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { IconTile } from "../../ui/IconTile";
+import { SETTING_ICONS } from "./settingIcons";
+
+/** Describes the focused row on a TV. */
+export function SettingHelp() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const scope = useFocusScope();
+  const name = useObservable(scope.focusedId, (focusedId) => focusedId ?? scope.getTargetId());
+
+  return (
+    <View style={styles.help}>
+      <IconTile name={SETTING_ICONS[name]} size={TILE_SIZES.xl} />
+      <AppText variant="heading">{t(`settings.${name}.title`)}</AppText>
+      <AppText color={COLORS.textSecondary}>{t(`settings.${name}.description`)}</AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({ help: { gap: SPACING.md } }));

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { TILE_SIZES } from "../../constants/sizes";
+import { useLayout } from "../../context/LayoutContext";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { IconTile } from "../../ui/IconTile";
+import { Row } from "../../ui/Row";
+import { SETTING_ICONS } from "./settingIcons";
+
+/** A row's icon and title. A phone has no help panel, so it shows the description here. */
+export function SettingTitle({ name, isFocused, isDanger = false, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isTV, isPortrait } = useLayout();
+  const tone = isDanger ? "danger" : "accent";
+
+  return (
+    <Row style={!isPortrait && styles.fill}>
+      <IconTile
+        name={SETTING_ICONS[name]}
+        size={TILE_SIZES.sm}
+        tone={isFocused ? "focused" : tone}
+      />
+      <View style={styles.fill}>
+        <AppText variant="label" color={isDanger && !isFocused ? COLORS.danger : COLORS.text}>
+          {t(`settings.${name}.title`)}
+        </AppText>
+        {!isTV && (
+          <AppText variant="caption" color={COLORS.textSecondary}>
+            {t(`settings.${name}.description`)}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({ fill: { flex: 1 } }));

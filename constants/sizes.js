@@ -1,0 +1,57 @@
+/* Sizes are in design units: dp on a phone, and 1/960 of the width on a TV. */
+
+export const TV_DESIGN_SIZE = { width: 960, height: 540 };
+
+export const FOCUS_OUTLINE = { width: 3, offset: 3 };
+
+export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 30, xl: 40 };
+
+export const TILE_SIZES = { sm: 36, md: 40, lg: 56, xl: 72 };
+
+export const PICTOGRAM_SIZES = { sm: 40, md: 48, lg: 76, xl: 96 };
+
+export const TIMELINE_HEIGHTS = { sm: 5, md: 10, lg: 16, xl: 40 };
+
+export const SIZES = {
+  hairline: 1,
+  border: 2,
+  dot: 12,
+  badge: 26,
+  stepMarker: { tv: 24, phone: 34 },
+  markerWidth: 6,
+  markerHeight: 28,
+  touchTarget: 48,
+  tvControl: 44,
+  tvTab: 36,
+  tvOptionHeight: 32,
+  hintRow: 24,
+  logo: 34,
+  rowHeight: { min: 56, max: 76 },
+  startButtonHeight: 54,
+  exerciseRowHeight: 50,
+  settingsRowHeight: 46,
+  settingsValueWidth: 44,
+  sliderTrack: 8,
+  sliderThumb: 22,
+  stepperValueWidth: 72,
+  stepperLargeValueWidth: { tv: 300, phone: 170 },
+  sidePanelWidth: 270,
+  aboutTermWidth: 130,
+  weekPanelWidth: { tv: 320, landscape: "40%" },
+  chartBarWidth: 22,
+  sidePanelOffset: 100,
+  dialogWidth: 460,
+  toastWidth: 520,
+  resultsWidth: 690,
+  resultActionsWidth: 360,
+  tallScreenHeight: 720,
+  presetCardHeight: { tv: 166, phone: 140 },
+  presetColumnMinWidth: 156,
+  routineCard: { width: 216, height: 134, newWidth: 134 },
+  exerciseTileHeight: { tv: 144, phone: 128 },
+  exerciseColumnMinWidth: 118,
+  wordWheel: { width: 200, rowHeight: 34 },
+  weekPanelHeight: 260,
+  playerButton: { sm: 56, lg: 72 },
+  playerRing: 432,
+};

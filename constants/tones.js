@@ -1,0 +1,10 @@
+import { COLORS } from "./colors";
+
+/** The foreground and tint of icon tiles, badges and toasts. */
+export const TONES = {
+  accent: { color: COLORS.accent, backgroundColor: COLORS.surfaceRaised },
+  focused: { color: COLORS.text, backgroundColor: COLORS.surfaceInset },
+  success: { color: COLORS.success, backgroundColor: COLORS.successSurface },
+  warning: { color: COLORS.warning, backgroundColor: COLORS.warningSurface },
+  danger: { color: COLORS.danger, backgroundColor: COLORS.dangerSurface },
+};

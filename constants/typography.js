@@ -1,0 +1,32 @@
+export const FONT_ASSETS = {
+  "Barlow-Medium": require("../assets/fonts/Barlow_500Medium.ttf"),
+  "Barlow-Bold": require("../assets/fonts/Barlow_700Bold.ttf"),
+  "BarlowCondensed-Bold": require("../assets/fonts/BarlowCondensed_700Bold.ttf"),
+};
+
+export const MAX_FONT_SCALE = 1.3;
+
+// Barlow's ascent plus descent. Android clips glyphs in a shorter line.
+export const LINE_HEIGHT_RATIO = 1.2;
+
+const REGULAR = { fontFamily: "Barlow-Medium" };
+const BOLD = { fontFamily: "Barlow-Bold" };
+const OVERLINE = { ...BOLD, letterSpacing: 1.2, textTransform: "uppercase" };
+const NUMERAL = { fontFamily: "BarlowCondensed-Bold", fontVariant: ["tabular-nums"] };
+
+/** Each text variant's font, and its size on a TV and on a phone. */
+export const TEXT_VARIANTS = {
+  overline: { font: OVERLINE, tv: 14, phone: 12 },
+  caption: { font: REGULAR, tv: 15, phone: 14 },
+  captionBold: { font: BOLD, tv: 14, phone: 14 },
+  body: { font: REGULAR, tv: 18, phone: 16, lineHeightRatio: 1.35 },
+  bodyBold: { font: BOLD, tv: 16, phone: 15 },
+  label: { font: BOLD, tv: 18, phone: 17 },
+  heading: { font: BOLD, tv: 23, phone: 20 },
+  title: { font: BOLD, tv: 30, phone: 26 },
+  display: { font: BOLD, tv: 42, phone: 30 },
+  numeralSm: { font: NUMERAL, tv: 28, phone: 26 },
+  numeralMd: { font: NUMERAL, tv: 36, phone: 32 },
+  numeralLg: { font: NUMERAL, tv: 64, phone: 40 },
+  numeralXl: { font: NUMERAL, tv: 136, phone: 72 },
+};

@@ -1,0 +1,48 @@
+import { createContext, useContext, useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import { TV_DESIGN_SIZE } from "../constants/sizes";
+import { MAX_FONT_SCALE } from "../constants/typography";
+import { clamp } from "../utils/clamp";
+import { useServices } from "./ServicesContext";
+
+// A tablet shows the phone layout enlarged until its shorter side is this many design units.
+const TABLET_SHORT_SIDE = 560;
+const MAX_TABLET_SCALE = 1.6;
+
+const LayoutContext = createContext(null);
+
+function createLayout(isTV, windowWidth, windowHeight, fontScale) {
+  const scale = isTV
+    ? Math.min(windowWidth / TV_DESIGN_SIZE.width, windowHeight / TV_DESIGN_SIZE.height)
+    : clamp(Math.min(windowWidth, windowHeight) / TABLET_SHORT_SIDE, 1, MAX_TABLET_SCALE);
+  const isPortrait = !isTV && windowHeight > windowWidth;
+  const phoneVariant = isPortrait ? "portrait" : "landscape";
+
+  return {
+    isTV,
+    isPortrait,
+    isPhoneLandscape: !isTV && !isPortrait,
+    /** Multiplies design units into pixels. */
+    scale,
+    /** The factor by which the system's text size enlarges text. */
+    fontScale: isTV ? 1 : clamp(fontScale, 1, MAX_FONT_SCALE),
+    width: windowWidth / scale,
+    height: windowHeight / scale,
+    /** Picks from { tv, portrait, landscape }; `phone` stands for both orientations. */
+    select: (options) => (isTV ? options.tv : (options[phoneVariant] ?? options.phone)),
+  };
+}
+
+export function LayoutProvider({ children }) {
+  const { isTV } = useServices();
+  const { width, height, fontScale } = useWindowDimensions();
+  const layout = useMemo(
+    () => createLayout(isTV, width, height, fontScale),
+    [isTV, width, height, fontScale],
+  );
+  return <LayoutContext value={layout}>{children}</LayoutContext>;
+}
+
+export function useLayout() {
+  return useContext(LayoutContext);
+}

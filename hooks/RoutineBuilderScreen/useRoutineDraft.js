@@ -1,0 +1,37 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "../../context/ServicesContext";
+import { useRoutines } from "../../context/userData";
+import { createDraft, hasDraftChanged } from "../../domain/routineDraft";
+import { generateName, saveRoutine } from "../../domain/routines";
+import { useLatestCallback } from "../shared/useLatestCallback";
+
+/** Holds the unsaved copy of routine `routineId`, or of a new routine when that is null. */
+export function useRoutineDraft(routineId, onRoutineDeleted) {
+  const { t } = useTranslation();
+  const { userData, createId } = useServices();
+  const savedRoutine = useRoutines((routines) => routines.find(({ id }) => id === routineId));
+  const [initialDraft] = useState(() => {
+    const formatName = (number) => t("builder.generatedName", { number });
+    return (
+      savedRoutine ??
+      createDraft(createId(), generateName(userData.routines.getValue(), formatName))
+    );
+  });
+  const [draft, updateDraft] = useState(initialDraft);
+
+  const isDeleted = routineId !== null && !savedRoutine;
+  const handleDeleted = useLatestCallback(onRoutineDeleted);
+  useEffect(() => {
+    if (isDeleted) handleDeleted();
+  }, [isDeleted, handleDeleted]);
+
+  /** Returns the routine as stored, whose name may have gained a suffix. */
+  function saveDraft() {
+    const timestamp = new Date().toISOString();
+    userData.routines.update((routines) => saveRoutine(routines, draft, timestamp));
+    return userData.routines.getValue().find(({ id }) => id === draft.id);
+  }
+
+  return { draft, updateDraft, hasChanges: hasDraftChanged(draft, initialDraft), saveDraft };
+}

@@ -1,0 +1,11 @@
+import { createInstance } from "i18next";
+import en from "./locales/en.json";
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,62 @@
+import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { ErrorBoundary } from "react-error-boundary";
+import { useReducedMotion } from "react-native-reanimated";
+import { COLORS } from "../constants/colors";
+import { DURATIONS_MS } from "../constants/durations";
+import { useServices } from "../context/ServicesContext";
+import { AboutScreen } from "../screens/AboutScreen";
+import { CompleteScreen } from "../screens/CompleteScreen";
+import { ErrorScreen } from "../screens/ErrorScreen";
+import { HistoryScreen } from "../screens/HistoryScreen";
+import { HomeScreen } from "../screens/HomeScreen";
+import { PlayerScreen } from "../screens/PlayerScreen";
+import { PresetEditorScreen } from "../screens/PresetEditorScreen";
+import { RoutineBuilderScreen } from "../screens/RoutineBuilderScreen";
+import { SettingsScreen } from "../screens/SettingsScreen";
+import { createTVStackNavigator } from "./createTVStackNavigator";
+
+const NativeStack = createNativeStackNavigator();
+const TVStack = createTVStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.backgroundBottom },
+};
+
+// On these screens Back does not simply pop, and the iOS edge swipe would.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+function renderScreenLayout({ navigation, children }) {
+  return (
+    <ErrorBoundary fallback={<ErrorScreen navigation={navigation} />}>{children}</ErrorBoundary>
+  );
+}
+
+export function AppNavigator({ onReady }) {
+  const Stack = useServices().isAppleTV ? TVStack : NativeStack;
+  const screenOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? "none" : "fade",
+    animationDuration: DURATIONS_MS.screenFade,
+  };
+
+  return (
+    <NavigationContainer theme={THEME} onReady={onReady}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="PresetEditor" component={PresetEditorScreen} />
+        <Stack.Screen
+          name="RoutineBuilder"
+          component={RoutineBuilderScreen}
+          options={NO_SWIPE_BACK}
+        />
+        <Stack.Screen name="Player" component={PlayerScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Complete" component={CompleteScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

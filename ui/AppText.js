@@ -1,0 +1,38 @@
+import { Text } from "react-native";
+import { COLORS } from "../constants/colors";
+import { LINE_HEIGHT_RATIO, MAX_FONT_SCALE, TEXT_VARIANTS } from "../constants/typography";
+import { useLayout } from "../context/LayoutContext";
+import { createStyles } from "./createStyles";
+
+/** All text of the app. `fontSize`, in pixels, overrides the variant's size to fit a container. */
+export function AppText({
+  variant = "body",
+  color = COLORS.text,
+  align,
+  fontSize,
+  style,
+  ...textProps
+}) {
+  const styles = useStyles();
+  const { isTV } = useLayout();
+  const fittedSize = fontSize && { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
+  const isAlreadyLarge = isTV || variant.startsWith("numeral") || fontSize !== undefined;
+
+  return (
+    <Text
+      allowFontScaling={!isAlreadyLarge}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles[variant], { color, textAlign: align }, fittedSize, style]}
+      {...textProps}
+    />
+  );
+}
+
+const useStyles = createStyles((layout) => {
+  const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
+    const fontSize = layout.select(variant);
+    const lineHeight = fontSize * (variant.lineHeightRatio ?? LINE_HEIGHT_RATIO);
+    return [name, { ...variant.font, fontSize, lineHeight, includeFontPadding: false }];
+  });
+  return Object.fromEntries(entries);
+});

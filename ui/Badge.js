@@ -1,0 +1,23 @@
+import { View } from "react-native";
+import { RADII } from "../constants/radii";
+import { SPACING } from "../constants/spacing";
+import { TONES } from "../constants/tones";
+import { AppText } from "./AppText";
+import { createStyles } from "./createStyles";
+
+export function Badge({ label, tone = "accent" }) {
+  const styles = useStyles();
+  const { color, backgroundColor } = TONES[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <AppText variant="captionBold" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  badge: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.pill },
+}));

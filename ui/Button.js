@@ -1,0 +1,93 @@
+import { COLORS } from "../constants/colors";
+import { OPACITIES } from "../constants/opacities";
+import { RADII } from "../constants/radii";
+import { ICON_SIZES, SIZES } from "../constants/sizes";
+import { SPACING } from "../constants/spacing";
+import { useLayout } from "../context/LayoutContext";
+import { AppText } from "./AppText";
+import { createStyles } from "./createStyles";
+import { Focusable } from "./Focusable";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+
+const SOLID_ACCENT = { color: COLORS.onAccent, backgroundColor: COLORS.accent };
+const TINTED_ACCENT = { color: COLORS.accent, backgroundColor: COLORS.surfaceRaised };
+const FOCUSED = { color: COLORS.text, backgroundColor: COLORS.surfaceFocused };
+
+// On a TV the focused control is the brightest, so a primary button is solid only while focused.
+const APPEARANCES = {
+  primary: { tv: TINTED_ACCENT, phone: SOLID_ACCENT, focused: SOLID_ACCENT },
+  secondary: { base: { color: COLORS.text, backgroundColor: COLORS.control }, focused: FOCUSED },
+  danger: {
+    base: { color: COLORS.danger, backgroundColor: COLORS.dangerSurface },
+    focused: { color: COLORS.onAccent, backgroundColor: COLORS.danger },
+  },
+  warning: {
+    base: { color: COLORS.warning, backgroundColor: COLORS.warningSurface },
+    focused: { color: COLORS.onAccent, backgroundColor: COLORS.warning },
+  },
+};
+
+/** A pill button, or a round one with `isIconOnly`. It stays focusable while disabled. */
+export function Button({
+  label,
+  icon,
+  variant = "secondary",
+  isIconOnly = false,
+  isDisabled = false,
+  focusId = label,
+  style,
+  onPress,
+  ...focusableProps
+}) {
+  const styles = useStyles();
+  const layout = useLayout();
+  const appearance = APPEARANCES[variant];
+  const base = appearance.base ?? layout.select(appearance);
+
+  return (
+    <Focusable
+      focusId={focusId}
+      label={label}
+      radius={RADII.pill}
+      aria-disabled={isDisabled}
+      onPress={isDisabled ? undefined : onPress}
+      style={[
+        styles.button,
+        !isIconOnly && styles.labelled,
+        { backgroundColor: base.backgroundColor },
+        style,
+      ]}
+      focusedStyle={{ backgroundColor: appearance.focused.backgroundColor }}
+      {...focusableProps}
+    >
+      {(isFocused) => {
+        const { color } = isFocused ? appearance.focused : base;
+        return (
+          <Row gap={SPACING.sm} style={[styles.content, isDisabled && styles.disabled]}>
+            {icon && (
+              <Icon name={icon} size={isIconOnly ? ICON_SIZES.md : ICON_SIZES.sm} color={color} />
+            )}
+            {!isIconOnly && (
+              <AppText variant="label" color={color} numberOfLines={1} style={styles.content}>
+                {label}
+              </AppText>
+            )}
+          </Row>
+        );
+      }}
+    </Focusable>
+  );
+}
+
+const useStyles = createStyles((layout) => {
+  const side = layout.select({ tv: SIZES.tvControl, phone: SIZES.touchTarget });
+  return {
+    button: { minWidth: side, minHeight: side, alignItems: "center", justifyContent: "center" },
+    labelled: {
+      paddingHorizontal: layout.select({ tv: SPACING.xl, phone: SPACING.lg + SPACING.xs }),
+    },
+    content: { flexShrink: 1 },
+    disabled: { opacity: OPACITIES.disabled },
+  };
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { Dialog } from "./Dialog";
+
+/** Asks before a destructive action, with focus on the button that cancels. */
+export function ConfirmDialog({
+  icon = "trash",
+  cancelLabel,
+  confirmLabel,
+  onCancel,
+  onConfirm,
+  ...dialogProps
+}) {
+  const { t } = useTranslation();
+  const actions = [
+    { label: cancelLabel ?? t("common.cancel"), onPress: onCancel },
+    { label: confirmLabel, variant: "danger", onPress: onConfirm },
+  ];
+  return (
+    <Dialog icon={icon} tone="danger" actions={actions} onDismiss={onCancel} {...dialogProps} />
+  );
+}

@@ -1,0 +1,109 @@
+import { useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import { COLORS } from "../constants/colors";
+import { DURATIONS_MS } from "../constants/durations";
+import { OPACITIES } from "../constants/opacities";
+import { RADII } from "../constants/radii";
+import { FOCUS_OUTLINE } from "../constants/sizes";
+import { useFocusScope } from "../context/FocusScopeContext";
+import { useLayout } from "../context/LayoutContext";
+import { useServices } from "../context/ServicesContext";
+import { useObservable } from "../context/useObservable";
+import { useRemoteKeys } from "../hooks/shared/useRemoteKeys";
+import { createStyles } from "./createStyles";
+
+const OUTLINE_EXTENT = FOCUS_OUTLINE.width + FOCUS_OUTLINE.offset;
+const FOCUSED_STYLE = { backgroundColor: COLORS.surfaceFocused };
+const NO_PARALLAX = { enabled: false };
+
+/**
+ * The one control primitive, for remote and touch. `focusId` is unique within the screen or dialog,
+ * `children` is a function of `isFocused`, and `onKey` receives remote keys while focused.
+ * `accessibilityHandlers` maps further accessibility action names to their handlers.
+ */
+export function Focusable({
+  focusId,
+  label,
+  role = "button",
+  radius = RADII.lg,
+  hasOutline = true,
+  style,
+  focusedStyle = FOCUSED_STYLE,
+  onPress,
+  onLongPress,
+  onFocus,
+  onKey,
+  accessibilityHandlers,
+  children,
+  ...pressableProps
+}) {
+  const styles = useStyles();
+  const { isTV, scale } = useLayout();
+  const { focusEngine } = useServices();
+  const scope = useFocusScope();
+  const viewRef = useRef(null);
+  const isFocused = useObservable(scope.focusedId, (focusedId) => isTV && focusedId === focusId);
+
+  useLayoutEffect(() => scope.registerView(focusId, viewRef.current), [scope, focusId]);
+  useRemoteKeys({ isEnabled: isFocused, onKey });
+
+  // A press can arrive twice, or after a dialog or another screen has taken over.
+  function handlePress() {
+    if (scope.isActive()) onPress?.();
+  }
+
+  // Pressable does not cancel its long-press timeout on blur.
+  function handleLongPress() {
+    if (isTV ? isFocused : scope.isActive()) onLongPress();
+  }
+
+  function handleFocus() {
+    if (scope.handleNativeFocus(focusId)) onFocus?.();
+  }
+
+  // With TalkBack on Android TV, OK sends the "activate" action and no press.
+  const actions = {
+    ...(onPress && { activate: handlePress }),
+    ...(onLongPress && { longpress: onLongPress }),
+    ...accessibilityHandlers,
+  };
+
+  return (
+    <focusEngine.Pressable
+      ref={viewRef}
+      role={role}
+      aria-label={label}
+      accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
+      onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+      delayLongPress={DURATIONS_MS.longPress}
+      onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
+      onFocus={handleFocus}
+      scrollSnapAlign="center"
+      tvParallaxProperties={NO_PARALLAX}
+      style={({ pressed }) => [
+        { borderRadius: radius * scale },
+        style,
+        isFocused && focusedStyle,
+        pressed && onPress && hasOutline && styles.pressed,
+      ]}
+      {...pressableProps}
+    >
+      {children?.(isFocused)}
+      {isFocused && hasOutline && (
+        <View style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]} />
+      )}
+    </focusEngine.Pressable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  pressed: { opacity: OPACITIES.pressed },
+  outline: {
+    position: "absolute",
+    inset: -OUTLINE_EXTENT,
+    borderWidth: FOCUS_OUTLINE.width,
+    borderColor: COLORS.focusOutline,
+    pointerEvents: "none",
+  },
+}));

@@ -1,0 +1,29 @@
+import { FlashList } from "@shopify/flash-list";
+import { useLayout } from "../context/LayoutContext";
+
+// FlashList mounts this far beyond the viewport, so that a held direction always finds a target.
+const TV_DRAW_DISTANCE = 480;
+
+// Anchoring would scroll a routine that was inserted first out of view.
+const NO_ANCHORING = { disabled: true };
+
+function getItemKey(item) {
+  return item.id;
+}
+
+/** A FlashList of focusable items with an `id`. Cells need padding for the focus outline. */
+export function RecyclingList(listProps) {
+  const { isTV, scale } = useLayout();
+
+  return (
+    <FlashList
+      keyExtractor={getItemKey}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      drawDistance={isTV ? TV_DRAW_DISTANCE * scale : undefined}
+      snapToAlignment={isTV ? "item" : undefined}
+      showsHorizontalScrollIndicator={false}
+      showsVerticalScrollIndicator={!isTV}
+      {...listProps}
+    />
+  );
+}

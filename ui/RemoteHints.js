@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { COLORS } from "../constants/colors";
+import { RADII } from "../constants/radii";
+import { ICON_SIZES, SIZES } from "../constants/sizes";
+import { SPACING } from "../constants/spacing";
+import { useLayout } from "../context/LayoutContext";
+import { AppText } from "./AppText";
+import { createStyles } from "./createStyles";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+
+const KEY_ICONS = {
+  playPause: ["play", "pause"],
+  left: ["caret-back"],
+  right: ["caret-forward"],
+  leftRight: ["caret-back", "caret-forward"],
+  upDown: ["caret-up", "caret-down"],
+};
+
+/** The line of key hints on a TV. `hints` maps a key name to a name under "hints" in the locale. */
+export function RemoteHints({ hints, color = COLORS.textSecondary, style }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (!useLayout().isTV) return null;
+
+  return (
+    <Row gap={SPACING.xl} style={style} aria-hidden testID="remote-hints">
+      {Object.entries(hints).map(([keyName, hintName]) => (
+        <Row key={keyName} gap={SPACING.sm}>
+          <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
+            {KEY_ICONS[keyName]?.map((icon) => (
+              <Icon key={icon} name={icon} size={ICON_SIZES.xs} color={color} />
+            )) ?? (
+              <AppText variant="captionBold" color={color}>
+                {t(`keys.${keyName}`)}
+              </AppText>
+            )}
+          </Row>
+          <AppText variant="caption" color={color}>
+            {t(`hints.${hintName}`)}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  keyCap: {
+    height: SIZES.hintRow,
+    paddingHorizontal: SPACING.sm,
+    borderWidth: SIZES.hairline,
+    borderRadius: RADII.sm,
+  },
+}));

@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { SIZES } from "../constants/sizes";
+import { SPACING } from "../constants/spacing";
+import { useLayout } from "../context/LayoutContext";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { createStyles } from "./createStyles";
+import { FocusGroup, HORIZONTAL_DIRECTIONS } from "./FocusGroup";
+import { Row } from "./Row";
+
+/**
+ * A title between `leading` and `accessory`, with `children` at the right edge. A phone also gets
+ * a back button for `onBack`. Set `hasControls` when `children` can take focus.
+ */
+export function ScreenHeader({
+  title,
+  leading,
+  accessory,
+  hasControls = false,
+  traps = HORIZONTAL_DIRECTIONS,
+  onBack,
+  children,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isTV } = useLayout();
+
+  return (
+    <FocusGroup autoFocus={hasControls} traps={traps} style={styles.header}>
+      {onBack && !isTV && (
+        <Button isIconOnly icon="arrow-back" label={t("common.back")} onPress={onBack} />
+      )}
+      <Row style={styles.titleRow}>
+        {leading}
+        <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {accessory}
+      </Row>
+      {children}
+    </FocusGroup>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    minHeight: layout.select({ tv: SIZES.tvControl, phone: SIZES.touchTarget }),
+  },
+  titleRow: { flex: 1 },
+  title: { flexShrink: 1 },
+}));
