@@ -1,6 +1,17 @@
 const IGNORED_MODULE_PATHS = ["<rootDir>/dev/(dist|package.json)", "<rootDir>/dist"];
 const AUDIO_TRANSFORM = { "\\.(mp3|wav)$": "<rootDir>/test/assetTransformer.js" };
 
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@miblanchard",
+  "@shopify",
+  "standard-navigation",
+];
+
 function createNativeProject(platform) {
   return {
     displayName: platform,
@@ -8,6 +19,7 @@ function createNativeProject(platform) {
     testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js"],
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
     transform: AUDIO_TRANSFORM,
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   };

@@ -14,19 +14,20 @@ const BOLD = { fontFamily: "Barlow-Bold" };
 const OVERLINE = { ...BOLD, letterSpacing: 1.2, textTransform: "uppercase" };
 const NUMERAL = { fontFamily: "BarlowCondensed-Bold", fontVariant: ["tabular-nums"] };
 
-/** Each text variant's font, and its size on a TV and on a phone. */
+/** Each variant's font and size. `isFixed` text, large or in a fixed slot, ignores the font scale. */
 export const TEXT_VARIANTS = {
   overline: { font: OVERLINE, tv: 14, phone: 12 },
   caption: { font: REGULAR, tv: 15, phone: 14 },
   captionBold: { font: BOLD, tv: 14, phone: 14 },
+  tabLabel: { font: BOLD, tv: 14, phone: 12, isFixed: true },
   body: { font: REGULAR, tv: 18, phone: 16, lineHeightRatio: 1.35 },
   bodyBold: { font: BOLD, tv: 16, phone: 15 },
   label: { font: BOLD, tv: 18, phone: 17 },
   heading: { font: BOLD, tv: 23, phone: 20 },
-  title: { font: BOLD, tv: 30, phone: 26 },
-  display: { font: BOLD, tv: 42, phone: 30 },
-  numeralSm: { font: NUMERAL, tv: 28, phone: 26 },
-  numeralMd: { font: NUMERAL, tv: 36, phone: 32 },
-  numeralLg: { font: NUMERAL, tv: 64, phone: 40 },
-  numeralXl: { font: NUMERAL, tv: 136, phone: 72 },
+  title: { font: BOLD, tv: 30, phone: 26, isFixed: true },
+  display: { font: BOLD, tv: 42, phone: 30, isFixed: true },
+  numeralSm: { font: NUMERAL, tv: 28, phone: 26, isFixed: true },
+  numeralMd: { font: NUMERAL, tv: 36, phone: 32, isFixed: true },
+  numeralLg: { font: NUMERAL, tv: 64, phone: 40, isFixed: true },
+  numeralXl: { font: NUMERAL, tv: 136, phone: 72, isFixed: true },
 };

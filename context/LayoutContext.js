@@ -34,8 +34,10 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
 }
 
 export function LayoutProvider({ children }) {
-  const { isTV } = useServices();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { isTV, getFontScale } = useServices();
+  // A change of the system's text size also changes the window dimensions, and so renders this.
+  const { width, height } = useWindowDimensions();
+  const fontScale = getFontScale();
   const layout = useMemo(
     () => createLayout(isTV, width, height, fontScale),
     [isTV, width, height, fontScale],

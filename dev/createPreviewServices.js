@@ -13,8 +13,10 @@ import { focusElement } from "./focus/moveFocus";
 import { TVPressable } from "./focus/TVPressable";
 import { createKeyboardRemote } from "./keyboardRemote";
 
+const query = new URLSearchParams(window.location.search);
+
 function isTVRequested() {
-  const device = new URLSearchParams(window.location.search).get("device");
+  const device = query.get("device");
   return device ? device === "tv" : window.innerWidth >= window.innerHeight;
 }
 
@@ -28,6 +30,7 @@ export function createPreviewServices() {
     isAppleTV: false,
     clock,
     createId: randomUUID,
+    getFontScale: () => Number(query.get("fontScale") ?? 1),
     appActivity: createAppActivity({ appState: AppState, hasFocusEvents: false }),
     audio: createAudio({ audioModule: { createAudioPlayer, setAudioModeAsync }, clock, isTV }),
     focusEngine: { Pressable: TVPressable, FocusGuide, requestFocus: focusElement },

@@ -3,6 +3,7 @@ import { getNetworkStateAsync } from "expo-network";
 import {
   AppState,
   BackHandler,
+  PixelRatio,
   Platform,
   Pressable,
   Settings,
@@ -31,6 +32,7 @@ export function createDeviceServices({ audioModule, asyncStorage }) {
     isAppleTV,
     clock,
     createId: randomUUID,
+    getFontScale: () => PixelRatio.getFontScale(),
     appActivity: createAppActivity({
       appState: AppState,
       hasFocusEvents: Platform.OS === "android",

@@ -1,3 +1,40 @@
-import { setUpTests } from "react-native-reanimated";
+import { Platform } from "react-native";
 
-setUpTests();
+// BackHandler reads Platform.isTV when its module loads, so this precedes every other import.
+jest.spyOn(Platform, "isTV", "get").mockReturnValue(true);
+
+require("react-native-reanimated").setUpTests();
+
+// The preset's view lacks the commands that TVFocusGuideView sends.
+jest.mock("react-native/Libraries/Components/View/ViewNativeComponent", () => ({
+  __esModule: true,
+  default: "View",
+  Commands: { setDestinations: jest.fn() },
+}));
+
+// The presets lack tvOS's key module, which TVEventHandler and TVEventControl need. Android has none.
+jest.mock(
+  "react-native/src/private/specs_DEPRECATED/modules/NativeTVNavigationEventEmitter",
+  () => {
+    const isIOS = require("react-native/Libraries/Utilities/Platform").default.OS === "ios";
+    const nativeModule = {
+      addListener: jest.fn(),
+      removeListeners: jest.fn(),
+      enableTVMenuKey: jest.fn(),
+      disableTVMenuKey: jest.fn(),
+    };
+    return { __esModule: true, default: isIOS ? nativeModule : null };
+  },
+);
+
+jest.mock("react-native/Libraries/Settings/NativeSettingsManager", () => ({
+  __esModule: true,
+  default: { getConstants: () => ({ settings: {} }), setValues: jest.fn() },
+}));
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));

@@ -1,7 +1,7 @@
 import { Text } from "react-native";
 import { COLORS } from "../constants/colors";
-import { LINE_HEIGHT_RATIO, MAX_FONT_SCALE, TEXT_VARIANTS } from "../constants/typography";
-import { useLayout } from "../context/LayoutContext";
+import { LINE_HEIGHT_RATIO, TEXT_VARIANTS } from "../constants/typography";
+
 import { createStyles } from "./createStyles";
 
 /** All text of the app. `fontSize`, in pixels, overrides the variant's size to fit a container. */
@@ -14,14 +14,13 @@ export function AppText({
   ...textProps
 }) {
   const styles = useStyles();
-  const { isTV } = useLayout();
+
   const fittedSize = fontSize && { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
-  const isAlreadyLarge = isTV || variant.startsWith("numeral") || fontSize !== undefined;
 
   return (
     <Text
-      allowFontScaling={!isAlreadyLarge}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // The styles already apply `layout.fontScale`, by which fixed-size containers grow too.
+      allowFontScaling={false}
       style={[styles[variant], { color, textAlign: align }, fittedSize, style]}
       {...textProps}
     />
@@ -30,7 +29,7 @@ export function AppText({
 
 const useStyles = createStyles((layout) => {
   const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
-    const fontSize = layout.select(variant);
+    const fontSize = layout.select(variant) * (variant.isFixed ? 1 : layout.fontScale);
     const lineHeight = fontSize * (variant.lineHeightRatio ?? LINE_HEIGHT_RATIO);
     return [name, { ...variant.font, fontSize, lineHeight, includeFontPadding: false }];
   });

@@ -52,9 +52,9 @@ export function Focusable({
     if (scope.isActive()) onPress?.();
   }
 
-  // Pressable does not cancel its long-press timeout on blur.
+  // Pressable keeps its long-press timeout on blur, and calls the handler of the render at press-in.
   function handleLongPress() {
-    if (isTV ? isFocused : scope.isActive()) onLongPress();
+    if (isTV ? scope.focusedId.getValue() === focusId : scope.isActive()) onLongPress();
   }
 
   function handleFocus() {
@@ -91,7 +91,10 @@ export function Focusable({
     >
       {children?.(isFocused)}
       {isFocused && hasOutline && (
-        <View style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]} />
+        <View
+          testID="focus-outline"
+          style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]}
+        />
       )}
     </focusEngine.Pressable>
   );

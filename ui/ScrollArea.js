@@ -4,7 +4,7 @@ import { useLayout } from "../context/LayoutContext";
 import { createStyles } from "./createStyles";
 
 /** A vertical list of controls. On a TV the native view scrolls the focused one to its centre. */
-export function ScrollArea({ style, contentStyle, children }) {
+export function ScrollArea({ contentStyle, children }) {
   const styles = useStyles();
   const { isTV } = useLayout();
 
@@ -12,7 +12,7 @@ export function ScrollArea({ style, contentStyle, children }) {
     <ScrollView
       snapToAlignment={isTV ? "item" : undefined}
       showsVerticalScrollIndicator={!isTV}
-      style={[styles.frame, style]}
+      style={styles.frame}
       contentContainerStyle={[styles.content, contentStyle]}
     >
       {children}

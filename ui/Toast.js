@@ -53,12 +53,13 @@ const useStyles = createStyles((layout) => ({
   overlay: {
     position: "absolute",
     inset: 0,
-    // On a TV the toast takes the corner opposite the hint line; on a phone it clears the buttons.
+    // On a TV the toast takes the corner opposite the hint line.
     alignItems: layout.select({ tv: "flex-end", phone: "center" }),
-    justifyContent: layout.select({ tv: "flex-end", phone: "flex-start" }),
+    justifyContent: "flex-end",
     pointerEvents: "none",
   },
   toast: {
+    marginBottom: layout.select({ tv: 0, phone: SIZES.toastOffset }),
     maxWidth: layout.select({ tv: SIZES.toastWidth, phone: "100%" }),
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

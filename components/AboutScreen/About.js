@@ -24,7 +24,7 @@ export function About({ onBack }) {
   const identity = (
     <View style={styles.identity}>
       <Logo size={TILE_SIZES.xl} />
-      <View>
+      <View style={styles.identityText}>
         <AppText variant="heading">{t("common.appName")}</AppText>
         <AppText color={COLORS.textSecondary}>
           {t("about.version", { version: APP_VERSION })}
@@ -47,6 +47,7 @@ export function About({ onBack }) {
 }
 
 const useStyles = createStyles((layout) => ({
+  identityText: { flexShrink: 1 },
   identity: {
     flexDirection: layout.isTV ? "column" : "row",
     alignItems: layout.isTV ? "flex-start" : "center",

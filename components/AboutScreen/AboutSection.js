@@ -49,5 +49,5 @@ const useStyles = createStyles((layout) => ({
   card: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: COLORS.surface },
   item: layout.isPortrait ? {} : { flexDirection: "row", gap: SPACING.md },
   term: layout.isPortrait ? {} : { width: SIZES.aboutTermWidth * layout.fontScale },
-  text: { flexShrink: 1 },
+  text: layout.isPortrait ? {} : { flex: 1 },
 }));

@@ -14,6 +14,7 @@ import { IconTile } from "../../ui/IconTile";
 import { RemoteHints } from "../../ui/RemoteHints";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
+import { ScrollArea } from "../../ui/ScrollArea";
 import { formatDuration } from "../../utils/formatDuration";
 import { ResultCard } from "./ResultCard";
 
@@ -26,7 +27,7 @@ export function Complete({ name, result, onRepeat, onHome }) {
 
   return (
     <Screen scope={scope} onBack={onHome}>
-      <View style={styles.content}>
+      <ScrollArea contentStyle={styles.content}>
         <View style={styles.heading}>
           <IconTile
             name="trophy"
@@ -67,14 +68,14 @@ export function Complete({ name, result, onRepeat, onHome }) {
             onPress={onHome}
           />
         </Row>
-      </View>
+      </ScrollArea>
       <RemoteHints hints={{ ok: "select", back: "home" }} />
     </Screen>
   );
 }
 
 const useStyles = createStyles((layout) => ({
-  content: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.lg },
+  content: { alignItems: "center", justifyContent: "center", gap: SPACING.lg },
   heading: {
     flexDirection: layout.isPhoneLandscape ? "row" : "column",
     alignItems: "center",

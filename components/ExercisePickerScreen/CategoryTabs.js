@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { useLayout } from "../../context/LayoutContext";
+
 import { CATEGORIES } from "../../domain/exercises";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -16,7 +16,6 @@ export const ALL_CATEGORIES = "all";
 export function CategoryTabs({ selectedCategory, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV } = useLayout();
 
   const tabs = [ALL_CATEGORIES, ...CATEGORIES].map((category) => {
     const label = t(`categories.${category}`);
@@ -46,23 +45,27 @@ export function CategoryTabs({ selectedCategory, onSelect }) {
 
   return (
     <FocusGroup autoFocus traps={HORIZONTAL_DIRECTIONS} role="tablist" style={styles.tabs}>
-      {isTV ? (
-        tabs
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          {tabs}
-        </ScrollView>
-      )}
+      {tabs}
     </FocusGroup>
   );
 }
 
 const useStyles = createStyles((layout) => ({
-  tabs: { flexDirection: "row", gap: SPACING.sm },
+  tabs: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: layout.select({ tv: SPACING.sm, phone: 0 }),
+  },
   tab: {
     height: layout.select({ tv: SIZES.tvTab, phone: SIZES.touchTarget }),
+    minWidth: layout.isPortrait ? "25%" : SIZES.touchTarget,
+    alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: layout.select({
+      tv: SPACING.lg,
+      portrait: SPACING.xs,
+      landscape: SPACING.md,
+    }),
   },
   selectedTab: { backgroundColor: COLORS.controlStrong },
 }));

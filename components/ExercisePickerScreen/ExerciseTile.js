@@ -70,6 +70,7 @@ const useStyles = createStyles((layout) => ({
     height: layout.select(SIZES.exerciseTileHeight) * layout.fontScale,
     margin: layout.select(TILE_MARGIN),
     padding: SPACING.xs,
+    paddingTop: SPACING.sm,
     alignItems: "center",
     backgroundColor: COLORS.surface,
   },

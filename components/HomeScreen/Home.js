@@ -13,7 +13,7 @@ import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
-import { RemoteHints } from "../../ui/RemoteHints";
+import { FocusHints } from "../../ui/FocusHints";
 import { Screen } from "../../ui/Screen";
 import { HomeHeader } from "./HomeHeader";
 import { PresetGrid } from "./PresetGrid";
@@ -22,7 +22,8 @@ import { ReadProblemDialog } from "./ReadProblemDialog";
 import { RoutineMenu } from "./RoutineMenu";
 import { RoutineRow } from "./RoutineRow";
 
-const HINTS = { ok: "open", playPause: "startNow", holdOk: "more" };
+const CARD_HINTS = { ok: "open", playPause: "startNow", holdOk: "more" };
+const BUTTON_HINTS = { ok: "select" };
 
 export function Home(props) {
   const styles = useStyles();
@@ -40,6 +41,9 @@ export function Home(props) {
   const onEditRoutine = useLatestCallback(props.onEditRoutine);
   const openPresetMenu = useCallback((presetId) => setMenu({ presetId }), []);
   const openRoutineMenu = useCallback((routine) => setMenu({ routine }), []);
+
+  const isCardId = (focusId) =>
+    [...PRESETS, ...routineList.routines].some(({ id }) => id === focusId);
 
   function renderDialog() {
     const menuProps = { onStart, onClose: () => setMenu(null) };
@@ -92,14 +96,20 @@ export function Home(props) {
           onOpenMenu={openRoutineMenu}
         />
       </Body>
-      <RemoteHints hints={HINTS} style={sideMargins} />
+      <FocusHints
+        getHints={(focusId) => (isCardId(focusId) ? CARD_HINTS : BUTTON_HINTS)}
+        style={sideMargins}
+      />
     </Screen>
   );
 }
 
 const useStyles = createStyles((layout) => ({
   screen: { paddingLeft: 0, paddingRight: 0 },
-  body: { flex: 1 },
-  heading: { marginTop: layout.select({ tv: SPACING.md, portrait: SPACING.sm, landscape: 0 }) },
+  body: { flex: 1, marginTop: SPACING.xs },
+  heading: {
+    marginTop: layout.select({ tv: SPACING.sm, portrait: SPACING.sm, landscape: 0 }),
+    marginBottom: SPACING.xxs,
+  },
   presets: { paddingVertical: SPACING.sm },
 }));

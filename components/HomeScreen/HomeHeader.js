@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
-import { useShowToast } from "../../context/ToastContext";
 import { useObservable } from "../../context/useObservable";
 import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
@@ -14,27 +13,14 @@ export function HomeHeader({ onOpenHistory, onOpenSettings }) {
   const { t } = useTranslation();
   const { isPortrait } = useLayout();
   const { userData } = useServices();
-  const showToast = useShowToast();
   const hasSaveError = useObservable(userData.hasSaveError);
-
-  async function retrySave() {
-    await userData.synchronize();
-    if (userData.hasSaveError.getValue()) {
-      showToast({
-        icon: "warning",
-        tone: "warning",
-        title: t("storage.saveFailed"),
-        message: t("storage.retryFailedMessage"),
-      });
-    }
-  }
 
   const retryButton = hasSaveError && (
     <Button
       variant="warning"
       icon="warning"
       label={t("storage.retry")}
-      onPress={retrySave}
+      onPress={userData.save}
       style={isPortrait && styles.ownRow}
     />
   );

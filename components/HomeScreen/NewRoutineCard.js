@@ -52,8 +52,8 @@ export function NewRoutineCard({ isDisabled, onPress }) {
 
 const useStyles = createStyles((layout) => ({
   card: {
-    width: SIZES.routineCard.newWidth * layout.fontScale,
-    height: SIZES.routineCard.height * layout.fontScale,
+    width: layout.select(SIZES.newRoutineCardWidth) * layout.fontScale,
+    height: SIZES.routineCardHeight * layout.fontScale,
     marginVertical: SPACING.sm,
     padding: SPACING.xs,
     alignItems: "center",

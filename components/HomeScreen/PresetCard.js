@@ -34,9 +34,9 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
     >
       {(isFocused) => (
         <>
-          <Row style={styles.iconRow}>
+          <Row gap={0} style={styles.iconRow}>
             <IconTile name={plan.icon} tone={isFocused ? "focused" : "accent"} />
-            {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
+            {isModified && <Dot color={COLORS.warning} testID="modified-dot" style={styles.dot} />}
           </Row>
           <View>
             <AppText variant="label" numberOfLines={2}>
@@ -57,5 +57,9 @@ const useStyles = createStyles((layout) => ({
     marginBottom: SPACING.xs,
     justifyContent: layout.select({ tv: "space-between", phone: "flex-start" }),
   },
+  // On a phone the menu button has the corner of the card, so the dot sits on the icon tile.
+  dot: layout.isTV
+    ? {}
+    : { alignSelf: "flex-start", marginLeft: -SPACING.sm, marginTop: -SPACING.xs },
   timeline: { marginTop: SPACING.xs },
 }));

@@ -13,9 +13,10 @@ const MIN_COLUMN_COUNT = 2;
 
 export function PresetGrid(cardProps) {
   const styles = useStyles();
-  const { width } = useLayout();
+  const { width, fontScale, select } = useLayout();
+  const minColumnWidth = select(SIZES.presetColumnMinWidth) * fontScale;
   const columnCount =
-    COLUMN_COUNTS.find((count) => width / count >= SIZES.presetColumnMinWidth) ?? MIN_COLUMN_COUNT;
+    COLUMN_COUNTS.find((count) => width / count >= minColumnWidth) ?? MIN_COLUMN_COUNT;
   const rows = Array.from({ length: PRESETS.length / columnCount }, (_, rowIndex) =>
     PRESETS.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

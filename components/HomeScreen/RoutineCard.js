@@ -15,7 +15,9 @@ import { PictogramStrip } from "../shared/PictogramStrip";
 import { WorkoutCard } from "./WorkoutCard";
 
 const SLOT_COUNTS = { tv: 4, phone: 3 };
-const MAX_SINGLE_LINE_NAME_LENGTH = 21;
+const MAX_SINGLE_LINE_NAME_LENGTH = 20;
+// A longer total, such as "15485:10", leaves no room for the exercise count.
+const MAX_TOTAL_LENGTH_WITH_COUNT = 6;
 
 export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
@@ -46,14 +48,16 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart,
           </AppText>
           <Row gap={SPACING.sm} style={styles.totals}>
             <AppText variant="numeralSm">{totalText}</AppText>
-            <AppText
-              variant="caption"
-              numberOfLines={1}
-              color={isFocused ? COLORS.text : COLORS.textSecondary}
-              style={styles.count}
-            >
-              {countText}
-            </AppText>
+            {totalText.length <= MAX_TOTAL_LENGTH_WITH_COUNT && (
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                color={isFocused ? COLORS.text : COLORS.textSecondary}
+                style={styles.count}
+              >
+                {countText}
+              </AppText>
+            )}
           </Row>
         </>
       )}
@@ -63,8 +67,8 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart,
 
 const useStyles = createStyles((layout) => ({
   card: {
-    width: SIZES.routineCard.width,
-    height: SIZES.routineCard.height * layout.fontScale,
+    width: layout.select(SIZES.routineCardWidth) * layout.fontScale,
+    height: SIZES.routineCardHeight * layout.fontScale,
     marginVertical: SPACING.sm,
     marginLeft: SPACING.md,
   },

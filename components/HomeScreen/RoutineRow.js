@@ -49,13 +49,13 @@ export function RoutineRow({ routines, canAdd, onNew, onOpen, onStart, onOpenMen
 }
 
 const useStyles = createStyles((layout) => ({
-  row: { height: SIZES.routineCard.height * layout.fontScale + 2 * SPACING.sm },
+  row: { height: SIZES.routineCardHeight * layout.fontScale + 2 * SPACING.sm },
   emptyHint: {
     position: "absolute",
     top: 0,
     bottom: 0,
     marginLeft:
-      SIZES.routineCard.newWidth * layout.fontScale +
+      layout.select(SIZES.newRoutineCardWidth) * layout.fontScale +
       layout.select({ tv: SPACING.xl, phone: SPACING.lg }),
     justifyContent: "center",
     gap: SPACING.xs,

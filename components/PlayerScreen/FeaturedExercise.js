@@ -35,7 +35,7 @@ export const FeaturedExercise = memo(function FeaturedExercise({
   const name = getExercise(exerciseId)?.name ?? plan.name;
   const isUpcoming = phaseKind !== "work" && exerciseId !== null;
   const align = isTV ? "center" : "left";
-  const [largeVariant, smallVariant] = isTV ? ["display", "title"] : ["title", "heading"];
+  const [largeVariant, smallVariant] = isTV ? ["display", "title"] : ["title", "label"];
 
   function renderFigure({ width, height }) {
     const size = Math.min(width, height);
@@ -98,9 +98,10 @@ const useStyles = createStyles((layout) => ({
     flex: 1,
     flexDirection: layout.isTV ? "column" : "row",
     justifyContent: "center",
+    paddingBottom: layout.select({ tv: SPACING.xs, phone: 0 }),
     gap: layout.select({ tv: SPACING.xs, phone: SPACING.md }),
   },
-  figure: layout.isTV ? { flex: 1 } : { width: "36%" },
+  figure: layout.isTV ? { flex: 1 } : { width: "32%" },
   text: {
     flexShrink: 1,
     justifyContent: "center",

@@ -21,7 +21,7 @@ export const FollowingCard = memo(function FollowingCard({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { scale } = useLayout();
+  const { isTV, scale } = useLayout();
   const color = PHASE_COLORS[phaseKind].text;
   const exercise = getExercise(followingPhase?.exerciseId);
 
@@ -42,7 +42,11 @@ export const FollowingCard = memo(function FollowingCard({
         {getTitle()}
       </AppText>
       {exercise && (
-        <Pictogram exerciseId={exercise.id} size={PICTOGRAM_SIZES.md * scale} color={color} />
+        <Pictogram
+          exerciseId={exercise.id}
+          size={(isTV ? PICTOGRAM_SIZES.md : PICTOGRAM_SIZES.sm) * scale}
+          color={color}
+        />
       )}
       {!followingPhase && <Icon name="flag" size={ICON_SIZES.lg} color={color} />}
     </Row>

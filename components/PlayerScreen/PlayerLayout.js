@@ -40,7 +40,14 @@ export function PlayerLayout({ stats, dial, featured, following, timeline, contr
 }
 
 const useStyles = createStyles((layout) => ({
-  column: { flex: 1, gap: layout.isPortrait ? SPACING.md : SPACING.xs + SPACING.xxs },
+  column: {
+    flex: 1,
+    gap: layout.select({
+      tv: SPACING.xs + SPACING.xxs,
+      portrait: SPACING.md,
+      landscape: SPACING.sm,
+    }),
+  },
   row: {
     flex: 1,
     flexDirection: "row",
@@ -48,5 +55,5 @@ const useStyles = createStyles((layout) => ({
   },
   sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "44%" }) },
   portraitDial: { flex: 5 },
-  portraitFeatured: { flex: 2 },
+  portraitFeatured: { flex: 2, minHeight: SIZES.playerFeaturedMinHeight * layout.fontScale },
 }));

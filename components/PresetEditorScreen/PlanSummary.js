@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
-import { TIMELINE_HEIGHTS } from "../../constants/sizes";
+import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { TEXT_VARIANTS } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
@@ -26,9 +26,9 @@ export function PlanSummary({ plan }) {
   const layout = useLayout();
   const phases = usePhases(plan);
   const totalText = formatDuration(getTotalSec(phases));
-  const totalVariant = layout.isPhoneLandscape ? "numeralLg" : "numeralXl";
+
   const shrinkRatio = Math.min(1, MAX_FULL_SIZE_TOTAL_LENGTH / totalText.length);
-  const totalFontSize = layout.select(TEXT_VARIANTS[totalVariant]) * layout.scale * shrinkRatio;
+  const totalFontSize = layout.select(TEXT_VARIANTS.numeralXl) * layout.scale * shrinkRatio;
 
   return (
     <View style={styles.panel}>
@@ -36,7 +36,7 @@ export function PlanSummary({ plan }) {
         <AppText variant="overline" align="center" color={COLORS.textSecondary}>
           {t("editor.totalTime")}
         </AppText>
-        <AppText testID="total-time" variant={totalVariant} align="center" fontSize={totalFontSize}>
+        <AppText testID="total-time" variant="numeralXl" align="center" fontSize={totalFontSize}>
           {totalText}
         </AppText>
       </View>
@@ -63,10 +63,11 @@ export function PlanSummary({ plan }) {
 const useStyles = createStyles((layout) => ({
   panel: {
     flexGrow: 1,
+    maxHeight: layout.isPortrait ? SIZES.summaryPanelMaxHeight : undefined,
     alignItems: "center",
     justifyContent: "center",
-    gap: layout.select({ tv: SPACING.lg, portrait: SPACING.md, landscape: SPACING.sm }),
-    padding: layout.select({ tv: SPACING.xl, portrait: SPACING.lg, landscape: SPACING.md }),
+    gap: layout.select({ tv: SPACING.lg, portrait: SPACING.md, landscape: SPACING.xs }),
+    padding: layout.select({ tv: SPACING.xl, portrait: SPACING.lg, landscape: SPACING.sm }),
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surfaceInset,
   },

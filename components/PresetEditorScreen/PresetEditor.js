@@ -87,7 +87,13 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
         </ScrollArea>
         {!isPortrait && (
           <View style={styles.summaryColumn}>
-            <PlanSummary plan={plan} />
+            {isTV ? (
+              <PlanSummary plan={plan} />
+            ) : (
+              <ScrollArea>
+                <PlanSummary plan={plan} />
+              </ScrollArea>
+            )}
             {isPhoneLandscape && startButton}
           </View>
         )}
@@ -105,6 +111,6 @@ const useStyles = createStyles((layout) => ({
     flexDirection: "row",
     gap: layout.select({ tv: SPACING.xxl, phone: SPACING.lg }),
   },
-  summaryColumn: { width: "43%", gap: SPACING.md },
+  summaryColumn: { width: "43%", gap: SPACING.lg },
   start: { minHeight: SIZES.startButtonHeight },
 }));

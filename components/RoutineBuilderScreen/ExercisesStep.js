@@ -43,9 +43,8 @@ export function ExercisesStep({ builder }) {
   const toolbar = (
     <FocusGroup autoFocus traps={HORIZONTAL_DIRECTIONS} style={styles.toolbar}>
       <AppText
-        variant="label"
+        variant={isTV ? "label" : "bodyBold"}
         color={COLORS.textSecondary}
-        numberOfLines={2}
         style={styles.summary}
       >
         {builder.isEditing ? `${draft.name} · ${countText}` : countText}
@@ -78,7 +77,7 @@ export function ExercisesStep({ builder }) {
 }
 
 const useStyles = createStyles(() => ({
-  toolbar: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  summary: { flex: 1 },
+  toolbar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  summary: { flexGrow: 1 },
   list: { flex: 1 },
 }));

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { FOCUS_IDS } from "../../hooks/RoutineBuilderScreen/steps";
+import { FOCUS_IDS, getControlKind } from "../../hooks/RoutineBuilderScreen/steps";
 import { useRoutineBuilder } from "../../hooks/RoutineBuilderScreen/useRoutineBuilder";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { createStyles } from "../../ui/createStyles";
 import { HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
-import { RemoteHints } from "../../ui/RemoteHints";
+import { FocusHints } from "../../ui/FocusHints";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { isPlayKey } from "../../utils/isPlayKey";
@@ -21,10 +21,11 @@ import { ValueStep } from "./ValueStep";
 const STEP_COMPONENTS = { exercises: ExercisesStep, name: NameStep };
 
 const HINTS = {
-  exercises: { ok: "move", leftRight: "ownTime", holdOk: "removeAndMore" },
+  exercise: { ok: "move", leftRight: "ownTime", holdOk: "removeAndMore" },
   moving: { upDown: "move", ok: "drop" },
-  value: { leftRight: "change", ok: "next", back: "previousStep" },
-  name: { upDown: "changeWord", leftRight: "nextWord", ok: "save" },
+  value: { leftRight: "change", ok: "next", back: "goBack" },
+  word: { upDown: "changeWord", leftRight: "nextWord", ok: "save" },
+  button: { ok: "select", back: "goBack" },
 };
 
 export function RoutineBuilder(props) {
@@ -74,7 +75,6 @@ export function RoutineBuilder(props) {
   const Step = STEP_COMPONENTS[step] ?? ValueStep;
   const headerEntry = getWheelEntry("down");
   const stepTabs = <StepTabs builder={builder} onKey={headerEntry.onKey} />;
-  const hints = exerciseList.movingId ? HINTS.moving : (HINTS[step] ?? HINTS.value);
 
   return (
     <Screen
@@ -95,7 +95,11 @@ export function RoutineBuilder(props) {
       {isPortrait && stepTabs}
       <Step builder={builder} />
       <BuilderFooter builder={builder} {...getWheelEntry("up")} />
-      <RemoteHints hints={hints} />
+      <FocusHints
+        getHints={(focusId) =>
+          exerciseList.movingId ? HINTS.moving : (HINTS[getControlKind(focusId)] ?? HINTS.button)
+        }
+      />
     </Screen>
   );
 }

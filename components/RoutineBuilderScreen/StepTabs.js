@@ -14,7 +14,7 @@ import { Row } from "../../ui/Row";
 
 function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
   const styles = useStyles();
-  const { isTV } = useLayout();
+
   const color = isCurrent || isFocused ? COLORS.text : COLORS.textSecondary;
 
   return (
@@ -23,16 +23,14 @@ function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
         {isPassed ? (
           <Icon name="checkmark" size={ICON_SIZES.xs} />
         ) : (
-          <AppText variant="captionBold" color={isCurrent ? COLORS.onAccent : COLORS.text}>
+          <AppText variant="tabLabel" color={isCurrent ? COLORS.onAccent : COLORS.text}>
             {number}
           </AppText>
         )}
       </View>
-      {isTV && (
-        <AppText variant="captionBold" color={color}>
-          {label}
-        </AppText>
-      )}
+      <AppText variant="tabLabel" color={color}>
+        {label}
+      </AppText>
     </>
   );
 }
@@ -87,12 +85,12 @@ export function StepTabs({ builder, onKey }) {
 const useStyles = createStyles((layout) => {
   const markerSide = layout.select(SIZES.stepMarker);
   return {
-    tabs: { justifyContent: "space-between", gap: layout.select({ tv: SPACING.xs, phone: 0 }) },
+    tabs: { justifyContent: "space-between", gap: layout.isPortrait ? 0 : SPACING.xs },
     tab: {
-      flexDirection: "row",
+      flexDirection: layout.isTV ? "row" : "column",
       alignItems: "center",
       justifyContent: "center",
-      gap: SPACING.xs + SPACING.xxs,
+      gap: layout.select({ tv: SPACING.xs + SPACING.xxs, phone: SPACING.xxs }),
       minWidth: SIZES.touchTarget,
       height: layout.select({ tv: SIZES.tvTab, phone: SIZES.touchTarget }),
       paddingHorizontal: layout.select({ tv: SPACING.sm, phone: 0 }),

@@ -38,7 +38,7 @@ export function WordWheel({
     const neighbour = words[offsetWordIndex(words, wordIndex, offset)];
     const text = (
       <AppText
-        variant={Math.abs(offset) === 1 ? "body" : "caption"}
+        variant={isTV && Math.abs(offset) === 1 ? "body" : "caption"}
         color={COLORS.textSecondary}
         numberOfLines={1}
       >

@@ -38,7 +38,7 @@ export function ChoiceRow({ name, sampleChannel }) {
       isSelected && (isRowFocused ? styles.focusedSelection : styles.selection),
     ];
     const unselectedColor = isRowFocused ? COLORS.text : COLORS.textSecondary;
-    const selectedColor = isTV && !isRowFocused ? COLORS.accent : COLORS.onAccent;
+    const selectedColor = isTV && !isRowFocused ? COLORS.text : COLORS.onAccent;
     const text = (
       <AppText
         variant="bodyBold"
@@ -104,6 +104,6 @@ const useStyles = createStyles((layout) => ({
     borderRadius: RADII.pill,
   },
   // On a TV only the focused row has a solid fill, so that it stays the brightest thing on screen.
-  selection: { backgroundColor: layout.select({ tv: COLORS.surfaceRaised, phone: COLORS.accent }) },
+  selection: { backgroundColor: layout.select({ tv: COLORS.controlStrong, phone: COLORS.accent }) },
   focusedSelection: { backgroundColor: COLORS.text },
 }));

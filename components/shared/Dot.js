@@ -3,8 +3,8 @@ import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { createStyles } from "../../ui/createStyles";
 
-export function Dot({ color, testID }) {
-  return <View testID={testID} style={[useStyles().dot, { backgroundColor: color }]} />;
+export function Dot({ color, testID, style }) {
+  return <View testID={testID} style={[useStyles().dot, { backgroundColor: color }, style]} />;
 }
 
 const useStyles = createStyles(() => ({

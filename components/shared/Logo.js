@@ -1,12 +1,14 @@
-import Svg, { Circle } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
 
-const RING = { cx: 50, cy: 50, r: 42, strokeWidth: 16, fill: "none" };
+const RING = { cx: 50, cy: 50, r: 43.5, strokeWidth: 13, fill: "none" };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const ARC_RATIO = 0.72;
+const VOICE_BARS = "M32 45v10M44 32v36M56 39v22M68 47v6";
 
+/** The mark of assets/artwork/source.svg. */
 export function Logo({ size = SIZES.logo }) {
   const side = size * useLayout().scale;
 
@@ -20,6 +22,7 @@ export function Logo({ size = SIZES.logo }) {
         strokeDasharray={[CIRCUMFERENCE * ARC_RATIO, CIRCUMFERENCE]}
         transform="rotate(-90 50 50)"
       />
+      <Path d={VOICE_BARS} stroke={COLORS.text} strokeWidth={7.5} strokeLinecap="round" />
     </Svg>
   );
 }

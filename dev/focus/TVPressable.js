@@ -1,4 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from "react";
+import { flushSync } from "react-dom";
 import { Pressable } from "react-native";
 import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 
@@ -30,7 +31,8 @@ export function TVPressable({ ref, ...props }) {
 
     function handlePressOut() {
       clearTimeout(timeoutId);
-      if (isPressedIn && !wasLongPress) onPress();
+      // React renders a native press synchronously, but gives a custom DOM event default priority.
+      if (isPressedIn && !wasLongPress) flushSync(onPress);
       isPressedIn = false;
     }
 

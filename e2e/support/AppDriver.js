@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { encodeEnvelope } from "../../services/storage/envelope";
+import { readFocus } from "./readFocus";
 import { recordAudio } from "./recordAudio";
 
 const KEYS = {
@@ -15,6 +16,11 @@ const KEYS = {
 /** A Friday, so that sample history fills most of the week. */
 export const START_TIME_MS = Date.parse("2027-01-08T18:00:00Z");
 
+// The fake clock refuses to pause in the past, and runs on while the request travels.
+const FREEZE_MARGIN_MS = 1000;
+
+const AUDIO_WARM_UP_SEC = 0.5;
+
 function escapeRegExp(text) {
   return text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
 }
@@ -23,10 +29,10 @@ function escapeRegExp(text) {
 export class AppDriver {
   pressCount = 0;
 
-  constructor(page, device) {
+  constructor(page, { device, fontScale }) {
     this.page = page;
     this.isTV = device === "tv";
-    this.url = `/?device=${device}`;
+    this.url = `/?device=${device}&fontScale=${fontScale}`;
   }
 
   /**
@@ -71,6 +77,14 @@ export class AppDriver {
     await this.page.keyboard.up(KEYS[keyName]);
   }
 
+  /** Starts the focused card on a frozen clock, and returns just after get-ready has begun. */
+  async startFrozenWorkout() {
+    await this.freezeClock();
+    await this.press("playPause");
+    await this.getByTestId("time-left").waitFor();
+    await this.advance(AUDIO_WARM_UP_SEC);
+  }
+
   async openMenu() {
     await this.hold("ok", () => this.page.getByRole("dialog").waitFor());
   }
@@ -93,10 +107,23 @@ export class AppDriver {
     for (const name of names) await this.getControl(name).tap();
   }
 
+  /** Waits until exactly one control is focused, outlined and on screen, and returns `readFocus()`. */
+  async waitForValidFocus(beforeRead = () => {}) {
+    let focus;
+    async function readFault(page) {
+      await beforeRead();
+      focus = await page.evaluate(readFocus);
+      return focus.fault;
+    }
+    await expect.poll(() => readFault(this.page), { intervals: [20] }).toBeNull();
+    return focus;
+  }
+
   async expectFocus(name) {
     await expect(this.getControl(name)).toBeFocused();
   }
 
+  /** Moves the fake clock forward, running every timeout on the way. */
   async advance(durationSec) {
     await this.page.clock.runFor(durationSec * 1000);
   }
@@ -104,6 +131,17 @@ export class AppDriver {
   /** Waits for the get-ready tone, which marks the start of the workout clock. */
   async waitForWorkoutStart() {
     await expect.poll(() => this.getPlayedIds("tones")).toContain("get-ready");
+  }
+
+  /** Starts the focused card with Play/Pause. */
+  async startWorkout() {
+    await this.press("playPause");
+    await this.waitForWorkoutStart();
+  }
+
+  /** Stops the fake clock, so that time passes only in `advance`. */
+  async freezeClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + FREEZE_MARGIN_MS);
   }
 
   async setAppVisible(isVisible) {
@@ -133,6 +171,13 @@ export class AppDriver {
   async getPlays(channel) {
     const plays = await this.page.evaluate(() => window.audioPlays);
     return plays.filter((play) => play.channel === channel && play.volume > 0);
+  }
+
+  async getSpokenExerciseIds() {
+    const clipIds = await this.getPlayedIds("voice");
+    return clipIds
+      .filter((id) => id.startsWith("exercise-"))
+      .map((id) => id.replace("exercise-", ""));
   }
 
   async getPlayedIds(channel) {

@@ -5,6 +5,17 @@ export const DEVICES = {
   portrait: { device: "phone", hasTouch: true, viewport: { width: 390, height: 844 } },
   landscape: { device: "phone", hasTouch: true, viewport: { width: 844, height: 390 } },
   smallPortrait: { device: "phone", hasTouch: true, viewport: { width: 360, height: 640 } },
-  smallLandscape: { device: "phone", hasTouch: true, viewport: { width: 640, height: 360 } },
+  largeTextPortrait: {
+    device: "phone",
+    hasTouch: true,
+    fontScale: 1.3,
+    viewport: { width: 360, height: 640 },
+  },
+  largeTextLandscape: {
+    device: "phone",
+    hasTouch: true,
+    fontScale: 1.3,
+    viewport: { width: 640, height: 360 },
+  },
   tablet: { device: "phone", hasTouch: true, viewport: { width: 820, height: 1180 } },
 };

@@ -17,3 +17,8 @@ export function getStepFocusId(step, { isEditing, exerciseCount }) {
   if (exerciseCount === 0) return FOCUS_IDS.chooseExercises;
   return isEditing ? FOCUS_IDS.getExerciseRow(0) : FOCUS_IDS.primaryAction;
 }
+
+/** Returns the part of `focusId` before its index: "exercise" for "exercise-2". */
+export function getControlKind(focusId) {
+  return focusId.split("-")[0];
+}

@@ -11,20 +11,22 @@ export function useServiceNotices() {
   const showToast = useShowToast();
 
   useEffect(() => {
-    const failureToast = {
-      icon: "warning",
-      tone: "warning",
-      title: t("storage.saveFailed"),
-      message: t("storage.saveFailedMessage"),
-    };
-    const recoveryToast = { icon: "checkmark-circle", title: t("storage.saved") };
-    return userData.hasSaveError.subscribe((hasError) =>
-      showToast(hasError ? failureToast : recoveryToast),
-    );
-  }, [userData, showToast, t]);
-
-  useEffect(() => {
-    const toast = { icon: "volume-mute", tone: "warning", title: t("player.backgroundFailed") };
-    return subscribeTo(audio.events, "backgroundError", () => showToast(toast));
-  }, [audio, showToast, t]);
+    const unsubscribers = [
+      subscribeTo(userData.events, "saveError", () =>
+        showToast({
+          icon: "warning",
+          tone: "warning",
+          title: t("storage.saveFailed"),
+          message: t("storage.saveFailedMessage"),
+        }),
+      ),
+      userData.hasSaveError.subscribe((hasError) => {
+        if (!hasError) showToast({ icon: "checkmark-circle", title: t("storage.saved") });
+      }),
+      subscribeTo(audio.events, "backgroundError", () =>
+        showToast({ icon: "volume-mute", tone: "warning", title: t("player.backgroundFailed") }),
+      ),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [audio, userData, showToast, t]);
 }

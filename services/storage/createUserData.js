@@ -1,3 +1,4 @@
+import mitt from "mitt";
 import { parseHistory, parsePresets, parseRoutines, parseSettings } from "../../domain/storedData";
 import { createObservable } from "../../utils/createObservable";
 import { createPersistentValue } from "./createPersistentValue";
@@ -16,6 +17,7 @@ const PARSERS = {
  * name in PARSERS. All I/O runs in one queue, and is retried until it succeeds.
  */
 export function createUserData({ storage, clock }) {
+  const events = mitt();
   const hasSaveError = createObservable(false);
   /** Maps a value's name to "damaged" or "unreadable", until the user dismisses the notice. */
   const readProblems = createObservable({});
@@ -26,7 +28,7 @@ export function createUserData({ storage, clock }) {
   const values = Object.fromEntries(
     Object.entries(PARSERS).map(([name, parse]) => [
       name,
-      createPersistentValue({ key: `roundcall.${name}`, parse, storage, onUpdate: synchronize }),
+      createPersistentValue({ key: `roundcall.${name}`, parse, storage, onUpdate: save }),
     ]),
   );
 
@@ -67,5 +69,11 @@ export function createUserData({ storage, clock }) {
     return queue;
   }
 
-  return { ...values, hasSaveError, readProblems, synchronize };
+  /** Synchronizes on the user's behalf: unlike an automatic retry, a failure emits "saveError". */
+  async function save() {
+    await synchronize();
+    if (hasSaveError.getValue()) events.emit("saveError");
+  }
+
+  return { ...values, events, hasSaveError, readProblems, synchronize, save };
 }

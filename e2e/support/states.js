@@ -4,7 +4,7 @@ import {
   LARGEST_ROUTINE,
   SAMPLE_ROUTINES,
 } from "../../dev/sampleData";
-import { START_TIME_MS } from "../../e2e/support/AppDriver";
+import { START_TIME_MS } from "./AppDriver";
 
 /* Each state is { data, open(app) }, and is reached in the same way on a TV and on a phone. */
 
@@ -70,7 +70,7 @@ export const STATES = {
   "editor-hiit": defineState((app) => activate(app, "HIIT 30/15")),
   "editor-emom": defineState((app) => activate(app, "EMOM 10")),
   "editor-longest": defineState((app) => activate(app, "7-Minute Workout"), {
-    presets: { sevenMinute: { current: LARGEST_ROUTINE.values } },
+    presets: { sevenMinute: { current: { ...LARGEST_ROUTINE.values, setsPerRound: 12 } } },
   }),
   picker: defineState(pickExercises),
   "picker-stretch": defineState((app) => activate(app, "New routine", "Stretch")),

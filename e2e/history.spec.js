@@ -1,0 +1,50 @@
+import { createHistory } from "../dev/sampleData";
+import { START_TIME_MS } from "./support/AppDriver";
+import { expect, test } from "./support/test";
+
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+
+async function endTabataAfter(app, elapsedSec) {
+  await app.open({ hasFakeClock: true });
+  await app.startFrozenWorkout();
+  await app.advance(elapsedSec);
+  await app.press("back", "right", "ok");
+  await app.page.clock.resume();
+  await app.expectFocus("Tabata");
+  await app.press("up", "ok");
+}
+
+test("Complete counts the workout into the week", async ({ app }) => {
+  await app.open({ hasFakeClock: true, data: { history: createHistory(12, START_TIME_MS) } });
+  await app.startWorkout();
+
+  await app.page.clock.fastForward(240_000);
+
+  await expect(app.getText("8 workouts this week")).toBeVisible();
+});
+
+test("a workout ended after a minute is recorded", async ({ app }) => {
+  await endTabataAfter(app, 65);
+
+  await expect(app.page.getByRole("listitem")).toHaveAccessibleName(
+    /^Tabata, Fri, Jan 8, 6:00\sPM, 1:05, 2\/8 rounds, Ended early$/,
+  );
+});
+
+test("a workout ended within a minute is not recorded", async ({ app }) => {
+  await endTabataAfter(app, 50);
+
+  await expect(app.getText("No workouts yet")).toBeVisible();
+});
+
+test("clearing asks first, then shows the empty state", async ({ app }) => {
+  await app.open({ data: { history: createHistory(3, START_TIME_MS) } });
+  await app.press("up", "ok");
+  await app.expectFocus("Tabata");
+
+  await app.press("up", "ok");
+  await app.expectFocus("Cancel");
+  await app.press("right", "ok");
+
+  await app.expectFocus("Choose a workout");
+});

@@ -1,0 +1,63 @@
+import { expect, test } from "./support/test";
+
+const getReporter = (app) =>
+  app.page.evaluate(() => ({ sentEvents: window.roundcallServices.reporter.sentEvents }));
+
+async function openSettings(app, rowIndex) {
+  await app.open();
+  await app.press("up", "right", "ok");
+  await app.pressTimes("down", rowIndex);
+}
+
+for (const [rowIndex, label, channel, expectedVolume] of [
+  [0, "Voice", "voice", 0.75],
+  [1, "Effects", "tones", 0.75],
+  [2, "Background", "background", 0.35],
+]) {
+  test(`${label} plays a sample at the new volume`, async ({ app }) => {
+    await openSettings(app, rowIndex);
+
+    await app.press("left");
+
+    await expect
+      .poll(async () => (await app.getPlays(channel)).map((play) => play.volume))
+      .toEqual([expectedVolume]);
+  });
+}
+
+test("a shorter get-ready changes the totals, also after a restart", async ({ app }) => {
+  await openSettings(app, 4);
+
+  await app.press("left");
+  await app.restart();
+
+  await expect(app.getControl("Tabata, 3:55")).toBeVisible();
+});
+
+test("nothing is reported by default", async ({ app }) => {
+  await app.open();
+
+  await app.startWorkout();
+  await app.press("back", "right", "ok");
+
+  await app.expectFocus("Tabata");
+  expect(await getReporter(app)).toEqual({ sentEvents: [] });
+});
+
+test("with reporting on, only timings are reported", async ({ app }) => {
+  await openSettings(app, 6);
+  await app.press("right");
+  await app.restart();
+
+  await app.startWorkout();
+  await app.press("back", "right", "ok");
+
+  await expect
+    .poll(() => getReporter(app))
+    .toEqual({
+      sentEvents: [
+        { type: "startup", durationMs: expect.any(Number) },
+        { type: "workoutTiming", maxLatenessMs: expect.any(Number) },
+      ],
+    });
+});

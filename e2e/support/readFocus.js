@@ -1,0 +1,42 @@
+/**
+ * Runs in the page. Returns the focused control's label, the labels of all controls that can take
+ * focus, and `fault`: null when exactly one control is focused, outlined and wholly on screen.
+ */
+export function readFocus() {
+  const isShown = (element) => element.offsetParent !== null && !element.closest("[data-blocked]");
+  const controls = [...document.querySelectorAll("[data-focusable]")].filter(isShown);
+  const outlines = [...document.querySelectorAll("[data-testid=focus-outline]")];
+  const focused = document.activeElement;
+
+  function isOnScreen(element) {
+    const rect = element.getBoundingClientRect();
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      if (getComputedStyle(parent).overflow === "visible") continue;
+      const clip = parent.getBoundingClientRect();
+      const overflow = Math.max(
+        clip.left - rect.left,
+        rect.right - clip.right,
+        clip.top - rect.top,
+        rect.bottom - clip.bottom,
+      );
+      if (overflow > 1) return false;
+    }
+    return true;
+  }
+
+  function findFault() {
+    if (!controls.includes(focused)) return "no control has focus";
+    // The Player's only control covers the screen, and has no outline.
+    const isFullScreen = focused.offsetWidth === window.innerWidth;
+    if (outlines.length !== (isFullScreen ? 0 : 1))
+      return `${outlines.length} controls are outlined`;
+    if (!isFullScreen && !focused.contains(outlines[0])) return "another control is outlined";
+    return isOnScreen(outlines[0] ?? focused) ? null : `"${focused.ariaLabel}" is clipped`;
+  }
+
+  return {
+    label: focused.ariaLabel,
+    labels: controls.map((control) => control.ariaLabel),
+    fault: findFault(),
+  };
+}

@@ -1,0 +1,100 @@
+import { SAMPLE_ROUTINES } from "../dev/sampleData";
+import { DEVICES } from "./support/devices";
+import { expect, test } from "./support/test";
+
+/** Drags from the centre of `locator` by the given pixel offsets. */
+async function dragBy(locator, xOffset, yOffset) {
+  const { mouse } = locator.page();
+  const { x, y, width, height } = await locator.boundingBox();
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + xOffset, y + height / 2 + yOffset, { steps: 10 });
+  await mouse.up();
+}
+
+for (const orientation of ["portrait", "landscape"]) {
+  test.describe(orientation, () => {
+    test.use(DEVICES[orientation]);
+
+    test("adjusts and restores a preset", async ({ app }) => {
+      await app.open();
+
+      await app.tap("Tabata", "Increase Rounds", "Increase Rounds");
+      await expect(app.getByTestId("total-time")).toHaveText("5:00");
+      await app.tap("Restore original");
+
+      await expect(app.getByTestId("total-time")).toHaveText("4:00");
+    });
+
+    test("holding + repeats up to the limit", async ({ app, page }) => {
+      await app.open();
+      await app.tap("Tabata");
+
+      await app.getControl("Increase Rounds").hover();
+      await page.mouse.down();
+
+      await expect(app.getControl("Rounds")).toHaveAttribute("aria-valuenow", "50");
+    });
+
+    test("pauses, skips and ends a workout", async ({ app }) => {
+      await app.open();
+      await app.tap("More options for Tabata", "Start");
+
+      await app.tap("Pause", "Skip");
+      await expect(app.getByTestId("countdown")).toHaveText("20");
+      await app.tap("End workout", "End workout");
+
+      await expect(app.getText("My routines")).toBeVisible();
+    });
+
+    test("builds, reorders, times and names a routine", async ({ app, page }) => {
+      await app.open();
+
+      await app.tap("New routine", "Push-ups", "Boxing", "Jab", "Hooks", "Done");
+      await app.tap("Move Hooks up", "Remove Push-ups", "Increase Jab");
+      await app.tap("Next", "Next", "Next", "Decrease Rounds", "Next", "Next", "Steady", "Save");
+
+      await expect(app.getControl("Steady Core Circuit, 2:50, 2 exercises")).toBeVisible();
+      const routines = await page.evaluate(() =>
+        window.roundcallServices.userData.routines.getValue(),
+      );
+      expect(routines).toMatchObject([
+        { exerciseIds: ["hooks", "jab"], workSecByExerciseId: { jab: 35 } },
+      ]);
+    });
+
+    test("drags a word wheel", async ({ app }) => {
+      await app.open({ data: { routines: SAMPLE_ROUTINES } });
+      await app.tap("Quick Core Circuit", "Name");
+
+      await dragBy(app.getControl("Core, second word"), 0, -110);
+
+      await expect(app.getText("Quick Legs Circuit")).toBeVisible();
+    });
+
+    test("deletes a routine from its menu", async ({ app }) => {
+      await app.open({ data: { routines: SAMPLE_ROUTINES } });
+
+      await app.tap("More options for Quick Core Circuit", "Delete", "Delete");
+
+      await expect(app.getControl("Quick Core Circuit")).toHaveCount(0);
+    });
+
+    test("drags a volume slider", async ({ app }) => {
+      await app.open();
+      await app.tap("Settings");
+
+      await dragBy(app.getByTestId("voiceVol-slider"), -180, 0);
+
+      await expect(app.getControl("Voice")).toHaveAttribute("aria-valuenow", "0");
+    });
+
+    test("picks a background sound", async ({ app }) => {
+      await app.open();
+
+      await app.tap("Settings", "Beat");
+
+      await expect.poll(() => app.getPlayedIds("background")).toEqual(["beat"]);
+    });
+  });
+}
