@@ -32,7 +32,7 @@ export function ScreenHeader({
       )}
       <Row style={styles.titleRow}>
         {leading}
-        <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+        <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {accessory}

@@ -1,5 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
@@ -9,6 +10,7 @@ import { useSession } from "../../hooks/PlayerScreen/useSession";
 import { useTimingReport } from "../../hooks/PlayerScreen/useTimingReport";
 import { useWorkoutRecord } from "../../hooks/PlayerScreen/useWorkoutRecord";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
+import { Focusable } from "../../ui/Focusable";
 import { Screen } from "../../ui/Screen";
 import { Dial } from "./Dial";
 import { FeaturedExercise } from "./FeaturedExercise";
@@ -19,8 +21,10 @@ import { PlayerLayout } from "./PlayerLayout";
 import { PlayerPrompt } from "./PlayerPrompt";
 import { PlayerStats } from "./PlayerStats";
 import { PlayerTimeline } from "./PlayerTimeline";
-import { PLAYER_FOCUS_ID, RemoteControls } from "./RemoteControls";
+import { RemoteFooter } from "./RemoteFooter";
 import { TouchControls } from "./TouchControls";
+
+const PLAYER_FOCUS_ID = "player";
 
 // Deactivation rejects when the Android activity is already gone, which leaves nothing to undo.
 const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
@@ -39,7 +43,7 @@ export function Player({ plan, onComplete, onEnd }) {
   const { phase, featuredPhase, positionSec } = progress;
   const color = PHASE_COLORS[phase.kind].text;
   const isPaused = snapshot.state === "paused";
-  const controlProps = { color, isPaused, onTogglePause: controls.togglePause };
+  const controlProps = { color, isPaused };
   const closeButton = !isTV && (
     <PlayerButton
       icon="close"
@@ -84,12 +88,28 @@ export function Player({ plan, onComplete, onEnd }) {
         timeline={<PlayerTimeline phases={session.phases} positionSec={positionSec} />}
         controls={
           isTV ? (
-            <RemoteControls name={plan.name} positionSec={positionSec} {...controlProps} />
+            <RemoteFooter name={plan.name} positionSec={positionSec} {...controlProps} />
           ) : (
-            <TouchControls onGoBack={session.goBack} onSkip={session.skip} {...controlProps} />
+            <TouchControls
+              onGoBack={session.goBack}
+              onTogglePause={controls.togglePause}
+              onSkip={session.skip}
+              {...controlProps}
+            />
           )
         }
       />
+      {/* Android TV delivers no key events while no view has focus, so this stays mounted. */}
+      {isTV && (
+        <Focusable
+          focusId={PLAYER_FOCUS_ID}
+          label={t(isPaused ? "player.resume" : "player.pause")}
+          hasOutline={false}
+          style={StyleSheet.absoluteFill}
+          focusedStyle={null}
+          onPress={controls.togglePause}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ export function ActionRow({ name, isDanger = false, onPress }) {
     <Focusable
       focusId={name}
       label={t(`settings.${name}.title`)}
-      style={rowStyles.row}
+      style={[rowStyles.row, isDanger && rowStyles.dangerRow]}
       onPress={onPress}
     >
       {(isFocused) => (

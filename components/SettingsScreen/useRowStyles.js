@@ -14,4 +14,5 @@ export const useRowStyles = createStyles((layout) => ({
     paddingHorizontal: layout.select({ tv: SPACING.sm, phone: SPACING.md }),
     backgroundColor: COLORS.surface,
   },
+  dangerRow: { backgroundColor: COLORS.dangerRow },
 }));

@@ -1,0 +1,29 @@
+import { View } from "react-native";
+import { SIZES } from "../../constants/sizes";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { RemoteHints } from "../../ui/RemoteHints";
+
+const OPENING_HINT_SEC = 5;
+
+/** The last line of the Player on a TV: key hints while paused and at the start, else the name. */
+export function RemoteFooter({ name, color, isPaused, positionSec }) {
+  const styles = useStyles();
+  const hints = { ok: isPaused ? "resume" : "pause", left: "restart", right: "skip", back: "end" };
+
+  return (
+    <View style={styles.footer}>
+      {isPaused || positionSec < OPENING_HINT_SEC ? (
+        <RemoteHints hints={hints} color={color} />
+      ) : (
+        <AppText variant="overline" color={color}>
+          {name}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  footer: { height: SIZES.hintRow, justifyContent: "center" },
+}));
