@@ -1,5 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { Profiler } from "react";
+
 import { AppState, DeviceEventEmitter, Platform, Settings } from "react-native";
 import { App } from "../../App";
 import { createDeviceServices } from "../../services/createDeviceServices";
@@ -59,7 +59,7 @@ function storeData(data, storage) {
  * Renders the app on a TV with the production services, and returns a remote that sends the native
  * events of the Jest project's platform. Jest has no focus engine, so `focus` names the target.
  */
-export async function renderApp({ data = {}, onCommit = () => {} } = {}) {
+export async function renderApp({ data = {} } = {}) {
   const fakeAudio = createFakeAudio();
   const storage = createMemoryStorage();
   storeData(data, storage);
@@ -76,11 +76,7 @@ export async function renderApp({ data = {}, onCommit = () => {} } = {}) {
   }
   services.focusEngine.requestFocus = setNativeFocus;
 
-  render(
-    <Profiler id="app" onRender={onCommit}>
-      <App services={services} />
-    </Profiler>,
-  );
+  render(<App services={services} />);
   await advance(SETTLE_MS);
   await advance(SETTLE_MS);
 
