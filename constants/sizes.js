@@ -58,5 +58,6 @@ export const SIZES = {
   toastOffset: 72,
   playerButton: { sm: 56, lg: 72 },
   playerRing: 432,
+  playerExerciseTextHeight: 96,
   playerFeaturedMinHeight: 90,
 };

@@ -1,6 +1,6 @@
 import { createPlan } from "../test/helpers/createPlan";
 import { buildPhases } from "./phases";
-import { getProgress } from "./progress";
+import { getNamedPhases, getTotalRemainingSec, isOnSecondSide } from "./progress";
 
 const phases = buildPhases(
   createPlan({ exerciseIds: ["side-plank", "squats", "cobra"], rounds: 1 }),
@@ -8,23 +8,20 @@ const phases = buildPhases(
 );
 
 test("features the next exercise during rest", () => {
-  expect(getProgress(phases, { phaseIndex: 2, remainingSec: 4 })).toMatchObject({
+  expect(getNamedPhases(phases, 2)).toMatchObject({
     featuredPhase: { exerciseId: "squats" },
     followingPhase: { exerciseId: "cobra" },
   });
 });
 
 test("follows work with rest in a workout without exercises", () => {
-  const { followingPhase } = getProgress(buildPhases(createPlan(), 10), {
-    phaseIndex: 1,
-    remainingSec: 4,
-  });
+  const { followingPhase } = getNamedPhases(buildPhases(createPlan(), 10), 1);
 
   expect(followingPhase.kind).toBe("rest");
 });
 
 test("counts the rest of the phase into the time left", () => {
-  expect(getProgress(phases, { phaseIndex: 2, remainingSec: 4 }).totalRemainingSec).toBe(54);
+  expect(getTotalRemainingSec(phases, { phaseIndex: 2, remainingSec: 4 })).toBe(54);
 });
 
 test.each([
@@ -34,6 +31,6 @@ test.each([
 ])(
   "%s (phase %i) with %i of 20 s left is on its second side: %s",
   (_, phaseIndex, remainingSec, expected) => {
-    expect(getProgress(phases, { phaseIndex, remainingSec }).isSecondSide).toBe(expected);
+    expect(isOnSecondSide(phases, { phaseIndex, remainingSec })).toBe(expected);
   },
 );

@@ -20,9 +20,10 @@ export function createSession({ phases, clock }) {
   let transitionAtMs = 0;
   let timeoutId;
 
-  // Whole milliseconds keep deadline arithmetic exact, so rounding up never adds a second.
+  // Whole milliseconds keep deadline arithmetic exact. Rounding up makes a timeout, whose delay is
+  // also whole, fire in the last millisecond before its deadline rather than after it.
   function getNowMs() {
-    return Math.floor(clock.now());
+    return Math.ceil(clock.now());
   }
 
   function getDurationMs(phaseIndex) {

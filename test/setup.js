@@ -1,9 +1,11 @@
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 
 // BackHandler reads Platform.isTV when its module loads, so this precedes every other import.
 jest.spyOn(Platform, "isTV", "get").mockReturnValue(true);
 
 require("react-native-reanimated").setUpTests();
+
+View.prototype.getBoundingClientRect = () => ({ width: 400, height: 400 });
 
 // The preset's view lacks the commands that TVFocusGuideView sends.
 jest.mock("react-native/Libraries/Components/View/ViewNativeComponent", () => ({

@@ -1,8 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue } from "react";
 import { useLayout } from "../context/LayoutContext";
 
 // FlashList mounts this far beyond the viewport, so that a held direction always finds a target.
-const TV_DRAW_DISTANCE = 480;
+const DRAW_DISTANCE = 480;
 
 // Anchoring would scroll a routine that was inserted first out of view.
 const NO_ANCHORING = { disabled: true };
@@ -14,12 +15,14 @@ function getItemKey(item) {
 /** A FlashList of focusable items with an `id`. Cells need padding for the focus outline. */
 export function RecyclingList(listProps) {
   const { isTV, scale } = useLayout();
+  // The first render mounts only the visible items, so that the screen appears sooner.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE * scale, 0);
 
   return (
     <FlashList
       keyExtractor={getItemKey}
       maintainVisibleContentPosition={NO_ANCHORING}
-      drawDistance={isTV ? TV_DRAW_DISTANCE * scale : undefined}
+      drawDistance={drawDistance}
       snapToAlignment={isTV ? "item" : undefined}
       showsHorizontalScrollIndicator={false}
       showsVerticalScrollIndicator={!isTV}

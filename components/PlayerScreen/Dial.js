@@ -6,6 +6,7 @@ import { RADII } from "../../constants/radii";
 import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { AppText } from "../../ui/AppText";
 import { Measured } from "../../ui/Measured";
 import { formatCountdown } from "../../utils/formatDuration";
@@ -17,11 +18,22 @@ const PAUSED_LABEL = { bottom: 0.085, fontSize: 0.045, padding: 0.035 };
 // By the length of the phase's first countdown text: "5", "60", "3:00" and "10:00".
 const NUMERAL_SIZE_BY_LENGTH = { 1: 0.72, 2: 0.72, 4: 0.46, 5: 0.38 };
 
-function DialFace({ size, phase, snapshot }) {
+function Countdown({ session, durationSec, ...textProps }) {
+  const text = useSessionValue(session, ({ remainingSec }) =>
+    formatCountdown(remainingSec, durationSec),
+  );
+  return (
+    <AppText testID="countdown" role="timer" variant="numeralXl" {...textProps}>
+      {text}
+    </AppText>
+  );
+}
+
+function DialFace({ size, session, phase, isPaused }) {
   const { t } = useTranslation();
   const { text: color, background } = PHASE_COLORS[phase.kind];
-  const progress = useRingProgress(snapshot, phase.durationSec * 1000);
-  const isPaused = snapshot.state === "paused";
+  const progress = useRingProgress(session, phase.durationSec * 1000);
+
   const numeralSize =
     size * NUMERAL_SIZE_BY_LENGTH[formatCountdown(phase.durationSec, phase.durationSec).length];
 
@@ -45,15 +57,12 @@ function DialFace({ size, phase, snapshot }) {
           isPaused && styles.paused,
         ]}
       >
-        <AppText
-          testID="countdown"
-          role="timer"
-          variant="numeralXl"
+        <Countdown
+          session={session}
+          durationSec={phase.durationSec}
           color={color}
           fontSize={numeralSize}
-        >
-          {formatCountdown(snapshot.remainingSec, phase.durationSec)}
-        </AppText>
+        />
       </View>
       {isPaused && (
         <View style={[styles.line, { bottom: size * PAUSED_LABEL.bottom }]}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
-import { ICON_SIZES } from "../../constants/sizes";
+import { ICON_SIZES, SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { getExercise } from "../../domain/exercises";
@@ -98,12 +98,14 @@ const useStyles = createStyles((layout) => ({
     flex: 1,
     flexDirection: layout.isTV ? "column" : "row",
     justifyContent: "center",
-    paddingBottom: layout.select({ tv: SPACING.xs, phone: 0 }),
+
     gap: layout.select({ tv: SPACING.xs, phone: SPACING.md }),
   },
   figure: layout.isTV ? { flex: 1 } : { width: "32%" },
   text: {
-    flexShrink: 1,
+    // On a TV the text has a fixed slot, so that the figure above it keeps its size between phases.
+    height: layout.isTV ? SIZES.playerExerciseTextHeight : undefined,
+    flexShrink: layout.isTV ? 0 : 1,
     justifyContent: "center",
     alignItems: layout.isTV ? "center" : "flex-start",
   },

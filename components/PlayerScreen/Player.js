@@ -1,12 +1,14 @@
 import { useKeepAwake } from "expo-keep-awake";
+
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
-import { getProgress } from "../../domain/progress";
+import { getNamedPhases, isOnSecondSide } from "../../domain/progress";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
 import { useSession } from "../../hooks/PlayerScreen/useSession";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimingReport } from "../../hooks/PlayerScreen/useTimingReport";
 import { useWorkoutRecord } from "../../hooks/PlayerScreen/useWorkoutRecord";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
@@ -33,16 +35,19 @@ export function Player({ plan, onComplete, onEnd }) {
   const { t } = useTranslation();
   const { isTV } = useLayout();
   const scope = useNewFocusScope(PLAYER_FOCUS_ID);
-  const { session, snapshot } = useSession(plan, { onComplete, onEnd });
+  const { session, isPaused } = useSession(plan, { onComplete, onEnd });
   const controls = usePlayerControls(session);
   useWorkoutRecord(plan, session);
   useTimingReport(session);
   useKeepAwake("player", KEEP_AWAKE_OPTIONS);
 
-  const progress = getProgress(session.phases, snapshot);
-  const { phase, featuredPhase, positionSec } = progress;
+  const phaseIndex = useSessionValue(session, (snapshot) => snapshot.phaseIndex);
+  const isSecondSide = useSessionValue(session, (snapshot) =>
+    isOnSecondSide(session.phases, snapshot),
+  );
+  const { phase, featuredPhase, followingPhase } = getNamedPhases(session.phases, phaseIndex);
   const color = PHASE_COLORS[phase.kind].text;
-  const isPaused = snapshot.state === "paused";
+
   const controlProps = { color, isPaused };
   const closeButton = !isTV && (
     <PlayerButton
@@ -60,35 +65,42 @@ export function Player({ plan, onComplete, onEnd }) {
       background={<PhaseBackground kind={phase.kind} />}
       dialog={
         controls.prompt && (
-          <PlayerPrompt controls={controls} progress={progress} onEnd={session.abandon} />
+          <PlayerPrompt session={session} controls={controls} round={phase.round} />
         )
       }
       onKey={controls.handleKey}
       onBack={controls.askToEnd}
     >
       <PlayerLayout
-        stats={<PlayerStats progress={progress} color={color} closeButton={closeButton} />}
-        dial={<Dial phase={phase} snapshot={snapshot} />}
+        stats={
+          <PlayerStats
+            session={session}
+            round={phase.round}
+            color={color}
+            closeButton={closeButton}
+          />
+        }
+        dial={<Dial session={session} phase={phase} isPaused={isPaused} />}
         featured={
           <FeaturedExercise
             plan={plan}
             exerciseId={featuredPhase.exerciseId}
             phaseKind={phase.kind}
-            isSecondSide={progress.isSecondSide}
+            isSecondSide={isSecondSide}
             isPlaying={!isPaused}
           />
         }
         following={
           <FollowingCard
             phaseKind={phase.kind}
-            followingPhase={progress.followingPhase}
+            followingPhase={followingPhase}
             isAfterUpcoming={featuredPhase !== phase && featuredPhase.exerciseId !== null}
           />
         }
-        timeline={<PlayerTimeline phases={session.phases} positionSec={positionSec} />}
+        timeline={<PlayerTimeline session={session} />}
         controls={
           isTV ? (
-            <RemoteFooter name={plan.name} positionSec={positionSec} {...controlProps} />
+            <RemoteFooter name={plan.name} session={session} {...controlProps} />
           ) : (
             <TouchControls
               onGoBack={session.goBack}

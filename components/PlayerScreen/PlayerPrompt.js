@@ -1,16 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { getRoundCount } from "../../domain/phases";
+import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
-import { formatDuration } from "../../utils/formatDuration";
+
 import { isPlayKey } from "../../utils/isPlayKey";
 
 /** "End workout?" after Back, or "Resume?" after the app lost focus. The session is paused. */
-export function PlayerPrompt({ controls, progress, onEnd }) {
+export function PlayerPrompt({ session, controls, round }) {
   const { t } = useTranslation();
   const isEndPrompt = controls.prompt === "end";
   const position = {
-    round: progress.phase.round,
-    roundCount: progress.roundCount,
-    time: formatDuration(progress.totalRemainingSec),
+    round,
+    roundCount: getRoundCount(session.phases),
+    time: useTimeLeftText(session),
   };
 
   const actions = [
@@ -19,7 +21,7 @@ export function PlayerPrompt({ controls, progress, onEnd }) {
       variant: "primary",
       onPress: controls.resume,
     },
-    { label: t("player.end"), variant: "danger", onPress: onEnd },
+    { label: t("player.end"), variant: "danger", onPress: session.abandon },
   ];
 
   return (

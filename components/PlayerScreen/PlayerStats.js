@@ -1,42 +1,50 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLayout } from "../../context/LayoutContext";
+import { getRoundCount, getTotalSec } from "../../domain/phases";
+import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { AppText } from "../../ui/AppText";
-import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
-import { formatDuration } from "../../utils/formatDuration";
 
-// Above this length, such as "50/50" beside "15485:10", the large numerals would touch.
-const MAX_LARGE_TEXT_LENGTH = 11;
+// From 100:00, the time left in large numerals could touch a round such as "50/50".
+const MIN_COMPACT_TOTAL_SEC = 6000;
+
+function TimeLeft({ session, ...textProps }) {
+  return (
+    <AppText testID="time-left" {...textProps}>
+      {useTimeLeftText(session)}
+    </AppText>
+  );
+}
 
 /** The round and the time left. `closeButton` is a phone's way to end the workout. */
-export function PlayerStats({ progress, color, closeButton }) {
-  const styles = useStyles();
+export function PlayerStats({ session, round, color, closeButton }) {
   const { t } = useTranslation();
-  const { isTV } = useLayout();
-  const roundText = `${progress.phase.round}/${progress.roundCount}`;
-  const timeText = formatDuration(progress.totalRemainingSec);
-  const variant =
-    roundText.length + timeText.length > MAX_LARGE_TEXT_LENGTH ? "numeralMd" : "numeralLg";
-
-  const renderStat = (testID, label, text, align) => (
-    <View accessible aria-label={`${label} ${text}`}>
-      <AppText variant="overline" color={color} align={align}>
-        {label}
-      </AppText>
-      <AppText testID={testID} variant={variant} color={color} align={align}>
-        {text}
-      </AppText>
-    </View>
-  );
+  const roundAlign = useLayout().isTV ? "left" : "center";
+  const variant = getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC ? "numeralMd" : "numeralLg";
 
   return (
     <Row style={styles.stats}>
       {closeButton}
-      {renderStat("round-count", t("player.round"), roundText, isTV ? "left" : "center")}
-      {renderStat("time-left", t("player.timeLeft"), timeText, "right")}
+      <View accessible>
+        <AppText variant="overline" color={color} align={roundAlign}>
+          {t("player.round")}
+        </AppText>
+        <AppText
+          testID="round-count"
+          variant={variant}
+          color={color}
+          align={roundAlign}
+        >{`${round}/${getRoundCount(session.phases)}`}</AppText>
+      </View>
+      <View accessible>
+        <AppText variant="overline" color={color} align="right">
+          {t("player.timeLeft")}
+        </AppText>
+        <TimeLeft session={session} variant={variant} color={color} align="right" />
+      </View>
     </Row>
   );
 }
 
-const useStyles = createStyles(() => ({ stats: { justifyContent: "space-between" } }));
+const styles = StyleSheet.create({ stats: { justifyContent: "space-between" } });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { OPACITIES } from "../../constants/opacities";
@@ -5,24 +6,34 @@ import { RADII } from "../../constants/radii";
 import { TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { getTotalSec } from "../../domain/phases";
+import { getPositionSec } from "../../domain/progress";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { createStyles } from "../../ui/createStyles";
 import { Timeline } from "../shared/Timeline";
 
-/** The workout's timeline, dimmed after `positionSec`. */
-export function PlayerTimeline({ phases, positionSec }) {
+function UpcomingOverlay({ session }) {
+  const { phases } = session;
+  const positionSec = useSessionValue(session, (snapshot) => getPositionSec(phases, snapshot));
+  return (
+    <View
+      style={[useStyles().upcoming, { left: `${(100 * positionSec) / getTotalSec(phases)}%` }]}
+    />
+  );
+}
+
+/** The workout's timeline, dimmed after the current position. */
+export const PlayerTimeline = memo(function PlayerTimeline({ session }) {
   const styles = useStyles();
 
   return (
     <View style={styles.frame}>
       <View>
-        <Timeline phases={phases} height={TIMELINE_HEIGHTS.md} />
-        <View
-          style={[styles.upcoming, { left: `${(100 * positionSec) / getTotalSec(phases)}%` }]}
-        />
+        <Timeline phases={session.phases} height={TIMELINE_HEIGHTS.md} />
+        <UpcomingOverlay session={session} />
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(() => ({
   frame: { padding: SPACING.xs, borderRadius: RADII.sm, backgroundColor: COLORS.backgroundBottom },

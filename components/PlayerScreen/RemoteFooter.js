@@ -1,5 +1,7 @@
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
+import { getPositionSec } from "../../domain/progress";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { RemoteHints } from "../../ui/RemoteHints";
@@ -7,13 +9,17 @@ import { RemoteHints } from "../../ui/RemoteHints";
 const OPENING_HINT_SEC = 5;
 
 /** The last line of the Player on a TV: key hints while paused and at the start, else the name. */
-export function RemoteFooter({ name, color, isPaused, positionSec }) {
+export function RemoteFooter({ session, name, color, isPaused }) {
+  const isOpening = useSessionValue(
+    session,
+    (snapshot) => getPositionSec(session.phases, snapshot) < OPENING_HINT_SEC,
+  );
   const styles = useStyles();
   const hints = { ok: isPaused ? "resume" : "pause", left: "restart", right: "skip", back: "end" };
 
   return (
     <View style={styles.footer}>
-      {isPaused || positionSec < OPENING_HINT_SEC ? (
+      {isPaused || isOpening ? (
         <RemoteHints hints={hints} color={color} />
       ) : (
         <AppText variant="overline" color={color}>

@@ -1,16 +1,20 @@
 import { useLayoutEffect } from "react";
 import { Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { useServices } from "../../context/ServicesContext";
+import { useSessionValue } from "./useSessionValue";
 
 /**
  * Returns a shared value that falls from 1 to 0 over the phase, on the UI thread. It is set once
  * per deadline; while paused, and under reduced motion, it follows the snapshot instead.
  */
-export function useRingProgress({ deadlineMs, remainingMs }, durationMs) {
+export function useRingProgress(session, durationMs) {
   const { clock } = useServices();
   const progress = useSharedValue(1);
+  const deadlineMs = useSessionValue(session, (snapshot) => snapshot.deadlineMs);
   const isAnimated = !useReducedMotion() && deadlineMs !== null;
-  const fixedProgress = isAnimated ? null : remainingMs / durationMs;
+  const fixedProgress = useSessionValue(session, ({ remainingMs }) =>
+    isAnimated ? null : remainingMs / durationMs,
+  );
 
   useLayoutEffect(() => {
     if (fixedProgress !== null) {

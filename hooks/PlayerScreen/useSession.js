@@ -1,23 +1,20 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 import { useServices } from "../../context/ServicesContext";
 import { useSetting } from "../../context/userData";
 import { buildPhases } from "../../domain/phases";
 import { createSession } from "../../domain/session";
-import { subscribeTo } from "../../utils/subscribeTo";
-import { useLatestCallback } from "../shared/useLatestCallback";
 
-/** Runs `plan` with sound for as long as the Player is mounted, and returns its latest snapshot. */
+import { useLatestCallback } from "../shared/useLatestCallback";
+import { useSessionValue } from "./useSessionValue";
+
+/** Runs `plan` with sound for as long as the Player is mounted. */
 export function useSession(plan, { onComplete, onEnd }) {
   const { audio, clock } = useServices();
   const getReadySec = useSetting("getReadySec");
   const [session] = useState(() =>
     createSession({ phases: buildPhases(plan, getReadySec), clock }),
   );
-  const subscribe = useCallback(
-    (listener) => subscribeTo(session.events, "*", listener),
-    [session],
-  );
-  const snapshot = useSyncExternalStore(subscribe, session.getSnapshot);
+  const state = useSessionValue(session, (snapshot) => snapshot.state);
 
   useEffect(() => {
     const detachAudio = audio.attachSession(session);
@@ -29,11 +26,11 @@ export function useSession(plan, { onComplete, onEnd }) {
     };
   }, [audio, session]);
 
-  const handleStateChange = useLatestCallback((state) => {
+  const handleStateChange = useLatestCallback(() => {
     if (state === "completed") onComplete(session.getResult());
     if (state === "abandoned") onEnd();
   });
-  useEffect(() => handleStateChange(snapshot.state), [handleStateChange, snapshot.state]);
+  useEffect(() => handleStateChange(), [handleStateChange, state]);
 
-  return { session, snapshot };
+  return { session, isPaused: state === "paused" };
 }

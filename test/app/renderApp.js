@@ -38,14 +38,6 @@ function getControl(name) {
     .find(({ props }) => props.onPressIn && matchesName(props.accessibilityLabel));
 }
 
-function emitLayoutEvents() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 400, height: 400 } };
-  for (const view of screen.UNSAFE_root.findAll(
-    (node) => node.type === "View" && node.props.onLayout,
-  ))
-    view.props.onLayout({ nativeEvent });
-}
-
 function storeData(data, storage) {
   for (const name of STORED_NAMES) {
     const key = `roundcall.${name}`;
@@ -124,7 +116,7 @@ export async function renderApp({ data = {} } = {}) {
     async startWorkout(name) {
       await app.focus(name);
       await app.press("playPause");
-      await dispatch(emitLayoutEvents);
+
       await advance(500);
     },
   };
