@@ -8,3 +8,12 @@ body {
   outline: none;
   scrollbar-width: none;
 }
+
+/*
+ * A native stack keeps the layout of covered screens. The web stack removes it, and FlashList then
+ * measures every item as empty and mounts them all.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

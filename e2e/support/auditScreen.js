@@ -7,7 +7,7 @@ export function auditScreen(isTV) {
   const GRADIENT_TOP = [10, 70, 82];
 
   const isShown = (element) =>
-    element.checkVisibility() &&
+    element.checkVisibility({ visibilityProperty: true }) &&
     !element.closest("[data-blocked], [aria-hidden=true]:has([data-focusable])");
   const findShown = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
   const parseColor = (text) => text.match(/[\d.]+/g).map(Number);

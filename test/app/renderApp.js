@@ -48,7 +48,7 @@ function storeData(data, storage) {
 }
 
 /**
- * Renders the app on a TV with the production services, and returns a remote that sends the native
+ * Renders the app with the production services, and returns a remote that sends the native
  * events of the Jest project's platform. Jest has no focus engine, so `focus` names the target.
  */
 export async function renderApp({ data = {} } = {}) {
