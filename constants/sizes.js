@@ -8,7 +8,7 @@ export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 30, xl: 40 };
 
 export const TILE_SIZES = { sm: 36, md: 40, lg: 56, xl: 72 };
 
-export const PICTOGRAM_SIZES = { sm: 40, md: 48, lg: 76, xl: 96 };
+export const PICTOGRAM_SIZES = { sm: 40, md: 46, lg: 76, xl: 96 };
 
 export const TIMELINE_HEIGHTS = { sm: 5, md: 10, lg: 16, xl: 40 };
 
@@ -58,6 +58,7 @@ export const SIZES = {
   toastOffset: 72,
   playerButton: { sm: 56, lg: 72 },
   playerRing: 432,
+  followingCardHeight: { tv: 60, portrait: 56, landscape: 50 },
   playerExerciseTextHeight: 96,
   playerFeaturedMinHeight: 90,
 };

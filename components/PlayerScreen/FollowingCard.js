@@ -55,7 +55,7 @@ export const FollowingCard = memo(function FollowingCard({
 
 const useStyles = createStyles((layout) => ({
   card: {
-    height: layout.isPhoneLandscape ? SIZES.touchTarget : SIZES.rowHeight.min,
+    height: layout.select(SIZES.followingCardHeight),
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.lg,
     backgroundColor: COLORS.playerInset,
