@@ -37,6 +37,8 @@ export function AppNavigator({ onReady }) {
   const Stack = useServices().isAppleTV ? TVStack : NativeStack;
   const screenOptions = {
     headerShown: false,
+    // From iOS 26 the back swipe covers the whole screen by default, and would cancel a slider drag.
+    fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? "none" : "fade",
     animationDuration: DURATIONS_MS.screenFade,
   };

@@ -28,7 +28,7 @@ const APPEARANCES = {
   },
 };
 
-/** A pill button, or a round one with `isIconOnly`. It stays focusable while disabled. */
+/** A pill button, or a round one with `isIconOnly`.  */
 export function Button({
   label,
   icon,

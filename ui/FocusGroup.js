@@ -10,13 +10,14 @@ export const HORIZONTAL_DIRECTIONS = ["left", "right"];
  * focused control; tvOS never moves diagonally, so each row of controls is such a group.
  */
 export function FocusGroup({ traps = [], autoFocus = false, focusable, ...viewProps }) {
-  const { isTV, focusEngine } = useServices();
+  const { isTV, isAppleTV, focusEngine } = useServices();
   if (!isTV) return <View {...viewProps} />;
 
   return (
     <focusEngine.FocusGuide
       autoFocus={autoFocus}
-      focusable={focusable}
+      // tvOS keeps the UIFocusGuide of a once unfocusable group, which then blocks its controls for good.
+      focusable={isAppleTV ? undefined : focusable}
       trapFocusUp={traps.includes("up")}
       trapFocusDown={traps.includes("down")}
       trapFocusLeft={traps.includes("left")}

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { DURATIONS_MS } from "../constants/durations";
@@ -15,6 +16,11 @@ import { createStyles } from "./createStyles";
 const OUTLINE_EXTENT = FOCUS_OUTLINE.width + FOCUS_OUTLINE.offset;
 const FOCUSED_STYLE = { backgroundColor: COLORS.surfaceFocused };
 const NO_PARALLAX = { enabled: false };
+
+// iOS derives the adjustable trait only from accessibilityRole, and only while `role` is absent.
+function getRoleProps(role) {
+  return role === "slider" ? { accessibilityRole: "adjustable" } : { role };
+}
 
 /**
  * The one control primitive, for remote and touch. `focusId` is unique within the screen or dialog,
@@ -38,6 +44,7 @@ export function Focusable({
   ...pressableProps
 }) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { isTV, scale } = useLayout();
   const { focusEngine } = useServices();
   const scope = useFocusScope();
@@ -71,9 +78,12 @@ export function Focusable({
   return (
     <focusEngine.Pressable
       ref={viewRef}
-      role={role}
+      {...getRoleProps(role)}
       aria-label={label}
-      accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
+      accessibilityActions={Object.keys(actions).map((name) => ({
+        name,
+        label: t(`actions.${name}`),
+      }))}
       onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
       delayLongPress={DURATIONS_MS.longPress}
       onPress={handlePress}
@@ -85,7 +95,8 @@ export function Focusable({
         { borderRadius: radius * scale },
         style,
         isFocused && focusedStyle,
-        pressed && onPress && hasOutline && styles.pressed,
+        // Android TV sends the release to whichever view has focus by then, so `pressed` can stay true.
+        !isTV && pressed && onPress && styles.pressed,
       ]}
       {...pressableProps}
     >

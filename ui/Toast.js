@@ -52,10 +52,11 @@ export function Toast() {
 const useStyles = createStyles((layout) => ({
   overlay: {
     position: "absolute",
-    inset: 0,
-    // On a TV the toast takes the corner opposite the hint line.
-    alignItems: layout.select({ tv: "flex-end", phone: "center" }),
-    justifyContent: "flex-end",
+    right: 0,
+    bottom: 0,
+    // On a TV the toast takes the corner opposite the hints; a larger overlay could block tvOS focus.
+    left: layout.isTV ? undefined : 0,
+    alignItems: "center",
     pointerEvents: "none",
   },
   toast: {

@@ -95,7 +95,8 @@ export function ChoiceRow({ name, sampleChannel }) {
 const useStyles = createStyles((layout) => ({
   segments: { borderRadius: RADII.pill, backgroundColor: COLORS.surfaceInset },
   option: {
-    flexGrow: 1,
+    // In Yoga a row with growing children takes all the width, which beside the title is too much.
+    flexGrow: layout.isPortrait ? 1 : 0,
     minWidth: SIZES.touchTarget,
     height: layout.select({ tv: SIZES.tvOptionHeight, phone: SIZES.touchTarget }),
     alignItems: "center",

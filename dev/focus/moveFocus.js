@@ -16,7 +16,9 @@ const AXES = {
 const lastFocusedByGuide = new WeakMap();
 
 function canTakeFocus(element) {
-  return element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]");
+  return (
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]")
+  );
 }
 
 function findControls(container) {

@@ -3,7 +3,8 @@
  * focus, and `fault`: null when exactly one control is focused, outlined and wholly on screen.
  */
 export function readFocus() {
-  const isShown = (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]");
+  const isShown = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]");
   const controls = [...document.querySelectorAll("[data-focusable]")].filter(isShown);
   const outlines = [...document.querySelectorAll("[data-testid=focus-outline]")];
   const focused = document.activeElement;

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { BackHandler, TVEventControl } from "react-native";
+import { BackHandler, Platform, TVEventControl } from "react-native";
 import { createHistory, SAMPLE_ROUTINES } from "../../dev/sampleData";
 import { renderApp } from "./renderApp";
 
@@ -89,4 +89,13 @@ test("deleting the routine that is open in the builder returns Home", async () =
   await app.dispatch(() => app.services.userData.routines.update(() => []));
 
   expect(screen.getByText("My routines")).toBeOnTheScreen();
+});
+
+test("a dialog blocks the screen's focus guide on Android TV only", async () => {
+  await openMenu("Tabata");
+
+  const blockedGuides = screen.UNSAFE_root.findAll(
+    (node) => node.type === "View" && node.props.tvFocusable === false,
+  );
+  expect(blockedGuides).toHaveLength(Platform.OS === "android" ? 1 : 0);
 });

@@ -59,6 +59,12 @@ describe("on a value row", () => {
     });
   });
 
+  test("the row has the role from which iOS derives its adjustable trait", () => {
+    const { role, accessibilityRole } = app.getControl("Rounds").props;
+
+    expect([role, accessibilityRole]).toEqual([undefined, "adjustable"]);
+  });
+
   test("keys do not reach the row while the Player covers it", async () => {
     await app.press("playPause");
 
@@ -88,6 +94,14 @@ describe("on a card", () => {
     await app.pressOk(800);
 
     expect(screen.getByText("Restore original")).toBeOnTheScreen();
+  });
+
+  test("it is not left dimmed when the release goes to its menu", async () => {
+    await app.pressOk(800);
+
+    await app.pressBack();
+
+    expect(app.getControl("Tabata")).not.toHaveStyle({ opacity: 0.65 });
   });
 
   test("a held OK opens no menu after focus has moved on", async () => {
