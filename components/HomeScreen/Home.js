@@ -28,7 +28,7 @@ const BUTTON_HINTS = { ok: "select" };
 export function Home(props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV } = useLayout();
+  const { isTV, isPhoneLandscape } = useLayout();
   const { paddingLeft, paddingRight } = useContentInsets();
   const scope = useNewFocusScope(PRESETS[0].id);
   const routineList = useRoutineList(scope, props.focusRequest);
@@ -82,7 +82,7 @@ export function Home(props) {
         <HomeHeader onOpenHistory={props.onOpenHistory} onOpenSettings={props.onOpenSettings} />
       </View>
       <Body style={styles.body}>
-        {renderHeading(t("home.presets"))}
+        {!isPhoneLandscape && renderHeading(t("home.presets"))}
         <View style={[styles.presets, sideMargins]}>
           <PresetGrid onOpen={onEditPreset} onStart={onStart} onOpenMenu={openPresetMenu} />
         </View>
