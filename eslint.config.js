@@ -31,8 +31,12 @@ module.exports = defineConfig([
     plugins: { "react-native": reactNative },
     rules: {
       "react-native/no-color-literals": "error",
+      curly: ["error", "multi-line"],
       "react-hooks/exhaustive-deps": "error",
-      "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
+      "import/order": [
+        "error",
+        { alphabetize: { order: "asc", caseInsensitive: true }, "newlines-between": "never" },
+      ],
     },
   },
   {

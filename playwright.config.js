@@ -11,8 +11,9 @@ function findChromium() {
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(fs.existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`CHROMIUM_PATH is unset and PATH has none of: ${CHROMIUM_NAMES.join(", ")}`);
+  }
   return executablePath;
 }
 

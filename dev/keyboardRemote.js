@@ -53,8 +53,9 @@ export function createKeyboardRemote({ isTV }) {
 
   const backKey = { Escape: () => () => backListeners.at(-1)?.() };
   const tvKeys = { Enter: pressSelect, " ": () => () => emitKeyEvent("playPause", KEY_ACTION_UP) };
-  for (const [key, direction] of Object.entries(DIRECTIONS))
+  for (const [key, direction] of Object.entries(DIRECTIONS)) {
     tvKeys[key] = () => pressDirection(direction);
+  }
   const pressHandlers = isTV ? { ...tvKeys, ...backKey } : backKey;
 
   function releaseKey(key) {

@@ -112,13 +112,15 @@ export function createSession({ phases, clock }) {
     start,
 
     pause: createCommand((nowMs) => {
-      if (snapshot.state === "running")
+      if (snapshot.state === "running") {
         transition("pause", { ...snapshot, state: "paused" }, nowMs);
+      }
     }),
 
     resume: createCommand((nowMs) => {
-      if (snapshot.state === "paused")
+      if (snapshot.state === "paused") {
         transition("resume", { ...snapshot, state: "running" }, nowMs);
+      }
     }),
 
     skip: createCommand((nowMs) => {

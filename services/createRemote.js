@@ -26,8 +26,9 @@ export function createRemote({ tvEventHandler, backHandler, tvEventControl, cloc
     if (eventType in HELD_KEYS) {
       // A held direction sends one event when the hold is recognised and one on release.
       if (eventKeyAction === KEY_ACTION_UP) repeater.stop();
-      if (isKeyDown)
+      if (isKeyDown) {
         repeater.start((count) => emitKey(HELD_KEYS[eventType], count === 0 ? "press" : "repeat"));
+      }
     } else if (eventType in SWIPED_KEYS) {
       emitKey(SWIPED_KEYS[eventType], "swipe");
     } else if (eventType === "longPlayPause" && isKeyDown) {

@@ -5,11 +5,11 @@ const STEP_COUNTS = { left: -1, right: 1 };
 
 /**
  * A Focusable whose value Left, Right and the screen reader change, through
- * `onStep(stepCount, gesture)`. `range` is the optional { min, max, now } of the value.
+ * `onStep(stepCount)`. `range` is the optional { min, max, now } of the value.
  */
 export function Adjustable({ valueText, range, onStep, containerStyle, ...focusableProps }) {
-  function handleKey({ key, gesture }) {
-    if (key in STEP_COUNTS) onStep(STEP_COUNTS[key], gesture);
+  function handleKey({ key }) {
+    if (key in STEP_COUNTS) onStep(STEP_COUNTS[key]);
   }
 
   return (

@@ -1,7 +1,6 @@
 import { Text } from "react-native";
 import { COLORS } from "../constants/colors";
 import { LINE_HEIGHT_RATIO, TEXT_VARIANTS } from "../constants/typography";
-
 import { createStyles } from "./createStyles";
 
 /** All text of the app. `fontSize`, in pixels, overrides the variant's size to fit a container. */

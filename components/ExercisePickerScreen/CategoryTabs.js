@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
-
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-
 import { CATEGORIES } from "../../domain/exercises";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";

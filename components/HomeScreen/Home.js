@@ -47,9 +47,10 @@ export function Home(props) {
 
   function renderDialog() {
     const menuProps = { onStart, onClose: () => setMenu(null) };
-    if (menu?.presetId)
+    if (menu?.presetId) {
       return <PresetMenu presetId={menu.presetId} onEdit={onEditPreset} {...menuProps} />;
-    if (menu?.routine)
+    }
+    if (menu?.routine) {
       return (
         <RoutineMenu
           routine={menu.routine}
@@ -58,6 +59,7 @@ export function Home(props) {
           {...menuProps}
         />
       );
+    }
     if (Object.keys(readProblems).length > 0) return <ReadProblemDialog problems={readProblems} />;
     return null;
   }

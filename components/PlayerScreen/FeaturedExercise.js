@@ -39,8 +39,9 @@ export const FeaturedExercise = memo(function FeaturedExercise({
 
   function renderFigure({ width, height }) {
     const size = Math.min(width, height);
-    if (exerciseId === null)
+    if (exerciseId === null) {
       return <Icon name={plan.icon} size={(size / scale) * PRESET_ICON_RATIO} color={color} />;
+    }
     return (
       <AnimatedPictogram
         exerciseId={exerciseId}

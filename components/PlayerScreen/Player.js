@@ -1,5 +1,4 @@
 import { useKeepAwake } from "expo-keep-awake";
-
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
@@ -47,7 +46,6 @@ export function Player({ plan, onComplete, onEnd }) {
   );
   const { phase, featuredPhase, followingPhase } = getNamedPhases(session.phases, phaseIndex);
   const color = PHASE_COLORS[phase.kind].text;
-
   const controlProps = { color, isPaused };
   const closeButton = !isTV && (
     <PlayerButton

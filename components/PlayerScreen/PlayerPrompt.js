@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { getRoundCount } from "../../domain/phases";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
-
 import { isPlayKey } from "../../utils/isPlayKey";
 
 /** "End workout?" after Back, or "Resume?" after the app lost focus. The session is paused. */

@@ -31,8 +31,9 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const editor = usePresetEditor(presetId, onPickerToggle);
   const { plan, isModified, restorePreset } = editor;
 
-  if (editor.isPickerOpen)
+  if (editor.isPickerOpen) {
     return <ExercisePicker initialIds={plan.exerciseIds} onDone={editor.closePicker} />;
+  }
 
   const start = () => onStart(plan);
   const startButton = (

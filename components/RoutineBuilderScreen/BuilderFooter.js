@@ -18,8 +18,9 @@ import { Timeline } from "../shared/Timeline";
 
 function getActions(builder, t) {
   const save = { label: t("common.save"), onPress: builder.save };
-  if (builder.isEditing)
+  if (builder.isEditing) {
     return [{ label: t("common.start"), icon: "play", onPress: builder.saveAndStart }, save];
+  }
 
   const next = { label: t("common.next"), onPress: builder.advance };
   return [

@@ -51,12 +51,13 @@ export function StepTabs({ builder, onKey }) {
       isCurrent,
       isPassed: !builder.isEditing && index < currentIndex,
     };
-    if (!isInteractive)
+    if (!isInteractive) {
       return (
         <View key={step} style={styles.tab}>
           <StepLabel {...labelProps} />
         </View>
       );
+    }
 
     return (
       <Focusable

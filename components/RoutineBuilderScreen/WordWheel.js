@@ -45,12 +45,13 @@ export function WordWheel({
         {neighbour}
       </AppText>
     );
-    if (isTV)
+    if (isTV) {
       return (
         <View key={offset} aria-hidden style={styles.neighbour}>
           {text}
         </View>
       );
+    }
     return (
       <Focusable
         key={offset}

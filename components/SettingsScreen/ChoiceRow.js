@@ -48,12 +48,13 @@ export function ChoiceRow({ name, sampleChannel }) {
         {getLabel(option)}
       </AppText>
     );
-    if (isTV)
+    if (isTV) {
       return (
         <View key={option} style={style}>
           {text}
         </View>
       );
+    }
 
     return (
       <Focusable

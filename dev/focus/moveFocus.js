@@ -27,8 +27,9 @@ function findControls(container) {
 
 function findScrollParent(element) {
   let parent = element.parentElement;
-  while (parent && !getComputedStyle(parent).overflow.includes("auto"))
+  while (parent && !getComputedStyle(parent).overflow.includes("auto")) {
     parent = parent.parentElement;
+  }
   return parent;
 }
 

@@ -45,8 +45,9 @@ export class AppDriver {
       typeof value === "string" ? value : encodeEnvelope(value),
     ]);
     await this.page.addInitScript((storedEntries) => {
-      if (localStorage.length === 0)
+      if (localStorage.length === 0) {
         storedEntries.forEach((entry) => localStorage.setItem(...entry));
+      }
     }, entries);
     await this.page.addInitScript(recordAudio);
     if (hasFakeClock) await this.page.clock.install({ time: START_TIME_MS });

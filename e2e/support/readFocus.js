@@ -29,8 +29,9 @@ export function readFocus() {
     if (!controls.includes(focused)) return "no control has focus";
     // The Player's only control covers the screen, and has no outline.
     const isFullScreen = focused.offsetWidth === window.innerWidth;
-    if (outlines.length !== (isFullScreen ? 0 : 1))
+    if (outlines.length !== (isFullScreen ? 0 : 1)) {
       return `${outlines.length} controls are outlined`;
+    }
     if (!isFullScreen && !focused.contains(outlines[0])) return "another control is outlined";
     return isOnScreen(outlines[0] ?? focused) ? null : `"${focused.ariaLabel}" is clipped`;
   }

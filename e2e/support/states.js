@@ -32,8 +32,9 @@ async function startWorkout(app, name, skipCount = 0, elapsedSec = 0) {
   await openMenu(app, name);
   await activate(app, "Start");
   await app.waitForWorkoutStart();
-  for (let count = 0; count < skipCount; count += 1)
+  for (let count = 0; count < skipCount; count += 1) {
     await (app.isTV ? app.press("right") : app.tap("Skip"));
+  }
   await app.page.clock.fastForward(elapsedSec * 1000);
 }
 

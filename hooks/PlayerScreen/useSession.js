@@ -3,7 +3,6 @@ import { useServices } from "../../context/ServicesContext";
 import { useSetting } from "../../context/userData";
 import { buildPhases } from "../../domain/phases";
 import { createSession } from "../../domain/session";
-
 import { useLatestCallback } from "../shared/useLatestCallback";
 import { useSessionValue } from "./useSessionValue";
 

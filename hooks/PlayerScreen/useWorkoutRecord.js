@@ -10,7 +10,10 @@ export function useWorkoutRecord(plan, session) {
 
   useEffect(() => {
     const startedAt = new Date().toISOString();
-    if (!getPreset(plan.sourceId)) {
+
+    // This re-sorts Home and rewrites every routine, so it waits until the Player is on screen.
+    function markUsedOnce() {
+      session.events.off("phase", markUsedOnce);
       userData.routines.update((routines) => markRoutineUsed(routines, plan.sourceId, startedAt));
     }
 
@@ -31,6 +34,7 @@ export function useWorkoutRecord(plan, session) {
     }
 
     // These listeners are released with the session, which is abandoned when the Player unmounts.
+    if (!getPreset(plan.sourceId)) session.events.on("phase", markUsedOnce);
     session.events.on("complete", () => recordEntry("completed"));
     session.events.on("abandon", () => recordEntry("ended"));
   }, [plan, session, userData, createId]);

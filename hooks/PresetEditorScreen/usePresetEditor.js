@@ -19,8 +19,9 @@ export function usePresetEditor(presetId, onPickerToggle) {
   function closePicker(exerciseIds) {
     togglePicker(false);
     if (exerciseIds.length > 0) updatePreset((state) => setPresetExercises(state, exerciseIds));
-    else
+    else {
       showToast({ icon: "information-circle", tone: "warning", title: t("editor.exercisesKept") });
+    }
   }
 
   return {

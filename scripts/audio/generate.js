@@ -21,8 +21,9 @@ function createDirectory(name) {
 /** Deletes the files of the subdirectory `name` whose ids are no longer generated. */
 function deleteObsoleteFiles(name, ids) {
   for (const fileName of fs.readdirSync(path.join(AUDIO_DIRECTORY, name))) {
-    if (!ids.includes(path.parse(fileName).name))
+    if (!ids.includes(path.parse(fileName).name)) {
       fs.rmSync(path.join(AUDIO_DIRECTORY, name, fileName));
+    }
   }
 }
 

@@ -78,8 +78,9 @@ function reportResults(title, recognizedTexts) {
   );
 
   const mismatches = results.filter(({ isMatch }) => !isMatch);
-  for (const { clipId, recognizedText } of mismatches)
+  for (const { clipId, recognizedText } of mismatches) {
     console.log(`  ${clipId}: "${recognizedText}"`);
+  }
   return mismatches.length;
 }
 

@@ -41,9 +41,9 @@ export function createSamples({ channels, clock, getSettings }) {
       if (channel !== currentChannel) stop();
       currentChannel = channel;
       if (channel === "voice") playOneShot(voice, SAMPLE_CLIP_ID, getSpeechEndMs(SAMPLE_CLIP_ID));
-      else if (channel === "effects")
+      else if (channel === "effects") {
         playOneShot(effects, SAMPLE_TONE_ID, getToneEndMs(SAMPLE_TONE_ID));
-      else playBackground();
+      } else playBackground();
     },
 
     /** Moves a sounding background sample to the newly chosen track, or ends it for "off". */

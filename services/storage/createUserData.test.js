@@ -66,8 +66,9 @@ test("opens every value of format version 1 whole", async () => {
   const userData = await loadUserData(createMemoryStorage(Object.fromEntries(items)));
 
   expect(userData.readProblems.getValue()).toEqual({});
-  for (const [name, { data }] of Object.entries(storedValues))
+  for (const [name, { data }] of Object.entries(storedValues)) {
     expect(userData[name].getValue()).toMatchObject(data);
+  }
 });
 
 describe("after a failed write", () => {

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { Platform } from "react-native";
 import { renderApp } from "./renderApp";
 

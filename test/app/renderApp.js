@@ -1,5 +1,4 @@
 import { act, render, screen } from "@testing-library/react-native";
-
 import { AppState, DeviceEventEmitter, Platform, Settings } from "react-native";
 import { App } from "../../App";
 import { createDeviceServices } from "../../services/createDeviceServices";

@@ -37,8 +37,9 @@ function createFakePlayer({ getFailure, onPlay }) {
   }
 
   function throwIfFailing(method) {
-    if (asset && getFailure(asset) === method)
+    if (asset && getFailure(asset) === method) {
       throw new Error(`${method} failed for ${asset.source}`);
+    }
   }
 
   const player = {
