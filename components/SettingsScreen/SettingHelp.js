@@ -3,8 +3,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { useFocusScope } from "../../context/FocusScopeContext";
-import { useObservable } from "../../context/useObservable";
+import { useCurrentFocusId } from "../../hooks/shared/useCurrentFocusId";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { IconTile } from "../../ui/IconTile";
@@ -14,8 +13,7 @@ import { SETTING_ICONS } from "./settingIcons";
 export function SettingHelp() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const scope = useFocusScope();
-  const name = useObservable(scope.focusedId, (focusedId) => focusedId ?? scope.getTargetId());
+  const name = useCurrentFocusId();
 
   return (
     <View style={styles.help}>
