@@ -2,7 +2,7 @@ const fs = require("node:fs");
 const path = require("node:path");
 const { defineConfig } = require("@playwright/test");
 
-const PORT = 8765;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8765);
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
