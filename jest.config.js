@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   "expo",
   "@expo",
   "@react-navigation",
-  "@miblanchard",
   "@shopify",
   "standard-navigation",
 ];

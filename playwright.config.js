@@ -2,6 +2,9 @@ const fs = require("node:fs");
 const path = require("node:path");
 const { defineConfig } = require("@playwright/test");
 
+// The browser inherits this zone, which unlike the `timezoneId` option a test can then override.
+process.env.TZ = "UTC";
+
 const PORT = Number(process.env.PREVIEW_PORT ?? 8765);
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -28,7 +31,6 @@ module.exports = defineConfig({
     viewport: { width: 1280, height: 720 },
     actionTimeout: 15_000,
     locale: "en-US",
-    timezoneId: "UTC",
     launchOptions: {
       executablePath: findChromium(),
       args: ["--autoplay-policy=no-user-gesture-required", "--mute-audio"],

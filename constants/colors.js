@@ -29,8 +29,8 @@ export const COLORS = {
 };
 
 export const PHASE_COLORS = {
-  getReady: { background: "#fab005", text: "#2b1d00", segment: "#fcc419" },
-  work: { background: "#237a36", text: "#ffffff", segment: "#51cf66" },
-  rest: { background: "#1864ab", text: "#ffffff", segment: "#4dabf7" },
-  recovery: { background: "#5f3dc4", text: "#ffffff", segment: "#b197fc" },
+  getReady: { background: "#fab005", text: "#2b1d00", segment: "#fcc419", statusBar: "dark" },
+  work: { background: "#237a36", text: "#ffffff", segment: "#51cf66", statusBar: "light" },
+  rest: { background: "#1864ab", text: "#ffffff", segment: "#4dabf7", statusBar: "light" },
+  recovery: { background: "#5f3dc4", text: "#ffffff", segment: "#b197fc", statusBar: "light" },
 };

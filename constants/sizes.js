@@ -4,6 +4,9 @@ export const TV_DESIGN_SIZE = { width: 960, height: 540 };
 
 export const FOCUS_OUTLINE = { width: 3, offset: 3 };
 
+/** A touch that moves less than this many pixels is a tap. */
+export const DRAG_THRESHOLD = 10;
+
 export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 30, xl: 40 };
 
 export const TILE_SIZES = { sm: 36, md: 40, lg: 56, xl: 72 };
@@ -40,6 +43,7 @@ export const SIZES = {
   weekPanelWidth: { tv: 320, landscape: "40%" },
   chartBarWidth: 22,
   sidePanelOffset: 100,
+  legendWidth: 280,
   dialogWidth: 460,
   toastWidth: 520,
   resultsWidth: 690,
@@ -55,7 +59,7 @@ export const SIZES = {
   wordWheel: { width: 200, rowHeight: 34 },
   weekPanelHeight: 260,
   summaryPanelMaxHeight: 300,
-  toastOffset: 72,
+
   playerButton: { sm: 56, lg: 72 },
   playerRing: 432,
   followingCardHeight: { tv: 60, portrait: 56, landscape: 50 },

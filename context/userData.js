@@ -1,12 +1,15 @@
+import { findRecord } from "../domain/records";
+import { getSetting } from "../domain/settings";
 import { useServices } from "./ServicesContext";
 import { useObservable } from "./useObservable";
 
 export function useSetting(name) {
-  return useObservable(useServices().userData.settings, (settings) => settings[name]);
+  return useObservable(useServices().userData.settings, (records) => getSetting(records, name));
 }
 
-export function usePresetState(presetId) {
-  return useObservable(useServices().userData.presets, (presets) => presets[presetId]);
+/** Returns what the user changed in a preset, or undefined. */
+export function usePresetChanges(presetId) {
+  return useObservable(useServices().userData.presets, (records) => findRecord(records, presetId));
 }
 
 export function useRoutines(select) {
@@ -15,4 +18,11 @@ export function useRoutines(select) {
 
 export function useHistory() {
   return useObservable(useServices().userData.history);
+}
+
+/** Returns "unreadable" or "newer" while the stored collection `name` cannot be shown, else null. */
+export function useReadError(name) {
+  return useObservable(useServices().userData[name].status, (status) =>
+    status === "read" ? null : status,
+  );
 }

@@ -2,11 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
 import { AppState } from "react-native";
-import { createAudio } from "../services/audio/createAudio";
-import { systemClock } from "../services/clock";
 import { createAppActivity } from "../services/createAppActivity";
-import { createRemote } from "../services/createRemote";
-import { createUserData } from "../services/storage/createUserData";
+import { createServices } from "../services/createServices";
 import { createFakeReporter } from "./fakeReporter";
 import { FocusGuide } from "./focus/FocusGuide";
 import { focusElement } from "./focus/moveFocus";
@@ -23,19 +20,17 @@ function isTVRequested() {
 /** Creates the app's services with browser stand-ins for the remote, focus and the reporter. */
 export function createPreviewServices() {
   const isTV = isTVRequested();
-  const clock = systemClock;
 
-  return {
+  return createServices({
     isTV,
     isAppleTV: false,
-    clock,
     createId: randomUUID,
     getFontScale: () => Number(query.get("fontScale") ?? 1),
     appActivity: createAppActivity({ appState: AppState, hasFocusEvents: false }),
-    audio: createAudio({ audioModule: { createAudioPlayer, setAudioModeAsync }, clock, isTV }),
+    audioModule: { createAudioPlayer, setAudioModeAsync },
     focusEngine: { Pressable: TVPressable, FocusGuide, requestFocus: focusElement },
-    remote: createRemote({ ...createKeyboardRemote({ isTV }), clock }),
-    reporter: createFakeReporter(),
-    userData: createUserData({ storage: AsyncStorage, clock }),
-  };
+    remoteModules: createKeyboardRemote({ isTV }),
+    reporter: createFakeReporter({ hasEndpoint: query.has("reportEndpoint") }),
+    storage: AsyncStorage,
+  });
 }

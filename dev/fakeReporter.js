@@ -1,24 +1,14 @@
-/** A reporter that keeps its events in arrays and sends nothing. */
-export function createFakeReporter() {
-  const queuedEvents = [];
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createReporter } from "../services/reporter/createReporter";
+
+/** The production reporter, with the array `sentEvents` in place of an endpoint. */
+export function createFakeReporter({ hasEndpoint }) {
   const sentEvents = [];
-  let isEnabled = false;
-
-  return {
-    queuedEvents,
-    sentEvents,
-
-    async setEnabled(shouldReport) {
-      isEnabled = shouldReport;
-      if (!isEnabled) queuedEvents.length = 0;
-    },
-
-    async enqueue(event) {
-      if (isEnabled) queuedEvents.push(event);
-    },
-
-    async flush() {
-      sentEvents.push(...queuedEvents.splice(0));
-    },
-  };
+  const reporter = createReporter({
+    sendEvents: hasEndpoint ? async (events) => sentEvents.push(...events) : null,
+    storage: AsyncStorage,
+    isOnline: async () => navigator.onLine,
+    appInfo: {},
+  });
+  return { ...reporter, sentEvents };
 }

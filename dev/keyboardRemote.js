@@ -25,6 +25,8 @@ export function createKeyboardRemote({ isTV }) {
   const releaseHandlers = new Map();
 
   function emitKeyEvent(eventType, eventKeyAction) {
+    // Android delivers no key events while no view has focus.
+    if (document.activeElement === document.body) return;
     events.emit("key", { eventType, eventKeyAction });
   }
 

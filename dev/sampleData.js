@@ -94,10 +94,12 @@ const SAMPLE_WORKOUTS = [
 export function createHistory(count, nowMs) {
   return Array.from({ length: count }, (_, index) => {
     const workout = SAMPLE_WORKOUTS[index % SAMPLE_WORKOUTS.length];
+    const startedAtMs = nowMs - (1 + index * 18.2) * HOUR_MS;
     return {
       ...workout,
       id: `entry-${index}`,
-      startedAt: new Date(nowMs - (1 + index * 18.2) * HOUR_MS).toISOString(),
+      startedAt: new Date(startedAtMs).toISOString(),
+      endedAt: new Date(startedAtMs + workout.elapsedSec * 1000).toISOString(),
       status: workout.doneRoundCount === workout.roundCount ? "completed" : "ended",
     };
   });

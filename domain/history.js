@@ -1,26 +1,34 @@
 import { MAX_HISTORY_COUNT } from "../constants/limits";
+import { putRecord } from "./records";
 
-const MIN_ENDED_ELAPSED_SEC = 60;
+const MIN_ELAPSED_SEC = 60;
 const DAYS_PER_WEEK = 7;
 
-/** Returns whether `entry` belongs in the history: completed, or ended after at least a minute. */
-export function shouldRecordEntry(entry) {
-  return entry.status === "completed" || entry.elapsedSec >= MIN_ENDED_ELAPSED_SEC;
+/** Returns whether a workout's `result` belongs in the history: a minute, or a done round. */
+export function shouldRecordResult({ elapsedSec, doneRoundCount }) {
+  return elapsedSec >= MIN_ELAPSED_SEC || doneRoundCount > 0;
 }
 
 /** Returns `history` with `entry` first, cut to the newest MAX_HISTORY_COUNT. */
 export function addEntry(history, entry) {
-  return [entry, ...history].slice(0, MAX_HISTORY_COUNT);
+  return putRecord(history, entry).slice(0, MAX_HISTORY_COUNT);
+}
+
+/** Returns the Date that lists `entry`: its start or, if it ran past local midnight, its end. */
+export function getEntryDate(entry) {
+  const [startDate, endDate] = [new Date(entry.startedAt), new Date(entry.endedAt)];
+  return startDate.toDateString() === endDate.toDateString() ? startDate : endDate;
 }
 
 function sumMinutes(entries) {
-  return Math.round(entries.reduce((totalSec, entry) => totalSec + entry.elapsedSec, 0) / 60);
+  const totalSec = entries.reduce((sumSec, entry) => sumSec + entry.elapsedSec, 0);
+  return entries.length === 0 ? 0 : Math.max(1, Math.round(totalSec / 60));
 }
 
 function getEntriesBetween(history, startDate, endDate) {
   return history.filter((entry) => {
-    const startedAtMs = Date.parse(entry.startedAt);
-    return startedAtMs >= startDate.getTime() && startedAtMs < endDate.getTime();
+    const endedAtMs = Date.parse(entry.endedAt);
+    return endedAtMs >= startDate.getTime() && endedAtMs < endDate.getTime();
   });
 }
 
@@ -37,7 +45,8 @@ export function summarizeWeek(history, now) {
   );
   return {
     workoutCount: weekEntries.length,
-    minutes: sumMinutes(weekEntries),
+    // The total is the sum of the rounded days, so that the figures on screen add up.
+    minutes: minutesByDay.reduce((sum, minutes) => sum + minutes, 0),
     minutesByDay,
     todayIndex,
   };

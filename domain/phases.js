@@ -50,6 +50,21 @@ export function getRoundCount(phases) {
   return phases.at(-1).round;
 }
 
+/**
+ * Counts the rounds whose work phases all lie before `phaseIndex`, with at least half of them in
+ * the Set `finishedIndexes`.
+ */
+export function countDoneRounds(phases, finishedIndexes, phaseIndex) {
+  const indexesByRound = [];
+  for (const { kind, round, index } of phases) {
+    if (kind === "work") (indexesByRound[round] ??= []).push(index);
+  }
+  return indexesByRound.filter((indexes) => {
+    const finishedCount = indexes.filter((index) => finishedIndexes.has(index)).length;
+    return indexes.at(-1) < phaseIndex && finishedCount * 2 >= indexes.length;
+  }).length;
+}
+
 /** Returns the summed duration of each phase kind that occurs, in order of first occurrence. */
 export function getTotalSecByKind(phases) {
   const totalSecByKind = {};

@@ -1,6 +1,5 @@
-import { VALUE_LIMITS } from "../constants/limits";
 import { getExercisesInCategory } from "./exercises";
-import { stepValue } from "./values";
+import { findRecord, putRecord, removeRecord } from "./records";
 
 const INTERVAL_FIELDS = ["workSec", "restSec", "rounds", "recoverySec"];
 
@@ -62,34 +61,43 @@ export function getPreset(presetId) {
   return PRESETS.find((preset) => preset.id === presetId);
 }
 
-/** Returns the stored, adjustable part of `preset` with its original values. */
-export function createPresetState(preset) {
-  return { current: preset.defaults, exerciseIds: preset.exerciseIds, updatedAt: null };
+/*
+ * A preset's `changes` are its stored record: { id, updatedAt } and only those of its `fields` and
+ * `exerciseIds` that differ from the defaults. They are undefined for an untouched preset.
+ */
+
+function getChangedEntries(preset, changes = {}) {
+  const defaults = { ...preset.defaults, exerciseIds: preset.exerciseIds };
+  const names = preset.hasEditableExercises ? [...preset.fields, "exerciseIds"] : preset.fields;
+  return names
+    .map((name) => [name, changes[name]])
+    .filter(([name, value]) => value !== undefined && String(value) !== String(defaults[name]));
 }
 
-export function isPresetModified(preset, state) {
-  return (
-    preset.fields.some((field) => state.current[field] !== preset.defaults[field]) ||
-    state.exerciseIds.join() !== preset.exerciseIds.join()
-  );
+export function isPresetModified(preset, changes) {
+  return getChangedEntries(preset, changes).length > 0;
 }
 
-export function stepPresetValue(state, field, stepCount) {
-  const value = stepValue(state.current[field], stepCount, VALUE_LIMITS[field]);
-  return { ...state, current: { ...state.current, [field]: value } };
+/** Returns the stored `records` with `changes` applied to the preset `presetId`. */
+export function changePreset(records, presetId, changes, updatedAt) {
+  const allChanges = { ...findRecord(records, presetId), ...changes };
+  const entries = getChangedEntries(getPreset(presetId), allChanges);
+  if (entries.length === 0) return removeRecord(records, presetId);
+  return putRecord(records, { id: presetId, ...Object.fromEntries(entries), updatedAt });
 }
 
-export function setPresetExercises(state, exerciseIds) {
-  return { ...state, exerciseIds, current: { ...state.current, setsPerRound: exerciseIds.length } };
-}
-
-export function createPresetPlan(preset, state, name) {
+export function createPresetPlan(preset, changes, name) {
+  const { exerciseIds, ...values } = Object.fromEntries(getChangedEntries(preset, changes));
   return {
     sourceId: preset.id,
     name,
     icon: preset.icon,
-    exerciseIds: state.exerciseIds,
+    exerciseIds: exerciseIds ?? preset.exerciseIds,
     workSecByExerciseId: {},
-    values: state.current,
+    values: {
+      ...preset.defaults,
+      ...values,
+      ...(exerciseIds && { setsPerRound: exerciseIds.length }),
+    },
   };
 }

@@ -1,12 +1,22 @@
 import { MAX_ROUTINE_COUNT } from "../constants/limits";
+import { findRecord, putRecord, removeRecord } from "./records";
 
 export const DEFAULT_ROUTINE_VALUES = { workSec: 30, restSec: 10, rounds: 3, recoverySec: 0 };
 export const ROUTINE_ICON = "barbell";
 
+function getRecencyMs(routine) {
+  return Date.parse(routine.lastUsedAt ?? routine.createdAt);
+}
+
 /** Returns `routines` newest first: by `lastUsedAt`, or by `createdAt` while never used. */
 export function sortRoutines(routines) {
-  const getSortKey = (routine) => Date.parse(routine.lastUsedAt ?? routine.createdAt);
-  return [...routines].sort((first, second) => getSortKey(second) - getSortKey(first));
+  return [...routines].sort((first, second) => getRecencyMs(second) - getRecencyMs(first));
+}
+
+/** Returns `timestamp`, or if the clock was set back, the earliest one that still sorts first. */
+function getNewestTimestamp(routines, timestamp) {
+  const timesMs = routines.map((routine) => getRecencyMs(routine) + 1);
+  return new Date(Math.max(Date.parse(timestamp), ...timesMs)).toISOString();
 }
 
 export function canAddRoutine(routines) {
@@ -15,7 +25,7 @@ export function canAddRoutine(routines) {
 
 /** Returns `name`, with " 2", " 3" and so on appended while another routine has it. */
 export function getUniqueName(name, routines, routineId) {
-  const otherRoutines = routines.filter((routine) => routine.id !== routineId);
+  const otherRoutines = removeRecord(routines, routineId);
   const usedNames = new Set(otherRoutines.map((routine) => routine.name));
   let uniqueName = name;
   for (let suffix = 2; usedNames.has(uniqueName); suffix += 1) uniqueName = `${name} ${suffix}`;
@@ -30,29 +40,33 @@ export function generateName(routines, formatName) {
   return formatName(number);
 }
 
+/** Returns `routines` with `routine` under a unique name, in place of any that has its id. */
+export function addRoutine(routines, routine) {
+  return putRecord(routines, {
+    ...routine,
+    name: getUniqueName(routine.name, routines, routine.id),
+  });
+}
+
 /** Returns `routines` with `draft` inserted, or replacing the routine that has its id. */
 export function saveRoutine(routines, draft, timestamp) {
-  const savedRoutine = routines.find((routine) => routine.id === draft.id);
-  const routine = {
+  const savedRoutine = findRecord(routines, draft.id);
+  return addRoutine(routines, {
     id: draft.id,
-    name: getUniqueName(draft.name, routines, draft.id),
+    name: draft.name,
     exerciseIds: draft.exerciseIds,
     workSecByExerciseId: draft.workSecByExerciseId,
     values: draft.values,
-    createdAt: savedRoutine?.createdAt ?? timestamp,
+    createdAt: savedRoutine?.createdAt ?? getNewestTimestamp(routines, timestamp),
     updatedAt: timestamp,
     lastUsedAt: savedRoutine?.lastUsedAt ?? null,
-  };
-  return [routine, ...deleteRoutine(routines, draft.id)];
-}
-
-export function deleteRoutine(routines, routineId) {
-  return routines.filter((routine) => routine.id !== routineId);
+  });
 }
 
 export function markRoutineUsed(routines, routineId, timestamp) {
+  const lastUsedAt = getNewestTimestamp(routines, timestamp);
   return routines.map((routine) =>
-    routine.id === routineId ? { ...routine, lastUsedAt: timestamp } : routine,
+    routine.id === routineId ? { ...routine, lastUsedAt } : routine,
   );
 }
 

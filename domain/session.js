@@ -1,5 +1,6 @@
 import mitt from "mitt";
-import { getRoundCount } from "./phases";
+import { clamp } from "../utils/clamp";
+import { countDoneRounds, getRoundCount } from "./phases";
 
 // Within this time of a phase's start, `goBack` moves to the previous phase instead of restarting.
 const GO_BACK_THRESHOLD_MS = 3000;
@@ -10,13 +11,15 @@ const GO_BACK_THRESHOLD_MS = 3000;
  * `events` emits "phase", "tick", "pause", "resume", "complete" and "abandon", each with a
  * snapshot: { state, phaseIndex, remainingMs, remainingSec, deadlineMs }. `deadlineMs` is the
  * clock time at which the phase ends, and null unless `state` is "running".
+ *
+ * With the `progress` of an earlier session, it opens paused at that position.
  */
-export function createSession({ phases, clock }) {
+export function createSession({ phases, clock, progress }) {
   const events = mitt();
-  const doneRounds = new Set();
-  let snapshot = createSnapshot("idle", 0, getDurationMs(0), 0);
-  let skippedCount = 0;
-  let elapsedMs = 0;
+  const finishedIndexes = new Set(progress?.finishedIndexes);
+  let snapshot = progress ? restoreSnapshot() : createSnapshot("idle", 0, getDurationMs(0), 0);
+  let skippedCount = progress?.skippedCount ?? 0;
+  let elapsedMs = progress?.elapsedMs ?? 0;
   let transitionAtMs = 0;
   let timeoutId;
 
@@ -28,6 +31,12 @@ export function createSession({ phases, clock }) {
 
   function getDurationMs(phaseIndex) {
     return phases[phaseIndex].durationSec * 1000;
+  }
+
+  function restoreSnapshot() {
+    const phaseIndex = Math.min(progress.phaseIndex, phases.length - 1);
+    const remainingMs = clamp(progress.remainingMs, 1, getDurationMs(phaseIndex));
+    return createSnapshot("paused", phaseIndex, remainingMs, 0);
   }
 
   function isInProgress() {
@@ -63,7 +72,7 @@ export function createSession({ phases, clock }) {
     if (snapshot.state !== "running") return;
     let { phaseIndex, deadlineMs } = snapshot;
     while (deadlineMs <= nowMs) {
-      if (phases[phaseIndex].kind === "work") doneRounds.add(phases[phaseIndex].round);
+      if (phases[phaseIndex].kind === "work") finishedIndexes.add(phaseIndex);
       if (phaseIndex === phases.length - 1) {
         complete(deadlineMs);
         return;
@@ -100,11 +109,25 @@ export function createSession({ phases, clock }) {
     phases,
     events,
     getSnapshot: () => snapshot,
+    isOver: () => snapshot.state === "completed" || snapshot.state === "abandoned",
+
+    /** Returns what restores this session, as of the latest event. */
+    getProgress: () => ({
+      phaseIndex: snapshot.phaseIndex,
+      remainingMs: snapshot.remainingMs,
+      elapsedMs,
+      skippedCount,
+      finishedIndexes: [...finishedIndexes],
+    }),
 
     /** `elapsedSec` excludes pauses, and is current as of the latest event. */
     getResult: () => ({
       elapsedSec: Math.floor(elapsedMs / 1000),
-      doneRoundCount: doneRounds.size,
+      doneRoundCount: countDoneRounds(
+        phases,
+        finishedIndexes,
+        snapshot.state === "completed" ? phases.length : snapshot.phaseIndex,
+      ),
       roundCount: getRoundCount(phases),
       skippedCount,
     }),

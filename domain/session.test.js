@@ -190,6 +190,30 @@ describe("skip", () => {
   });
 });
 
+describe("a round of four exercises", () => {
+  const values = { exerciseIds: ["jab", "cross", "hooks", "slips"], restSec: 0, rounds: 2 };
+
+  test("is not done before its end", () => {
+    const { session, clock } = startSession(values);
+
+    clock.advance(75_000);
+
+    expect(session.getResult().doneRoundCount).toBe(0);
+  });
+
+  test.each([
+    [1, 0],
+    [2, 1],
+  ])("with %i finished and the rest skipped counts as %i done", (finishedCount, expectedCount) => {
+    const { session, clock } = startSession(values);
+    clock.advance(10_000 + finishedCount * 20_000 + 1);
+
+    for (let count = finishedCount; count < 4; count += 1) session.skip();
+
+    expect(session.getResult().doneRoundCount).toBe(expectedCount);
+  });
+});
+
 describe("goBack", () => {
   test.each([
     ["restarts the first phase", 1000, { phaseIndex: 0, remainingMs: 10_000 }],

@@ -1,3 +1,6 @@
+import { mapValues } from "../utils/mapValues";
+import { findRecord } from "./records";
+
 export const DEFAULT_SETTINGS = {
   voiceVol: 80,
   effectsVol: 80,
@@ -15,3 +18,12 @@ export const SETTING_OPTIONS = {
   encouragement: [false, true],
   telemetry: [false, true],
 };
+
+/** Returns the setting `name`. `records` holds an { id, value } for each that the user has set. */
+export function getSetting(records, name) {
+  return findRecord(records, name)?.value ?? DEFAULT_SETTINGS[name];
+}
+
+export function resolveSettings(records) {
+  return mapValues(DEFAULT_SETTINGS, (_, name) => getSetting(records, name));
+}

@@ -177,7 +177,7 @@ test("10. the background drops to 30% under the voice and returns", async ({ app
 });
 
 test("11. with the voice at 0, each phase kind still has its own tone", async ({ app }) => {
-  const presets = { tabata: { current: { workSec: 5, restSec: 5, rounds: 2, recoverySec: 15 } } };
+  const presets = { tabata: { workSec: 5, restSec: 5, rounds: 2, recoverySec: 15 } };
   await app.open({ hasFakeClock: true, data: { presets, settings: { voiceVol: 0 } } });
 
   await app.startFrozenWorkout();
@@ -196,7 +196,7 @@ test("11. with the voice at 0, each phase kind still has its own tone", async ({
 
 test("12. deleting all routines leaves New routine and the presets", async ({ app }) => {
   await app.open({
-    data: { routines: SAMPLE_ROUTINES, presets: { tabata: { current: { rounds: 10 } } } },
+    data: { routines: SAMPLE_ROUTINES, presets: { tabata: { rounds: 10 } } },
   });
   await app.press("up", "right", "ok");
   await app.pressTimes("down", 7);

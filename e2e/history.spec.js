@@ -31,8 +31,28 @@ test("a workout ended after a minute is recorded", async ({ app }) => {
   );
 });
 
-test("a workout ended within a minute is not recorded", async ({ app }) => {
-  await endTabataAfter(app, 50);
+test("a workout whose every phase was skipped is not recorded", async ({ app }) => {
+  await app.open();
+  await app.startWorkout();
+
+  await app.pressTimes("right", 16);
+
+  await expect(app.getText("0 workouts this week")).toBeVisible();
+});
+
+test("the list follows a change of the time zone", async ({ app, page }) => {
+  await app.open({ hasFakeClock: true, data: { history: createHistory(1, START_TIME_MS) } });
+  await app.press("up", "ok");
+  const cdpSession = await page.context().newCDPSession(page);
+
+  await cdpSession.send("Emulation.setTimezoneOverride", { timezoneId: "Asia/Tokyo" });
+  await app.advance(30);
+
+  await expect(page.getByRole("listitem")).toContainText("Sat, Jan 9");
+});
+
+test("a workout ended before a minute or a done round is not recorded", async ({ app }) => {
+  await endTabataAfter(app, 25);
 
   await expect(app.getText("No workouts yet")).toBeVisible();
 });

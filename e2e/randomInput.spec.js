@@ -20,6 +20,8 @@ const createStepArbitrary = (weight, action, values) => ({
 const stepArbitrary = fc.oneof(
   createStepArbitrary(50, "press", DIRECTIONS),
   createStepArbitrary(22, "press", ["ok"]),
+  createStepArbitrary(5, "pressTwice", ["ok", "ok", "playPause"]),
+  createStepArbitrary(1, "restart", [true, false]),
   createStepArbitrary(9, "press", ["back"]),
   createStepArbitrary(2, "press", ["playPause"]),
   createStepArbitrary(7, "hold", [...DIRECTIONS, "ok", "ok"]),
@@ -40,6 +42,23 @@ const ACTIONS = {
   async setAudioFailing({ page }, isFailing) {
     await page.unrouteAll();
     if (isFailing) await page.route(/\.(mp3|wav)/, (route) => route.fulfill({ body: "not audio" }));
+  },
+
+  async pressTwice(app, keyName) {
+    await app.press(keyName);
+    await app.advance(0.2);
+    await app.pressRapidly(keyName);
+  },
+
+  /** Relaunches the app, after it went to the background if `hasLeft`, and otherwise as after a crash. */
+  async restart(app, hasLeft) {
+    await app.setStorageFailing(false);
+    await app.page.evaluate(() => window.roundcallServices.userData.synchronize());
+    if (hasLeft) await app.setAppVisible(false);
+    expect(findOverlappingClips(await app.getPlays("voice"))).toEqual([]);
+    await app.page.clock.resume();
+    await app.restart();
+    await app.freezeClock();
   },
 
   async background(app, durationSec) {
@@ -111,11 +130,7 @@ for (const seed of SEEDS) {
       });
     }
 
-    expect(findOverlappingClips(await app.getPlays("voice"))).toEqual([]);
-    await app.setStorageFailing(false);
-    await app.setAppVisible(false);
-    await page.clock.resume();
-    await app.restart();
+    await ACTIONS.restart(app, true);
     expect((await page.evaluate(readAppState)).data).toEqual(state.data);
   });
 }

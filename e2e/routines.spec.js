@@ -73,6 +73,18 @@ test.describe("the routine row", () => {
     await app.expectFocus("Quick Core Circuit 2");
   });
 
+  test("with the clock set back, a new routine is still first and focused", async ({ app }) => {
+    await focusFirstRoutine(app, SAMPLE_ROUTINES, { hasFakeClock: true });
+    await app.page.clock.setSystemTime(Date.parse("2020-01-01T00:00:00Z"));
+
+    await app.openMenu();
+    await app.press("down", "down", "ok");
+
+    await app.expectFocus("Quick Core Circuit 2");
+    await app.press("left");
+    await app.expectFocus("New routine");
+  });
+
   test("Delete moves focus to the next routine", async ({ app }) => {
     await focusFirstRoutine(app);
 
@@ -83,12 +95,14 @@ test.describe("the routine row", () => {
     await expect(app.getControl("Quick Core Circuit")).toHaveCount(0);
   });
 
-  test("New routine is disabled at 100 routines, and says why", async ({ app }) => {
+  test("at 100 routines New routine takes focus, and says why it does not open", async ({
+    app,
+  }) => {
     await app.open({ data: { routines: createRoutines(100) } });
 
     await app.press("down", "ok");
 
-    await expect(app.getControl("New routine")).toBeDisabled();
+    await app.expectFocus("New routine");
     await expect(app.getControl("New routine")).toContainText("Delete one to add another.");
   });
 });

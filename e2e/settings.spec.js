@@ -4,6 +4,7 @@ const getReporter = (app) =>
   app.page.evaluate(() => ({ sentEvents: window.roundcallServices.reporter.sentEvents }));
 
 async function openSettings(app, rowIndex) {
+  app.url += "&reportEndpoint";
   await app.open();
   await app.press("up", "right", "ok");
   await app.pressTimes("down", rowIndex);
@@ -35,7 +36,8 @@ test("a shorter get-ready changes the totals, also after a restart", async ({ ap
 });
 
 test("nothing is reported by default", async ({ app }) => {
-  await app.open();
+  await openSettings(app, 0);
+  await app.restart();
 
   await app.startWorkout();
   await app.press("back", "right", "ok");

@@ -1,5 +1,7 @@
 import { SAMPLE_ROUTINES } from "../dev/sampleData";
-import { encodeEnvelope } from "../services/storage/envelope";
+import { encodeRecords } from "../domain/stored/format";
+import storedValues from "../test/fixtures/storedVersion1.json";
+import { mapValues } from "../utils/mapValues";
 import { openState } from "./support/states";
 import { expect, test } from "./support/test";
 
@@ -22,7 +24,7 @@ test("a failed write says so, keeps the edit, and can be retried by hand", async
 });
 
 test("truncated routines open with a notice and every complete routine", async ({ app }) => {
-  const text = encodeEnvelope(SAMPLE_ROUTINES);
+  const text = encodeRecords(SAMPLE_ROUTINES);
   await app.open({ data: { routines: text.slice(0, text.indexOf("Fierce")) } });
   await expect(app.page.getByRole("dialog")).toContainText(
     "Part of your saved routines was damaged.",
@@ -34,16 +36,45 @@ test("truncated routines open with a notice and every complete routine", async (
   await expect(app.getControl("Strong Legs Burner")).toBeVisible();
 });
 
-test("a failed read opens the app with a notice", async ({ app, page }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error("getItem failed");
-    };
+test.describe("after a failed read", () => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.addInitScript(() => {
+      Storage.prototype.getItem = () => {
+        throw new Error("getItem failed");
+      };
+    });
+    await app.open();
   });
 
-  await app.open();
+  test("the app opens with a notice", async ({ page }) => {
+    await expect(page.getByRole("dialog")).toContainText("Nothing was overwritten");
+  });
 
-  await expect(page.getByRole("dialog")).toContainText("Nothing was overwritten");
+  test("Home shows the unreadable state instead of the first-run hint", async ({ app }) => {
+    await app.press("ok");
+
+    await expect(app.getText("Couldn't open your data")).toBeVisible();
+  });
+});
+
+test("routines of a newer version ask for an update", async ({ app, page }) => {
+  await app.open({ data: { routines: '{"version":3}\n' } });
+
+  await expect(page.getByRole("dialog")).toContainText("Update the app");
+});
+
+test("a version 1 routine plays to Complete", async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await app.open({
+    data: mapValues(storedValues, (value) => JSON.stringify(value)),
+    hasFakeClock: true,
+  });
+  await app.press("down", "right");
+  await app.startFrozenWorkout();
+
+  await page.clock.fastForward(400_000);
+
+  await expect(page.getByLabel("Time 5:55")).toBeVisible();
 });
 
 test("default values never show before the stored ones", async ({ app, page }) => {
@@ -55,7 +86,7 @@ test("default values never show before the stored ones", async ({ app, page }) =
     }).observe(document, { subtree: true, childList: true, attributes: true });
   });
 
-  await app.open({ data: { presets: { tabata: { current: { rounds: 10 } } } } });
+  await app.open({ data: { presets: { tabata: { rounds: 10 } } } });
 
   expect(await page.evaluate(() => [...window.tabataLabels])).toEqual(["Tabata, 5:00, Modified"]);
 });
@@ -66,7 +97,7 @@ test.describe("after a render error", () => {
   test("the error screen leads Home", async ({ app, page }) => {
     await openState(app, "error");
     await app.expectFocus("Home");
-    await page.evaluate(() => window.roundcallServices.userData.routines.update(() => []));
+    await page.evaluate(() => window.roundcallServices.userData.deleteAllRoutines());
 
     await app.press("ok");
 

@@ -12,6 +12,26 @@ async function dragBy(locator, xOffset, yOffset) {
   await mouse.up();
 }
 
+test.describe("at 360x640", () => {
+  test.use(DEVICES.smallPortrait);
+
+  for (const presetName of ["Tabata", "7-Minute Workout"]) {
+    test(`no value of ${presetName} moves its own + button`, async ({ app }) => {
+      await app.open();
+      await app.tap(presetName);
+
+      for (const field of ["Recovery", "Rounds", "Rest", "Work"]) {
+        const button = app.getControl(`Increase ${field}`);
+        await button.scrollIntoViewIfNeeded();
+        const expectedBox = await button.boundingBox();
+        await app.tap(...Array(13).fill(`Increase ${field}`));
+
+        expect(await button.boundingBox()).toEqual(expectedBox);
+      }
+    });
+  }
+});
+
 for (const orientation of ["portrait", "landscape"]) {
   test.describe(orientation, () => {
     test.use(DEVICES[orientation]);
@@ -24,6 +44,23 @@ for (const orientation of ["portrait", "landscape"]) {
       await app.tap("Restore original");
 
       await expect(app.getByTestId("total-time")).toHaveText("4:00");
+    });
+
+    test("undoes Restore original", async ({ app }) => {
+      await app.open({ data: { presets: { tabata: { rounds: 10 } } } });
+
+      await app.tap("Tabata", "Restore original", "Undo");
+
+      await expect(app.getByTestId("total-time")).toHaveText("5:00");
+    });
+
+    test("swiping up over a volume slider leaves its value", async ({ app }) => {
+      await app.open();
+      await app.tap("Settings");
+
+      await dragBy(app.getByTestId("voiceVol-slider"), 4, -60);
+
+      await expect(app.getControl("Voice")).toHaveAttribute("aria-valuenow", "80");
     });
 
     test("holding + repeats up to the limit", async ({ app, page }) => {

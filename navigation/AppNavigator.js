@@ -27,6 +27,8 @@ const THEME = {
 // On these screens Back does not simply pop, and the iOS edge swipe would.
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+const WORKOUT_STATE = { routes: [{ name: "Home" }, { name: "Player" }] };
+
 function renderScreenLayout({ navigation, children }) {
   return (
     <ErrorBoundary fallback={<ErrorScreen navigation={navigation} />}>{children}</ErrorBoundary>
@@ -34,7 +36,9 @@ function renderScreenLayout({ navigation, children }) {
 }
 
 export function AppNavigator({ onReady }) {
-  const Stack = useServices().isAppleTV ? TVStack : NativeStack;
+  const { isAppleTV, workoutRunner } = useServices();
+  const Stack = isAppleTV ? TVStack : NativeStack;
+  const initialState = workoutRunner.hasWorkoutInProgress() ? WORKOUT_STATE : undefined;
   const screenOptions = {
     headerShown: false,
     // From iOS 26 the back swipe covers the whole screen by default, and would cancel a slider drag.
@@ -44,7 +48,7 @@ export function AppNavigator({ onReady }) {
   };
 
   return (
-    <NavigationContainer theme={THEME} onReady={onReady}>
+    <NavigationContainer theme={THEME} initialState={initialState} onReady={onReady}>
       <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PresetEditor" component={PresetEditorScreen} />

@@ -1,12 +1,14 @@
 import { Complete } from "../components/CompleteScreen/Complete";
+import { useStartWorkout } from "../hooks/shared/useStartWorkout";
 
 export function CompleteScreen({ navigation, route }) {
   const { plan, result } = route.params;
+  const startWorkout = useStartWorkout({ replacesScreen: true });
   return (
     <Complete
       name={plan.name}
       result={result}
-      onRepeat={() => navigation.replace("Player", { plan })}
+      onRepeat={() => startWorkout(plan)}
       onHome={() => navigation.popTo("Home")}
     />
   );

@@ -1,10 +1,12 @@
 import { Home } from "../components/HomeScreen/Home";
+import { useStartWorkout } from "../hooks/shared/useStartWorkout";
 
 export function HomeScreen({ navigation, route }) {
+  const startWorkout = useStartWorkout();
   return (
     <Home
       focusRequest={route.params}
-      onStart={(plan) => navigation.navigate("Player", { plan })}
+      onStart={startWorkout}
       onEditPreset={(presetId) => navigation.navigate("PresetEditor", { presetId })}
       onEditRoutine={(routineId) => navigation.navigate("RoutineBuilder", { routineId })}
       onNewRoutine={() => navigation.navigate("RoutineBuilder", { routineId: null })}

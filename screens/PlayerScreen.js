@@ -1,11 +1,13 @@
+import { useState } from "react";
 import { Player } from "../components/PlayerScreen/Player";
+import { useServices } from "../context/ServicesContext";
 
-export function PlayerScreen({ navigation, route }) {
-  const { plan } = route.params;
+export function PlayerScreen({ navigation }) {
+  const [workout] = useState(useServices().workoutRunner.getWorkout);
   return (
     <Player
-      plan={plan}
-      onComplete={(result) => navigation.replace("Complete", { plan, result })}
+      workout={workout}
+      onComplete={(result) => navigation.replace("Complete", { plan: workout.plan, result })}
       onEnd={() => navigation.popTo("Home")}
     />
   );

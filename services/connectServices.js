@@ -5,7 +5,8 @@
 export function connectServices({ userData, appActivity, audio, remote, reporter }) {
   let isReporting;
 
-  function applySettings(settings) {
+  function applySettings() {
+    const settings = userData.getSettings();
     audio.applySettings(settings);
     if (settings.telemetry !== isReporting) reporter.setEnabled(settings.telemetry);
     isReporting = settings.telemetry;
@@ -19,7 +20,7 @@ export function connectServices({ userData, appActivity, audio, remote, reporter
     if (isActive) reporter.flush();
   }
 
-  applySettings(userData.settings.getValue());
+  applySettings();
   const unsubscribeFromSettings = userData.settings.subscribe(applySettings);
   const unsubscribeFromActivity = appActivity.subscribe(applyActivity);
   return () => {

@@ -3,7 +3,16 @@ import { Platform, View } from "react-native";
 // BackHandler reads Platform.isTV when its module loads, so this precedes every other import.
 jest.spyOn(Platform, "isTV", "get").mockReturnValue(true);
 
+// Reduced motion spares the fake timers from simulating every animation frame of a long workout.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: jest.fn(() => true),
+}));
 require("react-native-reanimated").setUpTests();
+
+// Without a native tag, Reanimated calls findNodeHandle, which StrictMode reports.
+View.prototype.__nativeTag = 1;
 
 View.prototype.getBoundingClientRect = () => ({ width: 400, height: 400 });
 
@@ -29,10 +38,10 @@ jest.mock(
   },
 );
 
-jest.mock("react-native/Libraries/Settings/NativeSettingsManager", () => ({
-  __esModule: true,
-  default: { getConstants: () => ({ settings: {} }), setValues: jest.fn() },
-}));
+require("react-native").NativeModules.SettingsManager = {
+  getConstants: () => ({ settings: {} }),
+  setValues: jest.fn(),
+};
 
 jest.mock(
   "react-native-safe-area-context",

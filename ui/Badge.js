@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { RADII } from "../constants/radii";
 import { SPACING } from "../constants/spacing";
-import { TONES } from "../constants/tones";
+import { STATUS_COLORS } from "../constants/statusColors";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 
 export function Badge({ label, tone = "accent" }) {
   const styles = useStyles();
-  const { color, backgroundColor } = TONES[tone];
+  const { color, backgroundColor } = STATUS_COLORS[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor }]}>

@@ -1,9 +1,11 @@
+import { useTranslation } from "react-i18next";
 import { COLORS } from "../constants/colors";
 import { OPACITIES } from "../constants/opacities";
 import { RADII } from "../constants/radii";
 import { ICON_SIZES, SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
+import { useServices } from "../context/ServicesContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Focusable } from "./Focusable";
@@ -28,7 +30,10 @@ const APPEARANCES = {
   },
 };
 
-/** A pill button, or a round one with `isIconOnly`.  */
+/**
+ * A pill button, or a round one with `isIconOnly`. With `isDisabled` it is dimmed and sounds the
+ * limit tone. It sets no disabled state, because Android cannot focus a disabled view.
+ */
 export function Button({
   label,
   icon,
@@ -42,16 +47,17 @@ export function Button({
 }) {
   const styles = useStyles();
   const layout = useLayout();
+  const { t } = useTranslation();
+  const { audio } = useServices();
   const appearance = APPEARANCES[variant];
   const base = appearance.base ?? layout.select(appearance);
 
   return (
     <Focusable
       focusId={focusId}
-      label={label}
+      label={isDisabled ? t("common.unavailable", { label }) : label}
       radius={RADII.pill}
-      aria-disabled={isDisabled}
-      onPress={isDisabled ? undefined : onPress}
+      onPress={isDisabled ? audio.playLimitTone : onPress}
       style={[
         styles.button,
         !isIconOnly && styles.labelled,

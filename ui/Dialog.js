@@ -6,12 +6,14 @@ import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
 import { useContentInsets } from "../hooks/shared/useContentInsets";
 import { useNewFocusScope } from "../hooks/shared/useNewFocusScope";
+import { usePressFilter } from "../hooks/shared/usePressFilter";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { createStyles } from "./createStyles";
 import { ALL_DIRECTIONS, FocusGroup } from "./FocusGroup";
 import { FocusLayer } from "./FocusLayer";
 import { IconTile } from "./IconTile";
+import { ToastSlot } from "./ToastSlot";
 
 /**
  * A question or menu, passed to Screen's `dialog`. `actions` holds Button props; the first is the
@@ -23,17 +25,18 @@ export function Dialog({ icon, tone, title, message, actions, isMenu = false, on
   const layout = useLayout();
   const contentInsets = useContentInsets();
   const scope = useNewFocusScope(actions[0].label);
+  const scrimFilter = usePressFilter({ scope, focusId: "scrim" });
   const isStacked = isMenu ? !layout.isPhoneLandscape : layout.isPortrait;
 
   return (
     <FocusLayer scope={scope} isActive onBack={onDismiss} onKey={onKey}>
-      <View style={[styles.scrim, contentInsets]}>
+      <View accessibilityViewIsModal style={[styles.scrim, contentInsets]}>
         {!layout.isTV && (
           <Pressable
             aria-hidden
             tabIndex={-1}
             focusable={false}
-            onPress={onDismiss}
+            onPress={(event) => scrimFilter.acceptPress(event) && onDismiss()}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -41,19 +44,23 @@ export function Dialog({ icon, tone, title, message, actions, isMenu = false, on
           autoFocus
           traps={ALL_DIRECTIONS}
           role="dialog"
-          aria-modal
+
           aria-label={title}
           style={styles.panel}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <IconTile
-              name={icon}
-              tone={tone}
-              size={layout.isPhoneLandscape ? TILE_SIZES.md : TILE_SIZES.lg}
-            />
-            <AppText variant="title" role="heading" align="center">
-              {title}
-            </AppText>
+            <ToastSlot style={styles.slot}>
+              <View style={styles.heading}>
+                <IconTile
+                  name={icon}
+                  tone={tone}
+                  size={layout.isPhoneLandscape ? TILE_SIZES.md : TILE_SIZES.lg}
+                />
+                <AppText variant="title" role="heading" align="center">
+                  {title}
+                </AppText>
+              </View>
+            </ToastSlot>
             {message && (
               <AppText color={COLORS.textSecondary} align="center">
                 {message}
@@ -87,6 +94,8 @@ const useStyles = createStyles(() => ({
     backgroundColor: COLORS.dialog,
   },
   content: { alignItems: "center", gap: SPACING.sm, padding: SPACING.xl },
+  slot: { alignSelf: "stretch" },
+  heading: { alignItems: "center", gap: SPACING.sm },
   actions: { alignSelf: "stretch", gap: SPACING.md, marginTop: SPACING.md },
   actionRow: { flexDirection: "row", flexWrap: "wrap" },
   rowAction: { flexGrow: 1, flexBasis: "40%" },

@@ -9,15 +9,14 @@ export const HORIZONTAL_DIRECTIONS = ["left", "right"];
  * listed in `traps`. With `autoFocus`, focus that enters the group's bounds goes to its last
  * focused control; tvOS never moves diagonally, so each row of controls is such a group.
  */
-export function FocusGroup({ traps = [], autoFocus = false, focusable, ...viewProps }) {
-  const { isTV, isAppleTV, focusEngine } = useServices();
+export function FocusGroup({ traps = [], autoFocus = false, ...viewProps }) {
+  const { isTV, focusEngine } = useServices();
   if (!isTV) return <View {...viewProps} />;
 
   return (
     <focusEngine.FocusGuide
       autoFocus={autoFocus}
-      // tvOS keeps the UIFocusGuide of a once unfocusable group, which then blocks its controls for good.
-      focusable={isAppleTV ? undefined : focusable}
+
       trapFocusUp={traps.includes("up")}
       trapFocusDown={traps.includes("down")}
       trapFocusLeft={traps.includes("left")}

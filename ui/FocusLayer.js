@@ -8,7 +8,7 @@ export function FocusLayer({ scope, isActive, onKey, onBack, children }) {
     scope.setActive(isActive);
     return () => scope.setActive(false);
   }, [scope, isActive]);
-  useRemoteKeys({ isEnabled: isActive, onKey, onBack });
+  useRemoteKeys({ scope, isEnabled: isActive, onKey, onBack });
 
   return <FocusScopeContext value={scope}>{children}</FocusScopeContext>;
 }

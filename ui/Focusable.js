@@ -10,6 +10,7 @@ import { useFocusScope } from "../context/FocusScopeContext";
 import { useLayout } from "../context/LayoutContext";
 import { useServices } from "../context/ServicesContext";
 import { useObservable } from "../context/useObservable";
+import { usePressFilter } from "../hooks/shared/usePressFilter";
 import { useRemoteKeys } from "../hooks/shared/useRemoteKeys";
 import { createStyles } from "./createStyles";
 
@@ -26,6 +27,7 @@ function getRoleProps(role) {
  * The one control primitive, for remote and touch. `focusId` is unique within the screen or dialog,
  * `children` is a function of `isFocused`, and `onKey` receives remote keys while focused.
  * `accessibilityHandlers` maps further accessibility action names to their handlers.
+ * With `isSequence`, it accepts an OK that follows quickly on another control's.
  */
 export function Focusable({
   focusId,
@@ -33,9 +35,11 @@ export function Focusable({
   role = "button",
   radius = RADII.lg,
   hasOutline = true,
+  isSequence,
   style,
   focusedStyle = FOCUSED_STYLE,
   onPress,
+  onPressOut,
   onLongPress,
   onFocus,
   onKey,
@@ -52,11 +56,16 @@ export function Focusable({
   const isFocused = useObservable(scope.focusedId, (focusedId) => isTV && focusedId === focusId);
 
   useLayoutEffect(() => scope.registerView(focusId, viewRef.current), [scope, focusId]);
-  useRemoteKeys({ isEnabled: isFocused, onKey });
+  useRemoteKeys({ scope, isEnabled: isFocused && Boolean(onKey), onKey });
+  const pressFilter = usePressFilter({ scope, focusId, isSequence });
 
-  // A press can arrive twice, or after a dialog or another screen has taken over.
-  function handlePress() {
-    if (scope.isActive()) onPress?.();
+  function handlePress(event) {
+    if (pressFilter.acceptPress(event)) onPress?.();
+  }
+
+  function handlePressOut(event) {
+    pressFilter.handlePressOut(event);
+    onPressOut?.();
   }
 
   // Pressable keeps its long-press timeout on blur, and calls the handler of the render at press-in.
@@ -87,6 +96,7 @@ export function Focusable({
       onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
       delayLongPress={DURATIONS_MS.longPress}
       onPress={handlePress}
+      onPressOut={handlePressOut}
       onLongPress={onLongPress && handleLongPress}
       onFocus={handleFocus}
       scrollSnapAlign="center"

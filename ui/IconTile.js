@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { TILE_SIZES } from "../constants/sizes";
-import { TONES } from "../constants/tones";
+import { STATUS_COLORS } from "../constants/statusColors";
 import { useLayout } from "../context/LayoutContext";
 import { Icon } from "./Icon";
 
@@ -9,7 +9,7 @@ const RADIUS_RATIO = 0.27;
 
 export function IconTile({ name, size = TILE_SIZES.md, tone = "accent" }) {
   const side = size * useLayout().scale;
-  const { color, backgroundColor } = TONES[tone];
+  const { color, backgroundColor } = STATUS_COLORS[tone];
 
   return (
     <View

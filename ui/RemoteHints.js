@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { RADII } from "../constants/radii";
 import { ICON_SIZES, SIZES } from "../constants/sizes";
@@ -8,6 +9,7 @@ import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
+import { ToastSlot } from "./ToastSlot";
 
 const KEY_ICONS = {
   playPause: ["play", "pause"],
@@ -24,24 +26,28 @@ export function RemoteHints({ hints, color = COLORS.textSecondary, style }) {
   if (!useLayout().isTV) return null;
 
   return (
-    <Row gap={SPACING.xl} style={style} aria-hidden testID="remote-hints">
-      {Object.entries(hints).map(([keyName, hintName]) => (
-        <Row key={keyName} gap={SPACING.sm}>
-          <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
-            {KEY_ICONS[keyName]?.map((icon) => (
-              <Icon key={icon} name={icon} size={ICON_SIZES.xs} color={color} />
-            )) ?? (
-              <AppText variant="captionBold" color={color}>
-                {t(`keys.${keyName}`)}
+    <View style={style}>
+      <ToastSlot>
+        <Row gap={SPACING.xl} aria-hidden testID="remote-hints">
+          {Object.entries(hints).map(([keyName, hintName]) => (
+            <Row key={keyName} gap={SPACING.sm}>
+              <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
+                {KEY_ICONS[keyName]?.map((icon) => (
+                  <Icon key={icon} name={icon} size={ICON_SIZES.xs} color={color} />
+                )) ?? (
+                  <AppText variant="captionBold" color={color}>
+                    {t(`keys.${keyName}`)}
+                  </AppText>
+                )}
+              </Row>
+              <AppText variant="caption" color={color}>
+                {t(`hints.${hintName}`)}
               </AppText>
-            )}
-          </Row>
-          <AppText variant="caption" color={color}>
-            {t(`hints.${hintName}`)}
-          </AppText>
+            </Row>
+          ))}
         </Row>
-      ))}
-    </Row>
+      </ToastSlot>
+    </View>
   );
 }
 

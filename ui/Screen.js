@@ -4,7 +4,6 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { useContentInsets } from "../hooks/shared/useContentInsets";
-import { FocusGroup } from "./FocusGroup";
 import { FocusLayer } from "./FocusLayer";
 
 const GRADIENT_COLORS = [COLORS.backgroundTop, COLORS.backgroundBottom];
@@ -35,14 +34,14 @@ export function Screen({ scope, background = GRADIENT, dialog, onKey, onBack, st
     <View style={styles.screen}>
       {background}
       <FocusLayer scope={scope} isActive={isTopScreen && !hasDialog} onKey={onKey} onBack={onBack}>
-        {/* `focusable` is always a boolean: Android treats a removed prop as false. */}
-        <FocusGroup
-          focusable={!hasDialog}
+        {/* A dialog traps focus. Blocking this view too would make Android refuse its return. */}
+        <View
+          collapsable={false}
           aria-hidden={hasDialog}
           style={[styles.content, contentInsets, style]}
         >
           {children}
-        </FocusGroup>
+        </View>
       </FocusLayer>
       {isTopScreen && dialog}
     </View>

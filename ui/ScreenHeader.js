@@ -7,6 +7,7 @@ import { Button } from "./Button";
 import { createStyles } from "./createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "./FocusGroup";
 import { Row } from "./Row";
+import { ToastSlot } from "./ToastSlot";
 
 /**
  * A title between `leading` and `accessory`, with `children` at the right edge. A phone also gets
@@ -30,13 +31,15 @@ export function ScreenHeader({
       {onBack && !isTV && (
         <Button isIconOnly icon="arrow-back" label={t("common.back")} onPress={onBack} />
       )}
-      <Row style={styles.titleRow}>
-        {leading}
-        <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
-        {accessory}
-      </Row>
+      <ToastSlot isEnabled={!isTV} style={styles.titleSlot}>
+        <Row>
+          {leading}
+          <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {accessory}
+        </Row>
+      </ToastSlot>
       {children}
     </FocusGroup>
   );
@@ -49,6 +52,6 @@ const useStyles = createStyles((layout) => ({
     gap: SPACING.md,
     minHeight: layout.select({ tv: SIZES.tvControl, phone: SIZES.touchTarget }),
   },
-  titleRow: { flex: 1 },
+  titleSlot: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
   title: { flexShrink: 1 },
 }));

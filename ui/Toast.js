@@ -1,73 +1,72 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { COLORS } from "../constants/colors";
-import { DURATIONS_MS } from "../constants/durations";
 import { RADII } from "../constants/radii";
-import { SIZES } from "../constants/sizes";
+import { ICON_SIZES, SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
-import { TONES } from "../constants/tones";
-import { useCurrentToast } from "../context/ToastContext";
-import { useObservable } from "../context/useObservable";
-import { useContentInsets } from "../hooks/shared/useContentInsets";
+import { STATUS_COLORS } from "../constants/statusColors";
+import { useLayout } from "../context/LayoutContext";
+import { useShowToast } from "../context/ToastContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
+import { Focusable } from "./Focusable";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 
-/** Shows the current toast above every screen, and announces it to screen readers. */
-export function Toast() {
+export function Toast({ icon, title, message, tone = "success", onUndo }) {
   const styles = useStyles();
-  const contentInsets = useContentInsets();
-  const currentToast = useCurrentToast();
-  const toast = useObservable(currentToast);
+  const { t } = useTranslation();
+  const { isTV } = useLayout();
+  const showToast = useShowToast();
 
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(
-      [toast.title, toast.message].filter(Boolean).join(". "),
-    );
-    const durationMs = toast.message ? DURATIONS_MS.longToast : DURATIONS_MS.toast;
-    const timeoutId = setTimeout(() => currentToast.setValue(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [toast, currentToast]);
+  function undo() {
+    showToast(null);
+    onUndo();
+  }
 
-  if (!toast) return null;
   return (
-    <View style={[styles.overlay, contentInsets]}>
-      <Row role="alert" style={styles.toast}>
-        <Icon name={toast.icon} color={TONES[toast.tone ?? "success"].color} />
-        <View style={styles.text}>
-          <AppText variant="label">{toast.title}</AppText>
-          {toast.message && (
-            <AppText variant="caption" color={COLORS.textSecondary}>
-              {toast.message}
+    <Row role="alert" gap={SPACING.sm} style={styles.toast}>
+      <Icon name={icon} size={ICON_SIZES.sm} color={STATUS_COLORS[tone].color} />
+      <View style={styles.text}>
+        <AppText variant="toastTitle">{title}</AppText>
+        {message && (
+          <AppText variant="toastMessage" color={COLORS.textSecondary}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {onUndo && !isTV && (
+        <Focusable focusId="undo" label={t("common.undo")} style={styles.undo} onPress={undo}>
+          {() => (
+            <AppText variant="toastTitle" color={COLORS.accent}>
+              {t("common.undo")}
             </AppText>
           )}
-        </View>
-      </Row>
-    </View>
+        </Focusable>
+      )}
+    </Row>
   );
 }
 
 const useStyles = createStyles((layout) => ({
-  overlay: {
-    position: "absolute",
-    right: 0,
-    bottom: 0,
-    // On a TV the toast takes the corner opposite the hints; a larger overlay could block tvOS focus.
-    left: layout.isTV ? undefined : 0,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
   toast: {
-    marginBottom: layout.select({ tv: 0, phone: SIZES.toastOffset }),
-    maxWidth: layout.select({ tv: SIZES.toastWidth, phone: "100%" }),
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    alignSelf: layout.select({ tv: "flex-start", phone: "stretch" }),
+    maxWidth: layout.select({ tv: "100%", phone: SIZES.toastWidth }),
+    minHeight: layout.select({ tv: SIZES.tvOptionHeight, phone: SIZES.touchTarget }),
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.lg,
     borderWidth: SIZES.hairline,
     borderColor: COLORS.border,
     backgroundColor: COLORS.dialog,
   },
-  text: { flexShrink: 1 },
+  text: layout.isTV
+    ? { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md }
+    : { flex: 1, paddingVertical: SPACING.xs },
+  undo: {
+    minWidth: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    marginVertical: -SIZES.hairline,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 }));

@@ -1,14 +1,9 @@
 import { StyleSheet } from "react-native";
 import { useLayout } from "../context/LayoutContext";
+import { mapValues } from "../utils/mapValues";
 
 const LENGTH_PROPERTY =
   /width|height|size|radius|margin|padding|gap|spacing|inset|top|bottom|left|right/i;
-
-function mapValues(object, transform) {
-  return Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
-  );
-}
 
 function scaleStyle(style, scale) {
   return mapValues(style, (value, property) =>

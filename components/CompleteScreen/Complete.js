@@ -15,34 +15,37 @@ import { RemoteHints } from "../../ui/RemoteHints";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { ScrollArea } from "../../ui/ScrollArea";
+import { ToastSlot } from "../../ui/ToastSlot";
 import { formatDuration } from "../../utils/formatDuration";
 import { ResultCard } from "./ResultCard";
 
 export function Complete({ name, result, onRepeat, onHome }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isPhoneLandscape } = useLayout();
+  const { isTV, isPhoneLandscape } = useLayout();
   const scope = useNewFocusScope("home");
   const { workoutCount } = useWeekSummary();
 
   return (
     <Screen scope={scope} onBack={onHome}>
       <ScrollArea contentStyle={styles.content}>
-        <View style={styles.heading}>
-          <IconTile
-            name="trophy"
-            tone="success"
-            size={isPhoneLandscape ? TILE_SIZES.lg : TILE_SIZES.xl}
-          />
-          <View style={styles.titles}>
-            <AppText variant="display" role="heading" align="center">
-              {t("complete.title")}
-            </AppText>
-            <AppText align="center" color={COLORS.textSecondary}>
-              {name}
-            </AppText>
+        <ToastSlot isEnabled={!isTV}>
+          <View style={styles.heading}>
+            <IconTile
+              name="trophy"
+              tone="success"
+              size={isPhoneLandscape ? TILE_SIZES.lg : TILE_SIZES.xl}
+            />
+            <View style={styles.titles}>
+              <AppText variant="display" role="heading" align="center">
+                {t("complete.title")}
+              </AppText>
+              <AppText align="center" color={COLORS.textSecondary}>
+                {name}
+              </AppText>
+            </View>
           </View>
-        </View>
+        </ToastSlot>
         <View style={styles.results}>
           <ResultCard label={t("complete.time")} value={formatDuration(result.elapsedSec)} />
           <ResultCard

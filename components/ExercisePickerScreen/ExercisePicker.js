@@ -24,7 +24,7 @@ function SelectionCounter({ selection }) {
   const { t } = useTranslation();
   const count = useObservable(selection, (selectedIds) => selectedIds.length);
   return (
-    <AppText variant="label" color={COLORS.textSecondary} aria-live="polite">
+    <AppText variant="label" color={COLORS.textSecondary} accessibilityLiveRegion="polite">
       {t("picker.counter", { count, max: MAX_EXERCISE_COUNT })}
     </AppText>
   );

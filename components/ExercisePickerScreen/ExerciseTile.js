@@ -26,6 +26,7 @@ export const ExerciseTile = memo(function ExerciseTile({ exercise, selection, on
     <Focusable
       focusId={exercise.id}
       role="checkbox"
+      isSequence
       label={
         isSelected ? t("picker.selectedTile", { name: exercise.name, position }) : exercise.name
       }

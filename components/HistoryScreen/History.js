@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
-import { useHistory } from "../../context/userData";
+import { useHistory, useReadError } from "../../context/userData";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Button } from "../../ui/Button";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
@@ -22,13 +22,14 @@ export function History({ onBack }) {
   const { isPortrait } = useLayout();
   const { userData } = useServices();
   const history = useHistory();
+  const readError = useReadError("history");
   const hasEntries = history.length > 0;
   const scope = useNewFocusScope(history[0]?.id ?? EMPTY_STATE_FOCUS_ID);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function clearHistory() {
     setIsConfirmingClear(false);
-    userData.history.update(() => []);
+    userData.clearHistory();
   }
 
   const dialog = isConfirmingClear && (
@@ -57,9 +58,10 @@ export function History({ onBack }) {
         <HistoryList history={history} />
       ) : (
         <EmptyState
-          icon="stats-chart"
-          title={t("history.emptyTitle")}
-          message={t("history.emptyMessage")}
+          icon={readError ? "warning" : "stats-chart"}
+          tone={readError ? "warning" : "accent"}
+          title={t(readError ? `storage.states.${readError}.title` : "history.emptyTitle")}
+          message={t(readError ? `storage.states.${readError}.message` : "history.emptyMessage")}
         >
           <Button
             focusId={EMPTY_STATE_FOCUS_ID}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { getEntryDate } from "../../domain/history";
 import { AppText } from "../../ui/AppText";
 import { Badge } from "../../ui/Badge";
 import { createStyles } from "../../ui/createStyles";
@@ -12,13 +13,13 @@ import { IconTile } from "../../ui/IconTile";
 import { formatDateTime } from "../../utils/formatDateTime";
 import { formatDuration } from "../../utils/formatDuration";
 
-const STATUS_TONES = { completed: "success", ended: "warning" };
+const TONES_BY_STATUS = { completed: "success", ended: "warning" };
 
-export const HistoryCard = memo(function HistoryCard({ entry }) {
+export const HistoryCard = memo(function HistoryCard({ entry, today }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV } = useLayout();
-  const dateText = formatDateTime(new Date(entry.startedAt));
+  const dateText = formatDateTime(getEntryDate(entry), today);
   const roundsText = t("history.rounds", { done: entry.doneRoundCount, count: entry.roundCount });
   const elapsedText = formatDuration(entry.elapsedSec);
   const statusText = t(`history.status.${entry.status}`);
@@ -43,7 +44,10 @@ export const HistoryCard = memo(function HistoryCard({ entry }) {
           </View>
           <View style={styles.result}>
             <AppText variant="numeralSm">{elapsedText}</AppText>
-            <Badge label={statusText} tone={isFocused ? "focused" : STATUS_TONES[entry.status]} />
+            <Badge
+              label={statusText}
+              tone={isFocused ? "focused" : TONES_BY_STATUS[entry.status]}
+            />
           </View>
         </>
       )}

@@ -1,21 +1,24 @@
+import { useCallback } from "react";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useToday } from "../../hooks/shared/useToday";
 import { createStyles } from "../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
 import { RecyclingList } from "../../ui/RecyclingList";
 import { HistoryCard } from "./HistoryCard";
 import { WeekPanel } from "./WeekPanel";
 
-function renderEntry({ item }) {
-  return <HistoryCard entry={item} />;
-}
-
 /** The entries, with the week panel above them in portrait and beside them otherwise. */
 export function HistoryList({ history }) {
   const styles = useStyles();
   const { isPortrait } = useLayout();
+  const today = useToday();
+  const renderEntry = useCallback(
+    ({ item }) => <HistoryCard entry={item} today={today} />,
+    [today],
+  );
 
   return (
     <View style={styles.columns}>

@@ -18,7 +18,7 @@ import { Screen } from "../../ui/Screen";
 import { HomeHeader } from "./HomeHeader";
 import { PresetGrid } from "./PresetGrid";
 import { PresetMenu } from "./PresetMenu";
-import { ReadProblemDialog } from "./ReadProblemDialog";
+import { ReadErrorDialog } from "./ReadErrorDialog";
 import { RoutineMenu } from "./RoutineMenu";
 import { RoutineRow } from "./RoutineRow";
 
@@ -32,7 +32,7 @@ export function Home(props) {
   const { paddingLeft, paddingRight } = useContentInsets();
   const scope = useNewFocusScope(PRESETS[0].id);
   const routineList = useRoutineList(scope, props.focusRequest);
-  const readProblems = useObservable(useServices().userData.readProblems);
+  const readErrors = useObservable(useServices().userData.readErrors);
   const [menu, setMenu] = useState(null);
 
   // Stable callbacks keep the memoised cards from rendering when a menu opens.
@@ -60,7 +60,7 @@ export function Home(props) {
         />
       );
     }
-    if (Object.keys(readProblems).length > 0) return <ReadProblemDialog problems={readProblems} />;
+    if (Object.keys(readErrors).length > 0) return <ReadErrorDialog readErrors={readErrors} />;
     return null;
   }
 
@@ -92,6 +92,7 @@ export function Home(props) {
         <RoutineRow
           routines={routineList.routines}
           canAdd={routineList.canAdd}
+          readError={routineList.readError}
           onNew={props.onNewRoutine}
           onOpen={onEditRoutine}
           onStart={onStart}

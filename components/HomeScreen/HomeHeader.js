@@ -13,14 +13,14 @@ export function HomeHeader({ onOpenHistory, onOpenSettings }) {
   const { t } = useTranslation();
   const { isPortrait } = useLayout();
   const { userData } = useServices();
-  const hasSaveError = useObservable(userData.hasSaveError);
+  const hasSaveError = useObservable(userData.saveError, Boolean);
 
   const retryButton = hasSaveError && (
     <Button
       variant="warning"
       icon="warning"
       label={t("storage.retry")}
-      onPress={userData.save}
+      onPress={userData.retrySave}
       style={isPortrait && styles.ownRow}
     />
   );

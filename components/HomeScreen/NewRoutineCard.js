@@ -10,18 +10,20 @@ import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
 import { Icon } from "../../ui/Icon";
 
-export function NewRoutineCard({ isDisabled, onPress }) {
+export function NewRoutineCard({ isDisabled, isFull, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { audio } = useServices();
   const title = t("home.newRoutine");
-  const limitHint = t("home.limitHint", { count: MAX_ROUTINE_COUNT });
+  const limitHint = isFull
+    ? t("home.limitHint", { count: MAX_ROUTINE_COUNT })
+    : t("home.updateHint");
 
   return (
     <Focusable
       focusId={NEW_ROUTINE_FOCUS_ID}
       label={isDisabled ? `${title}, ${limitHint}` : title}
-      aria-disabled={isDisabled}
+
       style={styles.card}
       focusedStyle={styles.focusedCard}
       onPress={isDisabled ? audio.playLimitTone : onPress}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { canAddRoutine } from "../../domain/routines";
 import { useScrollToNewest } from "../../hooks/HomeScreen/useScrollToNewest";
 import { useContentInsets } from "../../hooks/shared/useContentInsets";
 import { AppText } from "../../ui/AppText";
@@ -13,7 +14,7 @@ import { RecyclingList } from "../../ui/RecyclingList";
 import { NewRoutineCard } from "./NewRoutineCard";
 import { RoutineCard } from "./RoutineCard";
 
-export function RoutineRow({ routines, canAdd, onNew, onOpen, onStart, onOpenMenu }) {
+export function RoutineRow({ routines, canAdd, readError, onNew, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { paddingLeft, paddingRight } = useContentInsets();
@@ -33,14 +34,18 @@ export function RoutineRow({ routines, canAdd, onNew, onOpen, onStart, onOpenMen
         horizontal
         data={routines}
         renderItem={renderItem}
-        ListHeaderComponent={<NewRoutineCard isDisabled={!canAdd} onPress={onNew} />}
+        ListHeaderComponent={
+          <NewRoutineCard isDisabled={!canAdd} isFull={!canAddRoutine(routines)} onPress={onNew} />
+        }
         contentContainerStyle={{ paddingLeft, paddingRight }}
       />
       {routines.length === 0 && (
         <View style={[styles.emptyHint, { left: paddingLeft, right: paddingRight }]}>
-          <AppText variant="label">{t("home.emptyTitle")}</AppText>
+          <AppText variant="label" color={readError ? COLORS.warning : COLORS.text}>
+            {t(readError ? `storage.states.${readError}.title` : "home.emptyTitle")}
+          </AppText>
           <AppText variant="caption" color={COLORS.textSecondary}>
-            {t("home.emptyHint")}
+            {t(readError ? `storage.states.${readError}.message` : "home.emptyHint")}
           </AppText>
         </View>
       )}

@@ -1,4 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
@@ -6,10 +7,8 @@ import { SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
 import { getNamedPhases, isOnSecondSide } from "../../domain/progress";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
-import { useSession } from "../../hooks/PlayerScreen/useSession";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
-import { useTimingReport } from "../../hooks/PlayerScreen/useTimingReport";
-import { useWorkoutRecord } from "../../hooks/PlayerScreen/useWorkoutRecord";
+import { useWorkoutEnd } from "../../hooks/PlayerScreen/useWorkoutEnd";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Focusable } from "../../ui/Focusable";
 import { Screen } from "../../ui/Screen";
@@ -30,14 +29,14 @@ const PLAYER_FOCUS_ID = "player";
 // Deactivation rejects when the Android activity is already gone, which leaves nothing to undo.
 const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
 
-export function Player({ plan, onComplete, onEnd }) {
+export function Player({ workout, onComplete, onEnd }) {
   const { t } = useTranslation();
   const { isTV } = useLayout();
   const scope = useNewFocusScope(PLAYER_FOCUS_ID);
-  const { session, isPaused } = useSession(plan, { onComplete, onEnd });
-  const controls = usePlayerControls(session);
-  useWorkoutRecord(plan, session);
-  useTimingReport(session);
+  const { plan, session } = workout;
+  const isPaused = useSessionValue(session, ({ state }) => state === "paused");
+  const controls = usePlayerControls(workout);
+  useWorkoutEnd(session, { onComplete, onEnd });
   useKeepAwake("player", KEEP_AWAKE_OPTIONS);
 
   const phaseIndex = useSessionValue(session, (snapshot) => snapshot.phaseIndex);
@@ -53,7 +52,7 @@ export function Player({ plan, onComplete, onEnd }) {
       label={t("player.end")}
       size={SIZES.touchTarget}
       color={color}
-      onPress={controls.askToEnd}
+      onPress={controls.openEndDialog}
     />
   );
 
@@ -67,8 +66,11 @@ export function Player({ plan, onComplete, onEnd }) {
         )
       }
       onKey={controls.handleKey}
-      onBack={controls.askToEnd}
+      onBack={controls.openEndDialog}
     >
+      {!isTV && (
+        <StatusBar style={controls.prompt ? "light" : PHASE_COLORS[phase.kind].statusBar} />
+      )}
       <PlayerLayout
         stats={
           <PlayerStats

@@ -8,13 +8,13 @@ import { Icon } from "../../ui/Icon";
 const ICON_RATIO = 0.44;
 
 /** A round translucent touch button in the phase's text colour, `size` design units across. */
-export function PlayerButton({ icon, label, size, color, onPress }) {
+export function PlayerButton({ focusId, icon, label, size, color, onPress }) {
   const styles = useStyles();
   const side = size * useLayout().scale;
 
   return (
     <Focusable
-      focusId={label}
+      focusId={focusId ?? label}
       label={label}
       radius={RADII.pill}
       style={[styles.button, { width: side, height: side }]}

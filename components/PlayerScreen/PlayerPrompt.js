@@ -29,7 +29,7 @@ export function PlayerPrompt({ session, controls, round }) {
       title={t(isEndPrompt ? "player.endTitle" : "player.resumeTitle")}
       message={t("player.position", position)}
       actions={actions}
-      onDismiss={isEndPrompt ? controls.resume : controls.closePrompt}
+      onDismiss={controls.dismissPrompt}
       onKey={({ key }) => isPlayKey(key) && controls.resume()}
     />
   );

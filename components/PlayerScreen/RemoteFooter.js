@@ -5,6 +5,7 @@ import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { RemoteHints } from "../../ui/RemoteHints";
+import { ToastSlot } from "../../ui/ToastSlot";
 
 const OPENING_HINT_SEC = 5;
 
@@ -22,9 +23,11 @@ export function RemoteFooter({ session, name, color, isPaused }) {
       {isPaused || isOpening ? (
         <RemoteHints hints={hints} color={color} />
       ) : (
-        <AppText variant="overline" color={color}>
-          {name}
-        </AppText>
+        <ToastSlot>
+          <AppText variant="overline" color={color}>
+            {name}
+          </AppText>
+        </ToastSlot>
       )}
     </View>
   );

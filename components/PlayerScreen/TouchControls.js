@@ -22,6 +22,7 @@ export function TouchControls({ color, isPaused, onGoBack, onTogglePause, onSkip
         onPress={onGoBack}
       />
       <PlayerButton
+        focusId="pause"
         icon={isPaused ? "play" : "pause"}
         label={t(isPaused ? "player.resume" : "player.pause")}
         size={pauseSize}

@@ -4,7 +4,7 @@ import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { TEXT_VARIANTS } from "../../constants/typography";
+import { LINE_HEIGHT_RATIO, TEXT_VARIANTS } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
 import { getTotalSec, getTotalSecByKind } from "../../domain/phases";
 import { usePhases } from "../../hooks/shared/usePhases";
@@ -19,7 +19,7 @@ import { Timeline } from "../shared/Timeline";
 const MAX_FULL_SIZE_TOTAL_LENGTH = 5;
 const PICTOGRAM_SLOT_COUNT = 7;
 
-/** The live total, timeline and time per phase kind of `plan`. */
+/** The live total, timeline and time per phase kind of `plan`. No value changes its height. */
 export function PlanSummary({ plan }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -28,7 +28,8 @@ export function PlanSummary({ plan }) {
   const totalText = formatDuration(getTotalSec(phases));
 
   const shrinkRatio = Math.min(1, MAX_FULL_SIZE_TOTAL_LENGTH / totalText.length);
-  const totalFontSize = layout.select(TEXT_VARIANTS.numeralXl) * layout.scale * shrinkRatio;
+  const fullFontSize = layout.select(TEXT_VARIANTS.numeralXl) * layout.scale;
+  const totalSecByKind = getTotalSecByKind(phases);
 
   return (
     <View style={styles.panel}>
@@ -36,7 +37,13 @@ export function PlanSummary({ plan }) {
         <AppText variant="overline" align="center" color={COLORS.textSecondary}>
           {t("editor.totalTime")}
         </AppText>
-        <AppText testID="total-time" variant="numeralXl" align="center" fontSize={totalFontSize}>
+        <AppText
+          testID="total-time"
+          variant="numeralXl"
+          align="center"
+          fontSize={fullFontSize * shrinkRatio}
+          style={{ lineHeight: fullFontSize * LINE_HEIGHT_RATIO }}
+        >
           {totalText}
         </AppText>
       </View>
@@ -45,11 +52,17 @@ export function PlanSummary({ plan }) {
         height={layout.isTV ? TIMELINE_HEIGHTS.xl : TIMELINE_HEIGHTS.lg}
         style={styles.timeline}
       />
-      <Row style={styles.legend}>
-        {Object.entries(getTotalSecByKind(phases)).map(([kind, totalSec]) => (
-          <Row key={kind} gap={SPACING.xs}>
-            <Dot color={PHASE_COLORS[kind].segment} />
-            <AppText variant="caption">{`${t(`phases.${kind}`)} ${formatDuration(totalSec)}`}</AppText>
+      <Row gap={0} style={styles.legend}>
+        {Object.keys(PHASE_COLORS).map((kind) => (
+          <Row key={kind} gap={SPACING.xs} style={styles.legendItem}>
+            <Dot color={totalSecByKind[kind] ? PHASE_COLORS[kind].segment : COLORS.control} />
+            <AppText
+              variant="legend"
+              numberOfLines={1}
+              color={totalSecByKind[kind] ? COLORS.text : COLORS.textSecondary}
+            >
+              {`${t(`phases.${kind}`)} ${formatDuration(totalSecByKind[kind] ?? 0)}`}
+            </AppText>
           </Row>
         ))}
       </Row>
@@ -72,5 +85,6 @@ const useStyles = createStyles((layout) => ({
     backgroundColor: COLORS.surfaceInset,
   },
   timeline: { alignSelf: "stretch" },
-  legend: { flexWrap: "wrap", justifyContent: "center", rowGap: SPACING.xxs },
+  legend: { flexWrap: "wrap", width: "100%", maxWidth: SIZES.legendWidth, rowGap: SPACING.xxs },
+  legendItem: { width: "50%" },
 }));

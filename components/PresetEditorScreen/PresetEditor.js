@@ -47,10 +47,11 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
       onLongPress={isTV ? restorePreset : undefined}
     />
   );
-  const modifiedMark = isModified && (
-    <Row gap={SPACING.sm}>
-      <Dot color={COLORS.warning} testID="modified-dot" />
-      {!isPortrait && (
+  // The mark keeps its width while it is empty, so that the title wraps the same way.
+  const modifiedMark = (
+    <Row gap={SPACING.sm} style={styles.modifiedMark}>
+      {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
+      {isModified && !isPortrait && (
         <AppText variant="caption" color={COLORS.textSecondary}>
           {t("editor.modified")}
         </AppText>
@@ -70,21 +71,20 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
         leading={!isPortrait && <IconTile name={plan.icon} />}
         accessory={modifiedMark}
         onBack={onBack}
-      >
-        {!isTV && isModified && (
-          <Button
-            isIconOnly={isPortrait}
-            icon="refresh"
-            label={t("editor.restore")}
-            onPress={restorePreset}
-          />
-        )}
-      </ScreenHeader>
+      />
       <View style={styles.columns}>
         <ScrollArea>
           {isTV && startButton}
           {isPortrait && <PlanSummary plan={plan} />}
           <PresetRows editor={editor} />
+          {!isTV && (
+            <Button
+              icon="refresh"
+              label={t("editor.restore")}
+              isDisabled={!isModified}
+              onPress={restorePreset}
+            />
+          )}
         </ScrollArea>
         {!isPortrait && (
           <View style={styles.summaryColumn}>
@@ -112,6 +112,7 @@ const useStyles = createStyles((layout) => ({
     flexDirection: "row",
     gap: layout.select({ tv: SPACING.xxl, phone: SPACING.lg }),
   },
+  modifiedMark: { minWidth: SIZES.dot },
   summaryColumn: { width: "43%", gap: SPACING.lg },
   start: { minHeight: SIZES.startButtonHeight },
 }));

@@ -17,7 +17,7 @@ import { formatDuration } from "../../utils/formatDuration";
 import { Timeline } from "../shared/Timeline";
 
 function getActions(builder, t) {
-  const save = { label: t("common.save"), onPress: builder.save };
+  const save = { focusId: FOCUS_IDS.save, label: t("common.save"), onPress: builder.save };
   if (builder.isEditing) {
     return [{ label: t("common.start"), icon: "play", onPress: builder.saveAndStart }, save];
   }
@@ -58,6 +58,7 @@ export function BuilderFooter({ builder, traps, onKey }) {
         <Button {...buttonProps} {...secondaryAction} />
         <Button
           focusId={FOCUS_IDS.primaryAction}
+          isSequence={!builder.isEditing}
           variant="primary"
           {...buttonProps}
           {...primaryAction}

@@ -37,7 +37,7 @@ export function NameStep({ builder }) {
   }
 
   function focusColumn(columnIndex) {
-    if (columnIndex >= columns.length) scope.moveFocus(FOCUS_IDS.primaryAction);
+    if (columnIndex >= columns.length) scope.moveFocus(FOCUS_IDS.save);
     else if (columnIndex >= 0) scope.moveFocus(FOCUS_IDS.getWordWheel(columnIndex));
     else if (builder.isEditing) scope.moveFocus(FOCUS_IDS.getStepTab("name"));
   }

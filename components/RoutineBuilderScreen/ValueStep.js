@@ -38,6 +38,7 @@ export function ValueStep({ builder }) {
       </View>
       <Adjustable
         focusId={FOCUS_IDS.value}
+        isSequence
         radius={RADII.xl}
         style={styles.card}
         onPress={isTV ? builder.advance : undefined}

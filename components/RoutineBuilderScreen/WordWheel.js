@@ -71,6 +71,7 @@ export function WordWheel({
       <Focusable
         focusId={focusId}
         role="slider"
+        isSequence
         label={`${word}, ${columnLabel}`}
         aria-valuetext={word}
         accessibilityHandlers={{ increment: () => onTurn(1), decrement: () => onTurn(-1) }}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useSettingDescription } from "../../hooks/SettingsScreen/useSettingDescription";
 import { useCurrentFocusId } from "../../hooks/shared/useCurrentFocusId";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -14,12 +15,13 @@ export function SettingHelp() {
   const styles = useStyles();
   const { t } = useTranslation();
   const name = useCurrentFocusId();
+  const description = useSettingDescription(name);
 
   return (
     <View style={styles.help}>
       <IconTile name={SETTING_ICONS[name]} size={TILE_SIZES.xl} />
       <AppText variant="heading">{t(`settings.${name}.title`)}</AppText>
-      <AppText color={COLORS.textSecondary}>{t(`settings.${name}.description`)}</AppText>
+      <AppText color={COLORS.textSecondary}>{description}</AppText>
     </View>
   );
 }

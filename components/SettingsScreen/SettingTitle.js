@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
+import { useSettingDescription } from "../../hooks/SettingsScreen/useSettingDescription";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { IconTile } from "../../ui/IconTile";
@@ -14,6 +15,7 @@ export function SettingTitle({ name, isFocused, isDanger = false, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isPortrait } = useLayout();
+  const description = useSettingDescription(name);
   const tone = isDanger ? "danger" : "accent";
 
   return (
@@ -29,7 +31,7 @@ export function SettingTitle({ name, isFocused, isDanger = false, children }) {
         </AppText>
         {!isTV && (
           <AppText variant="caption" color={COLORS.textSecondary}>
-            {t(`settings.${name}.description`)}
+            {description}
           </AppText>
         )}
       </View>

@@ -45,7 +45,7 @@ export function Settings({ onBack, onOpenAbout }) {
         <ChoiceRow name="getReadySec" />
         <ChoiceRow name="encouragement" />
         <ChoiceRow name="telemetry" />
-        <ActionRow name="deleteRoutines" isDanger onPress={deletion.askToDelete} />
+        <ActionRow name="deleteRoutines" isDanger onPress={deletion.openDeleteDialog} />
         <ActionRow name="about" onPress={onOpenAbout} />
       </SidePanelLayout>
     </Screen>

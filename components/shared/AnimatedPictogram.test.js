@@ -6,12 +6,6 @@ import { getFigure } from "../../domain/figures";
 import { buildPaths } from "../../domain/figures/paths";
 import { AnimatedPictogram } from "./AnimatedPictogram";
 
-jest.mock("react-native-reanimated", () => ({
-  __esModule: true,
-  ...jest.requireActual("react-native-reanimated"),
-  useReducedMotion: jest.fn(),
-}));
-
 const PROPS = { exerciseId: "squats", size: 96, color: "white" };
 
 function advanceTime(durationMs) {

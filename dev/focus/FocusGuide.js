@@ -3,7 +3,6 @@ import { View } from "react-native";
 /** Stands in for TVFocusGuideView: it records the guide's props for moveFocus.js to read. */
 export function FocusGuide({
   autoFocus,
-  focusable,
   trapFocusUp,
   trapFocusDown,
   trapFocusLeft,
@@ -18,7 +17,7 @@ export function FocusGuide({
   };
   const dataSet = {
     autoFocus: autoFocus || undefined,
-    blocked: focusable === false || undefined,
+
     traps: Object.keys(traps)
       .filter((direction) => traps[direction])
       .join(" "),

@@ -15,10 +15,9 @@ const AXES = {
 
 const lastFocusedByGuide = new WeakMap();
 
+// As on Android, a control that reports itself disabled cannot take focus.
 function canTakeFocus(element) {
-  return (
-    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]")
-  );
+  return element.checkVisibility({ visibilityProperty: true }) && !element.ariaDisabled;
 }
 
 function findControls(container) {

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { encodeEnvelope } from "../../services/storage/envelope";
+import { encodeSeedData } from "../../test/helpers/encodeSeedData";
 import { readFocus } from "./readFocus";
 import { recordAudio } from "./recordAudio";
 
@@ -40,10 +40,7 @@ export class AppDriver {
    * `advance` can move time forward.
    */
   async open({ data = {}, hasFakeClock = false } = {}) {
-    const entries = Object.entries(data).map(([name, value]) => [
-      `roundcall.${name}`,
-      typeof value === "string" ? value : encodeEnvelope(value),
-    ]);
+    const entries = encodeSeedData(data);
     await this.page.addInitScript((storedEntries) => {
       if (localStorage.length === 0) {
         storedEntries.forEach((entry) => localStorage.setItem(...entry));
@@ -56,11 +53,26 @@ export class AppDriver {
 
   async restart() {
     await this.page.goto(this.url);
-    await this.page.getByText("My routines").waitFor();
+    await this.page
+      .getByText(/^(My routines|Resume\?)$/)
+      .filter({ visible: true })
+      .waitFor();
+  }
+
+  /** Makes the next press deliberate, as a pause of the user's would: not half of a doubled one. */
+  async endDoublePressWindow() {
+    await this.page.evaluate(() => window.roundcallServices.pressGuard.reset());
   }
 
   /** Presses remote keys in order: "left", "right", "up", "down", "ok", "back" or "playPause". */
   async press(...keyNames) {
+    for (const keyName of keyNames) {
+      await this.endDoublePressWindow();
+      await this.pressRapidly(keyName);
+    }
+  }
+
+  async pressRapidly(...keyNames) {
     for (const keyName of keyNames) {
       await this.page.keyboard.press(KEYS[keyName]);
       this.pressCount += 1;
@@ -105,7 +117,21 @@ export class AppDriver {
   }
 
   async tap(...names) {
-    for (const name of names) await this.getControl(name).tap();
+    for (const name of names) {
+      await this.endDoublePressWindow();
+      await this.getControl(name).tap();
+    }
+  }
+
+  /** Taps the centre of the control `name` `count` times, 200 ms apart on the fake clock. */
+  async tapRepeatedly(name, count) {
+    await this.getControl(name).scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await this.getControl(name).boundingBox();
+    await this.freezeClock();
+    for (let index = 0; index < count; index += 1) {
+      await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+      await this.advance(0.2);
+    }
   }
 
   /** Waits until exactly one control is focused, outlined and on screen, and returns `readFocus()`. */

@@ -8,7 +8,7 @@ export function auditScreen(isTV) {
 
   const isShown = (element) =>
     element.checkVisibility({ visibilityProperty: true }) &&
-    !element.closest("[data-blocked], [aria-hidden=true]:has([data-focusable])");
+    !element.closest("[aria-hidden=true]:has([data-focusable])");
   const findShown = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
   const parseColor = (text) => text.match(/[\d.]+/g).map(Number);
   const blend = (below, [red, green, blue, alpha = 1]) =>

@@ -4,7 +4,7 @@
  */
 export function readFocus() {
   const isShown = (element) =>
-    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[data-blocked]");
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[aria-hidden=true]");
   const controls = [...document.querySelectorAll("[data-focusable]")].filter(isShown);
   const outlines = [...document.querySelectorAll("[data-testid=focus-outline]")];
   const focused = document.activeElement;

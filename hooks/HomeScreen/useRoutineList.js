@@ -1,13 +1,14 @@
 import { useEffect, useMemo } from "react";
 import { useServices } from "../../context/ServicesContext";
-import { useRoutines } from "../../context/userData";
-import { canAddRoutine, deleteRoutine, saveRoutine, sortRoutines } from "../../domain/routines";
+import { useReadError, useRoutines } from "../../context/userData";
+import { canAddRoutine, sortRoutines } from "../../domain/routines";
 
 export const NEW_ROUTINE_FOCUS_ID = "new-routine";
 
 /** Returns the sorted routines and their menu actions. A card's `focusId` is its routine's id. */
 export function useRoutineList(scope, focusRequest) {
   const { userData, createId } = useServices();
+  const readError = useReadError("routines");
   const storedRoutines = useRoutines();
   const routines = useMemo(() => sortRoutines(storedRoutines), [storedRoutines]);
 
@@ -16,18 +17,18 @@ export function useRoutineList(scope, focusRequest) {
   }, [scope, focusRequest]);
 
   function duplicateRoutine(routine) {
-    const copy = { ...routine, id: createId() };
-    const timestamp = new Date().toISOString();
-    userData.routines.update((current) => saveRoutine(current, copy, timestamp));
+    const copy = userData.saveRoutine({ ...routine, id: createId() });
     scope.moveFocus(copy.id);
   }
 
   function removeRoutine(routine) {
     const index = routines.findIndex(({ id }) => id === routine.id);
     const neighbour = routines[index + 1] ?? routines[index - 1];
-    userData.routines.update((current) => deleteRoutine(current, routine.id));
+    userData.deleteRoutine(routine.id);
     scope.moveFocus(neighbour?.id ?? NEW_ROUTINE_FOCUS_ID);
   }
 
-  return { routines, canAdd: canAddRoutine(routines), duplicateRoutine, removeRoutine };
+  // A routine could never be stored beside those of a newer release.
+  const canAdd = canAddRoutine(routines) && readError !== "newer";
+  return { routines, readError, canAdd, duplicateRoutine, removeRoutine };
 }

@@ -1,23 +1,21 @@
-import { useEffect, useState } from "react";
-import { useServices } from "../../context/ServicesContext";
+import { useState } from "react";
+import { useObservable } from "../../context/useObservable";
 
-/** Maps the remote, the buttons and loss of app focus to `session`. `prompt` names the open dialog. */
-export function usePlayerControls(session) {
-  const { appActivity } = useServices();
-  const [prompt, setPrompt] = useState(null);
-
-  useEffect(() => {
-    function handleActivity(isActive) {
-      if (isActive) return;
-      session.pause();
-      setPrompt((openPrompt) => openPrompt ?? "resume");
-    }
-    return appActivity.subscribe(handleActivity);
-  }, [appActivity, session]);
+/** Maps the remote and the buttons to `workout`. `prompt` names the open dialog: "end" or "resume". */
+export function usePlayerControls(workout) {
+  const { session } = workout;
+  const isInterrupted = useObservable(workout.isInterrupted);
+  const [endPrompt, setEndPrompt] = useState(null);
+  const isPaused = () => session.getSnapshot().state === "paused";
 
   function togglePause() {
-    if (session.getSnapshot().state === "paused") session.resume();
+    if (isPaused()) session.resume();
     else session.pause();
+  }
+
+  function closePrompt() {
+    setEndPrompt(null);
+    workout.isInterrupted.setValue(false);
   }
 
   const commandsByKey = {
@@ -29,24 +27,28 @@ export function usePlayerControls(session) {
   };
 
   return {
-    prompt,
+    prompt: endPrompt ? "end" : isInterrupted && "resume",
     togglePause,
 
-    // A held key or a brush of the touch surface must not skip through the workout.
+    // A repeat or a swipe event must not skip through the workout.
     handleKey({ key, gesture }) {
       if (gesture === "press") commandsByKey[key]?.();
     },
 
-    askToEnd() {
+    openEndDialog() {
+      setEndPrompt({ wasPaused: isPaused() });
       session.pause();
-      setPrompt("end");
     },
 
     resume() {
-      setPrompt(null);
+      closePrompt();
       session.resume();
     },
 
-    closePrompt: () => setPrompt(null),
+    /** Returns to the state before the dialog. After an interruption that is paused. */
+    dismissPrompt() {
+      closePrompt();
+      if (endPrompt && !endPrompt.wasPaused && !isInterrupted) session.resume();
+    },
   };
 }

@@ -1,14 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { VALUE_LIMITS } from "../../constants/limits";
 import { useShowToast } from "../../context/ToastContext";
-import { setPresetExercises, stepPresetValue } from "../../domain/presets";
+import { stepValue } from "../../domain/values";
 import { usePreset } from "../shared/usePreset";
 
 /** Every change is saved at once, so leaving, starting and backgrounding have nothing to flush. */
 export function usePresetEditor(presetId, onPickerToggle) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { updatePreset, ...presetProps } = usePreset(presetId);
+  const { changePreset, ...presetProps } = usePreset(presetId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function togglePicker(isOpen) {
@@ -18,7 +19,7 @@ export function usePresetEditor(presetId, onPickerToggle) {
 
   function closePicker(exerciseIds) {
     togglePicker(false);
-    if (exerciseIds.length > 0) updatePreset((state) => setPresetExercises(state, exerciseIds));
+    if (exerciseIds.length > 0) changePreset({ exerciseIds });
     else {
       showToast({ icon: "information-circle", tone: "warning", title: t("editor.exercisesKept") });
     }
@@ -30,6 +31,8 @@ export function usePresetEditor(presetId, onPickerToggle) {
     openPicker: () => togglePicker(true),
     closePicker,
     stepField: (field, stepCount) =>
-      updatePreset((state) => stepPresetValue(state, field, stepCount)),
+      changePreset({
+        [field]: stepValue(presetProps.plan.values[field], stepCount, VALUE_LIMITS[field]),
+      }),
   };
 }

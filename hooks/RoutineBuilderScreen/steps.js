@@ -5,6 +5,7 @@ export const FOCUS_IDS = {
   chooseExercises: "choose-exercises",
   value: "value",
   primaryAction: "primary-action",
+  save: "save",
   getExerciseRow: (index) => `exercise-${index}`,
   getStepTab: (step) => `step-${step}`,
   getWordWheel: (columnIndex) => `word-${columnIndex}`,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useRoutines } from "../../context/userData";
 import { createDraft, hasDraftChanged } from "../../domain/routineDraft";
-import { generateName, saveRoutine } from "../../domain/routines";
+import { generateName } from "../../domain/routines";
 import { useLatestCallback } from "../shared/useLatestCallback";
 
 /** Holds the unsaved copy of routine `routineId`, or of a new routine when that is null. */
@@ -26,12 +26,7 @@ export function useRoutineDraft(routineId, onRoutineDeleted) {
     if (isDeleted) handleDeleted();
   }, [isDeleted, handleDeleted]);
 
-  /** Returns the routine as stored, whose name may have gained a suffix. */
-  function saveDraft() {
-    const timestamp = new Date().toISOString();
-    userData.routines.update((routines) => saveRoutine(routines, draft, timestamp));
-    return userData.routines.getValue().find(({ id }) => id === draft.id);
-  }
+  const saveDraft = () => userData.saveRoutine(draft);
 
   return { draft, updateDraft, hasChanges: hasDraftChanged(draft, initialDraft), saveDraft };
 }

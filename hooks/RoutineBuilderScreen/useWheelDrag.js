@@ -1,7 +1,5 @@
 import { useRef } from "react";
-
-// Less movement than this, in pixels, is a tap on a word.
-const DRAG_THRESHOLD = 10;
+import { DRAG_THRESHOLD } from "../../constants/sizes";
 
 /** Returns responder props that call `onTurn(offset)` for each `rowHeight` pixels of vertical drag. */
 export function useWheelDrag(rowHeight, onTurn) {

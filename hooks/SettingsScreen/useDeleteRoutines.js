@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
-import { useRoutines } from "../../context/userData";
+import { useReadError, useRoutines } from "../../context/userData";
 
 /** The "Delete all my routines" action and its confirmation. */
 export function useDeleteRoutines() {
@@ -10,23 +10,35 @@ export function useDeleteRoutines() {
   const { userData } = useServices();
   const showToast = useShowToast();
   const routineCount = useRoutines((routines) => routines.length);
+  const readError = useReadError("routines");
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function askToDelete() {
-    if (routineCount > 0) setIsConfirming(true);
-    else showToast({ icon: "information-circle", tone: "accent", title: t("settings.noRoutines") });
+  function openDeleteDialog() {
+    if (routineCount > 0) {
+      setIsConfirming(true);
+    } else if (readError) {
+      showToast({
+        icon: "warning",
+        tone: "warning",
+        title: t(`storage.states.${readError}.title`),
+      });
+    } else {
+      // A backup of damaged routines may remain, and goes with them.
+      userData.deleteAllRoutines();
+      showToast({ icon: "information-circle", tone: "accent", title: t("settings.noRoutines") });
+    }
   }
 
   function confirmDelete() {
     setIsConfirming(false);
-    userData.routines.update(() => []);
+    userData.deleteAllRoutines();
     showToast({ icon: "checkmark-circle", title: t("settings.routinesDeleted") });
   }
 
   return {
     routineCount,
     isConfirming,
-    askToDelete,
+    openDeleteDialog,
     confirmDelete,
     cancelDelete: () => setIsConfirming(false),
   };

@@ -7,8 +7,8 @@ export function useSettingControl(name, sampleChannel) {
   const value = useSetting(name);
 
   function setValue(nextValue) {
-    if (nextValue === userData.settings.getValue()[name]) return;
-    userData.settings.update((settings) => ({ ...settings, [name]: nextValue }));
+    if (nextValue === userData.getSettings()[name]) return;
+    userData.setSetting(name, nextValue);
     if (nextValue === "off") audio.stopSamples();
     else if (sampleChannel) audio.playSample(sampleChannel);
   }

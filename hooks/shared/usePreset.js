@@ -2,13 +2,8 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
-import { usePresetState } from "../../context/userData";
-import {
-  createPresetPlan,
-  createPresetState,
-  getPreset,
-  isPresetModified,
-} from "../../domain/presets";
+import { usePresetChanges } from "../../context/userData";
+import { createPresetPlan, getPreset, isPresetModified } from "../../domain/presets";
 
 /** Returns a preset with the user's values, and the functions that change and save them. */
 export function usePreset(presetId) {
@@ -16,22 +11,22 @@ export function usePreset(presetId) {
   const { userData } = useServices();
   const showToast = useShowToast();
   const preset = getPreset(presetId);
-  const state = usePresetState(presetId);
+  const changes = usePresetChanges(presetId);
   const name = t(`presets.${presetId}.name`);
-  const plan = useMemo(() => createPresetPlan(preset, state, name), [preset, state, name]);
-
-  function updatePreset(applyChange) {
-    const updatedAt = new Date().toISOString();
-    userData.presets.update((states) => ({
-      ...states,
-      [presetId]: { ...applyChange(states[presetId]), updatedAt },
-    }));
-  }
+  const plan = useMemo(() => createPresetPlan(preset, changes, name), [preset, changes, name]);
+  const changePreset = (nextChanges) => userData.changePreset(presetId, nextChanges);
 
   function restorePreset() {
-    updatePreset(() => createPresetState(preset));
-    showToast({ icon: "refresh-circle", title: t("editor.restored") });
+    if (changes) userData.restorePreset(presetId);
+    const onUndo = changes && (() => changePreset(changes));
+    showToast({ icon: "refresh-circle", title: t("editor.restored"), onUndo });
   }
 
-  return { preset, plan, isModified: isPresetModified(preset, state), updatePreset, restorePreset };
+  return {
+    preset,
+    plan,
+    isModified: isPresetModified(preset, changes),
+    changePreset,
+    restorePreset,
+  };
 }

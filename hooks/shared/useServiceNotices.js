@@ -7,26 +7,28 @@ import { subscribeTo } from "../../utils/subscribeTo";
 /** Shows a toast when saving fails or recovers, and when the background track fails. */
 export function useServiceNotices() {
   const { t } = useTranslation();
-  const { audio, userData } = useServices();
+  const { audio, isAppleTV, userData } = useServices();
   const showToast = useShowToast();
 
   useEffect(() => {
     const unsubscribers = [
-      subscribeTo(userData.events, "saveError", () =>
+      subscribeTo(userData.events, "saveError", (saveError) =>
         showToast({
           icon: "warning",
           tone: "warning",
           title: t("storage.saveFailed"),
-          message: t("storage.saveFailedMessage"),
+          message: t(`storage.saveErrors.${saveError}`, {
+            context: isAppleTV ? "appleTV" : undefined,
+          }),
         }),
       ),
-      userData.hasSaveError.subscribe((hasError) => {
-        if (!hasError) showToast({ icon: "checkmark-circle", title: t("storage.saved") });
+      userData.saveError.subscribe((saveError) => {
+        if (!saveError) showToast({ icon: "checkmark-circle", title: t("storage.saved") });
       }),
       subscribeTo(audio.events, "backgroundError", () =>
         showToast({ icon: "volume-mute", tone: "warning", title: t("player.backgroundFailed") }),
       ),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [audio, userData, showToast, t]);
+  }, [audio, isAppleTV, userData, showToast, t]);
 }

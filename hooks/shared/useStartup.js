@@ -1,28 +1,35 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { FONT_ASSETS } from "../../constants/typography";
 import { useServices } from "../../context/ServicesContext";
 import { connectServices } from "../../services/connectServices";
 
 const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
 
-/** Loads fonts and stored data. The splash screen stays until `finishStartup` is called. */
+/** Loads fonts, stored data and any interrupted workout. The splash screen stays until `finishStartup` is called. */
 export function useStartup() {
   const services = useServices();
-  const { clock, reporter, userData } = services;
+  const { clock, reporter, userData, workoutRunner } = services;
   const [startedAtMs] = useState(clock.now);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [isDataLoaded, setIsDataLoaded] = useState(false);
 
   useEffect(() => {
-    userData.synchronize().then(() => setIsDataLoaded(true));
-  }, [userData]);
-
-  useLayoutEffect(() => {
-    if (isDataLoaded) return connectServices(services);
-  }, [isDataLoaded, services]);
+    let isMounted = true;
+    let disconnect;
+    userData.synchronize().then(() => {
+      if (!isMounted) return;
+      disconnect = connectServices(services);
+      workoutRunner.restore();
+      setIsDataLoaded(true);
+    });
+    return () => {
+      isMounted = false;
+      disconnect?.();
+    };
+  }, [services, userData, workoutRunner]);
 
   function finishStartup() {
     hideSplashScreen();

@@ -1,10 +1,10 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useHistory } from "../../context/userData";
 import { summarizeWeek } from "../../domain/history";
+import { useToday } from "./useToday";
 
-/** Summarises the week in which the calling screen was opened. */
 export function useWeekSummary() {
   const history = useHistory();
-  const [openedAt] = useState(() => new Date());
-  return useMemo(() => summarizeWeek(history, openedAt), [history, openedAt]);
+  const today = useToday();
+  return useMemo(() => summarizeWeek(history, today), [history, today]);
 }

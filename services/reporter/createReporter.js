@@ -1,11 +1,7 @@
-import { decodeEnvelope, encodeEnvelope } from "../storage/envelope";
+import { parseJson } from "../../utils/parseJson";
 
 const QUEUE_KEY = "roundcall.reports";
 const MAX_QUEUE_LENGTH = 50;
-
-function parseQueue(data) {
-  return Array.isArray(data) ? data : [];
-}
 
 /**
  * Creates the performance reporter. `sendEvents(events)` delivers a batch, and is null when no
@@ -22,7 +18,8 @@ export function createReporter({ sendEvents, storage, isOnline, appInfo }) {
   }
 
   async function readQueue() {
-    return decodeEnvelope(await storage.getItem(QUEUE_KEY), parseQueue).value;
+    const events = parseJson(await storage.getItem(QUEUE_KEY))?.data;
+    return Array.isArray(events) ? events : [];
   }
 
   function clearQueue() {
@@ -30,6 +27,8 @@ export function createReporter({ sendEvents, storage, isOnline, appInfo }) {
   }
 
   return {
+    hasEndpoint: sendEvents !== null,
+
     async setEnabled(shouldReport) {
       isEnabled = shouldReport && sendEvents !== null;
       if (!isEnabled) await runSerially(clearQueue);
@@ -39,7 +38,8 @@ export function createReporter({ sendEvents, storage, isOnline, appInfo }) {
       if (!isEnabled) return;
       await runSerially(async () => {
         const events = [...(await readQueue()), { ...appInfo, ...event }];
-        await storage.setItem(QUEUE_KEY, encodeEnvelope(events.slice(-MAX_QUEUE_LENGTH)));
+        const data = events.slice(-MAX_QUEUE_LENGTH);
+        await storage.setItem(QUEUE_KEY, JSON.stringify({ version: 1, data }));
       });
     },
 

@@ -104,7 +104,7 @@ test("keeps the newest 50 events", async () => {
 
   for (let durationMs = 0; durationMs < 60; durationMs += 1) await reporter.enqueue({ durationMs });
 
-  const queue = storage.getStoredData("reports");
+  const queue = JSON.parse(storage.items.get("roundcall.reports")).data;
   expect([queue.length, queue[0].durationMs]).toEqual([50, 10]);
 });
 

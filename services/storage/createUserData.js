@@ -1,79 +1,88 @@
-import mitt from "mitt";
-import { parseHistory, parsePresets, parseRoutines, parseSettings } from "../../domain/storedData";
-import { createObservable } from "../../utils/createObservable";
-import { createPersistentValue } from "./createPersistentValue";
+import { addEntry } from "../../domain/history";
+import { changePreset } from "../../domain/presets";
+import { findRecord, patchRecord, putRecord, removeRecord } from "../../domain/records";
+import { addRoutine, markRoutineUsed, saveRoutine } from "../../domain/routines";
+import { resolveSettings } from "../../domain/settings";
+import { mapValues } from "../../utils/mapValues";
+import { createBackups } from "./createBackups";
+import { createCollection } from "./createCollection";
+import { createSynchronizer } from "./createSynchronizer";
 
-const RETRY_DELAY_MS = 5000;
-
-const PARSERS = {
-  settings: parseSettings,
-  presets: parsePresets,
-  routines: parseRoutines,
-  history: parseHistory,
+// Collections are written in this order, so a history entry is stored before its checkpoint goes.
+const RECORD_ADDERS = {
+  settings: putRecord,
+  presets: patchRecord,
+  routines: addRoutine,
+  history: addEntry,
+  checkpoints: putRecord,
 };
 
+function getTimestamp() {
+  return new Date().toISOString();
+}
+
 /**
- * Creates the user's stored data on `storage` ({ getItem, setItem }): one persistent value per
- * name in PARSERS. All I/O runs in one queue, and is retried until it succeeds.
+ * Creates the user's stored data on `storage`, which has AsyncStorage's getItem, setItem,
+ * removeItem and getAllKeys. Each collection is an observable list of records, changed only by the
+ * actions here.
  */
 export function createUserData({ storage, clock }) {
-  const events = mitt();
-  const hasSaveError = createObservable(false);
-  /** Maps a value's name to "damaged" or "unreadable", until the user dismisses the notice. */
-  const readProblems = createObservable({});
-  const reportedUnreadableNames = new Set();
-  let queue = Promise.resolve();
-  let retryTimeoutId;
-
-  const values = Object.fromEntries(
-    Object.entries(PARSERS).map(([name, parse]) => [
-      name,
-      createPersistentValue({ key: `roundcall.${name}`, parse, storage, onUpdate: save }),
-    ]),
+  const backups = createBackups(storage);
+  const collections = mapValues(RECORD_ADDERS, (addRecord, name) =>
+    createCollection({ name, addRecord, storage, backups }),
   );
+  const { hasSaveError, save, ...synchronizer } = createSynchronizer({
+    collections,
+    backups,
+    clock,
+  });
 
-  function addReadProblem(name, problem) {
-    readProblems.setValue({ ...readProblems.getValue(), [name]: problem });
+  function update(name, applyChange) {
+    collections[name].update(applyChange);
+    save(name);
   }
 
-  /** Reads the value if it is still unread, then writes its changes. Resolves to the outcome. */
-  async function synchronizeValue(name) {
-    const value = values[name];
-    try {
-      if (!value.isRead() && (await value.read())) addReadProblem(name, "damaged");
-      if (value.hasUnsavedChanges()) await value.write();
-      return "synchronized";
-    } catch {
-      if (!value.isRead() && !reportedUnreadableNames.has(name)) {
-        reportedUnreadableNames.add(name);
-        addReadProblem(name, "unreadable");
-      }
-      return value.hasUnsavedChanges() ? "unsaved" : "unread";
-    }
-  }
+  return {
+    ...mapValues(collections, ({ getValue, subscribe, status }) => ({
+      getValue,
+      subscribe,
+      status,
+    })),
+    ...synchronizer,
+    retrySave: () => save(),
 
-  async function synchronizeValues() {
-    clock.clearTimeout(retryTimeoutId);
-    const outcomes = [];
-    for (const name of Object.keys(values)) outcomes.push(await synchronizeValue(name));
+    getSettings: () => resolveSettings(collections.settings.getValue()),
+    setSetting: (id, value) => update("settings", (records) => putRecord(records, { id, value })),
 
-    if (outcomes.some((outcome) => outcome !== "synchronized")) {
-      retryTimeoutId = clock.setTimeout(synchronize, RETRY_DELAY_MS);
-    }
-    hasSaveError.setValue(outcomes.includes("unsaved"));
-  }
+    /** `changes` holds any of the preset's values, or its `exerciseIds`. */
+    changePreset: (presetId, changes) =>
+      update("presets", (records) => changePreset(records, presetId, changes, getTimestamp())),
+    restorePreset: (presetId) => update("presets", (records) => removeRecord(records, presetId)),
 
-  /** Queues a read of every unread value and a write of every changed one. Never rejects. */
-  function synchronize() {
-    queue = queue.then(synchronizeValues);
-    return queue;
-  }
+    /** Returns the routine as stored, whose name may have gained a number. */
+    saveRoutine(draft) {
+      update("routines", (routines) => saveRoutine(routines, draft, getTimestamp()));
+      return findRecord(collections.routines.getValue(), draft.id);
+    },
+    markRoutineUsed(routineId) {
+      if (!findRecord(collections.routines.getValue(), routineId)) return;
+      update("routines", (routines) => markRoutineUsed(routines, routineId, getTimestamp()));
+    },
+    deleteRoutine: (routineId) => update("routines", (records) => removeRecord(records, routineId)),
+    deleteAllRoutines: () => update("routines", () => []),
 
-  /** Synchronizes on the user's behalf: unlike an automatic retry, a failure emits "saveError". */
-  async function save() {
-    await synchronize();
-    if (hasSaveError.getValue()) events.emit("saveError");
-  }
+    addHistoryEntry: (entry) => update("history", (history) => addEntry(history, entry)),
+    clearHistory: () => update("history", () => []),
 
-  return { ...values, events, hasSaveError, readProblems, synchronize, save };
+    // A checkpoint is saved at every phase change, so a failure is reported only when it begins.
+    saveCheckpoint(checkpoint) {
+      collections.checkpoints.update((records) => putRecord(records, checkpoint));
+      if (hasSaveError("checkpoints")) synchronizer.synchronize();
+      else save("checkpoints");
+    },
+    removeCheckpoint(checkpointId) {
+      collections.checkpoints.update((records) => removeRecord(records, checkpointId));
+      synchronizer.synchronize();
+    },
+  };
 }

@@ -3,7 +3,9 @@ import { renderApp } from "./renderApp";
 
 let app;
 
-const getRounds = () => app.services.userData.presets.getValue().tabata.current.rounds;
+const getValue = (label) =>
+  screen.getByLabelText(label, { includeHiddenElements: true }).props.accessibilityValue.now;
+const getRounds = () => getValue("Rounds");
 const performAction = (name, actionName) =>
   app.dispatch(() =>
     app.getControl(name).props.onAccessibilityAction({ nativeEvent: { actionName } }),
@@ -42,10 +44,7 @@ describe("on a value row", () => {
     await stopHold();
     await app.advance(2000);
 
-    expect(app.services.userData.presets.getValue().tabata.current).toMatchObject({
-      rounds: 9,
-      restSec: 10,
-    });
+    expect([getRounds(), getValue("Rest")]).toEqual([9, 10]);
   });
 
   test("the screen reader's increment action steps the value", async () => {

@@ -2,11 +2,11 @@ import { act, render, screen } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform, Settings } from "react-native";
 import { App } from "../../App";
 import { createDeviceServices } from "../../services/createDeviceServices";
-import { encodeEnvelope } from "../../services/storage/envelope";
 import { createFakeAudio } from "../helpers/createFakeAudio";
 import { createMemoryStorage } from "../helpers/createMemoryStorage";
+import { encodeSeedData } from "../helpers/encodeSeedData";
 
-const STORED_NAMES = ["settings", "presets", "routines", "history"];
+const STORED_NAMES = ["settings", "presets", "routines", "history", "checkpoints"];
 const KEY_DOWN = 0;
 const KEY_UP = 1;
 const SETTLE_MS = 20;
@@ -37,23 +37,22 @@ function getControl(name) {
     .find(({ props }) => props.onPressIn && matchesName(props.accessibilityLabel));
 }
 
-function storeData(data, storage) {
-  for (const name of STORED_NAMES) {
-    const key = `roundcall.${name}`;
-    const text = name in data ? encodeEnvelope(data[name]) : null;
-    if (Platform.OS === "ios") Settings.set({ [key]: text });
-    else storage.items.set(key, text);
+function createStorage(data) {
+  const entries = encodeSeedData(data);
+  if (Platform.OS === "ios") {
+    Settings.set(Object.fromEntries(STORED_NAMES.map((name) => [`roundcall.${name}`, null])));
+    Settings.set(Object.fromEntries(entries));
   }
+  return createMemoryStorage(entries);
 }
 
 /**
  * Renders the app with the production services, and returns a remote that sends the native
  * events of the Jest project's platform. Jest has no focus engine, so `focus` names the target.
  */
-export async function renderApp({ data = {} } = {}) {
+export async function renderApp({ data = {}, storage = createStorage(data) } = {}) {
   const fakeAudio = createFakeAudio();
-  const storage = createMemoryStorage();
-  storeData(data, storage);
+
   AppState.addEventListener.mockClear();
   const services = createDeviceServices({
     audioModule: fakeAudio.audioModule,
@@ -88,7 +87,18 @@ export async function renderApp({ data = {} } = {}) {
     pressOkIn: () => dispatch(() => focusedView.props.onPressIn({})),
     pressOkOut: () => dispatch(() => focusedView.props.onPressOut({})),
 
+    /** Closes the app without notice, as the system does, and launches it on the same storage. */
+    restart(delayMs = 0) {
+      const launchAtMs = Date.now() + delayMs;
+      screen.unmount();
+      jest.clearAllTimers();
+      jest.setSystemTime(launchAtMs);
+      return renderApp({ storage });
+    },
+
+    /** Presses OK deliberately: not as the second half of a doubled press. */
     async pressOk(holdMs = 0) {
+      services.pressGuard.reset();
       await app.pressOkIn();
       await advance(holdMs);
       await app.pressOkOut();

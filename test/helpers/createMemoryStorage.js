@@ -1,11 +1,21 @@
-/** An in-memory AsyncStorage. Set `isFailingWrites` or `isFailingReads` to make calls reject. */
-export function createMemoryStorage(initialItems = {}) {
-  const items = new Map(Object.entries(initialItems));
+import { decodeRecords } from "../../domain/stored/format";
+
+/**
+ * An in-memory AsyncStorage. Set `isFailingWrites` or `isFailingReads` to make calls reject, or
+ * `capacity` to limit the total length of its values.
+ */
+export function createMemoryStorage(initialEntries = []) {
+  const items = new Map(initialEntries);
 
   const storage = {
     items,
     isFailingWrites: false,
     isFailingReads: false,
+    capacity: Infinity,
+
+    async getAllKeys() {
+      return [...items.keys()];
+    },
 
     async getItem(key) {
       if (storage.isFailingReads) throw new Error(`getItem failed for key ${key}`);
@@ -14,6 +24,9 @@ export function createMemoryStorage(initialItems = {}) {
 
     async setItem(key, text) {
       if (storage.isFailingWrites) throw new Error(`setItem failed for key ${key}`);
+      if ([...new Map(items).set(key, text).values()].join("").length > storage.capacity) {
+        throw new Error("database or disk is full (code 13 SQLITE_FULL)");
+      }
       items.set(key, text);
     },
 
@@ -21,7 +34,8 @@ export function createMemoryStorage(initialItems = {}) {
       items.delete(key);
     },
 
-    getStoredData: (name) => JSON.parse(items.get(`roundcall.${name}`)).data,
+    getRecords: (name) => decodeRecords(name, items.get(`roundcall.${name}`) ?? null).records,
+    getBackupKeys: () => [...items.keys()].filter((key) => key.includes(".backup")),
   };
   return storage;
 }

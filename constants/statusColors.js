@@ -1,7 +1,7 @@
 import { COLORS } from "./colors";
 
 /** The foreground and tint of icon tiles, badges and toasts. */
-export const TONES = {
+export const STATUS_COLORS = {
   accent: { color: COLORS.accent, backgroundColor: COLORS.surfaceRaised },
   focused: { color: COLORS.text, backgroundColor: COLORS.surfaceInset },
   success: { color: COLORS.success, backgroundColor: COLORS.successSurface },

@@ -1,0 +1,20 @@
+import { shouldRecordResult } from "../../domain/history";
+
+/*
+ * A checkpoint is what restores a workout: { id, plan, getReadySec, startedAt, savedAt, progress }.
+ * The workout's history entry has the same id, so that it is never recorded twice.
+ */
+
+const MAX_AGE_MS = 12 * 60 * 60 * 1000;
+
+export function hasExpired(checkpoint) {
+  return Date.now() - Date.parse(checkpoint.savedAt) > MAX_AGE_MS;
+}
+
+/** Returns the history entry of a workout, or null if its `result` is too short to record. */
+export function createHistoryEntry({ id, plan, startedAt }, result, { status, endedAt }) {
+  if (!shouldRecordResult(result)) return null;
+  const { elapsedSec, doneRoundCount, roundCount } = result;
+  const { name, icon } = plan;
+  return { id, name, icon, startedAt, endedAt, elapsedSec, doneRoundCount, roundCount, status };
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { useScopeToast } from "../hooks/shared/useScopeToast";
+import { Toast } from "./Toast";
+
+/**
+ * Shows `children`, which hold no control, or the current toast in their stead. A toast therefore
+ * covers no control and moves none. Each screen and dialog has exactly one enabled slot.
+ */
+export function ToastSlot({ isEnabled = true, style, children }) {
+  if (!isEnabled) return <View style={style}>{children}</View>;
+  return <EnabledSlot style={style}>{children}</EnabledSlot>;
+}
+
+function EnabledSlot({ style, children }) {
+  const toast = useScopeToast();
+
+  return (
+    <View style={style}>
+      <View collapsable={false} style={toast && styles.hidden}>
+        {children}
+      </View>
+      {toast && (
+        <View style={styles.overlay}>
+          <Toast {...toast} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+  overlay: { position: "absolute", inset: 0, justifyContent: "center" },
+});
