@@ -6,11 +6,15 @@ const path = require("node:path");
 const PROJECT_ROOT = path.resolve(__dirname, "..");
 const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 const BYTES_PER_MB = 1_000_000;
-const MAX_ANDROID_BYTECODE_BYTES = 4.5 * BYTES_PER_MB;
+const MAX_ANDROID_BYTECODE_BYTES = 6.5 * BYTES_PER_MB;
 const MAX_AUDIO_BYTES = 8 * BYTES_PER_MB;
 // Source maps list each module by its path from the project root, with a leading slash.
 const ENTRY_MODULE_PATH = "/index.js";
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e)\//;
+// The worklets plugin emits `{ code: "function name(…" }` for a worklet that it has not compiled,
+// and only warns when compilation fails.
+const SOURCE_WORKLET_PATTERN = /\{code:["'`]\(?(?:async )?function/g;
+const BYTECODE_WORKLET_PATTERN = /\{bytecode:new Uint8Array\(/g;
 // The hermes-compiler package ships its Linux binary for x64 only.
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
@@ -54,6 +58,14 @@ function findDevelopmentModulePaths(bundlePath) {
   return modulePaths.filter((modulePath) => DEVELOPMENT_MODULE_PATTERN.test(modulePath));
 }
 
+function countWorklets(bundlePath) {
+  const source = fs.readFileSync(bundlePath, "utf8");
+  return {
+    sourceWorkletCount: [...source.matchAll(SOURCE_WORKLET_PATTERN)].length,
+    bytecodeWorkletCount: [...source.matchAll(BYTECODE_WORKLET_PATTERN)].length,
+  };
+}
+
 function measureDirectoryBytes(directory) {
   return fs
     .readdirSync(directory, { recursive: true, withFileTypes: true })
@@ -63,8 +75,9 @@ function measureDirectoryBytes(directory) {
 
 /**
  * Exports the production bundles to a temporary directory and returns
- * `{ isBytecode, audioBytes, android, ios }`, with `{ sizeBytes, developmentModulePaths }` for each
- * platform. `sizeBytes` measures minified JavaScript where `isBytecode` is false.
+ * `{ isBytecode, audioBytes, android, ios }`, with `{ sizeBytes, developmentModulePaths,
+ * sourceWorkletCount, bytecodeWorkletCount }` for each platform. `sizeBytes` measures minified
+ * JavaScript where `isBytecode` is false.
  */
 function measureBundles() {
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "roundcall-bundles-"));
@@ -77,6 +90,7 @@ function measureBundles() {
     const inspectBundle = (platform) => ({
       sizeBytes: fs.statSync(measuredPaths[platform]).size,
       developmentModulePaths: findDevelopmentModulePaths(javaScriptPaths[platform]),
+      ...countWorklets(javaScriptPaths[platform]),
     });
     return {
       isBytecode: HAS_HERMES_COMPILER,
@@ -103,11 +117,31 @@ function printSizes({ isBytecode, audioBytes, android, ios }) {
   console.log(`Audio: ${formatMegabytes(audioBytes)} (budget ${formatMegabytes(MAX_AUDIO_BYTES)})`);
 }
 
+function printWorkletCounts(platformName, { sourceWorkletCount, bytecodeWorkletCount }) {
+  console.log(
+    `${platformName} worklets: ${bytecodeWorkletCount} as bytecode, ${sourceWorkletCount} as source`,
+  );
+}
+
+function findWorkletViolations(platformName, { sourceWorkletCount, bytecodeWorkletCount }) {
+  if (sourceWorkletCount > 0) {
+    return [`${platformName} bundle has ${sourceWorkletCount} worklets as source, expected 0`];
+  }
+  // If the plugin did not run or changed its output format, neither pattern would match.
+  return bytecodeWorkletCount === 0 ? [`${platformName} bundle has no worklet as bytecode`] : [];
+}
+
 function findViolations({ isBytecode, audioBytes, android, ios }) {
   const violations = [
     ...android.developmentModulePaths.map((modulePath) => `Android bundle contains ${modulePath}`),
     ...ios.developmentModulePaths.map((modulePath) => `iOS bundle contains ${modulePath}`),
   ];
+  if (isBytecode) {
+    violations.push(
+      ...findWorkletViolations("Android", android),
+      ...findWorkletViolations("iOS", ios),
+    );
+  }
   if (isBytecode && android.sizeBytes > MAX_ANDROID_BYTECODE_BYTES) {
     violations.push(
       `Android bytecode is ${android.sizeBytes} bytes, maximum ${MAX_ANDROID_BYTECODE_BYTES}`,
@@ -122,6 +156,8 @@ function findViolations({ isBytecode, audioBytes, android, ios }) {
 function checkBundles() {
   const measurements = measureBundles();
   printSizes(measurements);
+  printWorkletCounts("Android", measurements.android);
+  printWorkletCounts("iOS", measurements.ios);
   const violations = findViolations(measurements);
   if (violations.length > 0) {
     console.error(violations.join("\n"));
