@@ -55,11 +55,21 @@ function withLandscapeOrientation(config) {
   });
 }
 
+// config-tv replaces only android:icon. A launcher with round icons prefers android:roundIcon,
+// which is the phone's icon, at 96 px where Android TV asks for 160.
+function withoutRoundIcon(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    delete application.$["android:roundIcon"];
+    return modConfig;
+  });
+}
+
 /** Adds the Android TV settings that config-tv lacks. Has no effect on a phone build. */
 module.exports = function withAndroidTv(config) {
   if (!["1", "true"].includes(process.env.EXPO_TV)) {
     return config;
   }
   config.android.versionCode += TV_VERSION_CODE_OFFSET;
-  return withLandscapeOrientation(withConsumedMediaKeys(config));
+  return withoutRoundIcon(withLandscapeOrientation(withConsumedMediaKeys(config)));
 };

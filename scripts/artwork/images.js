@@ -35,6 +35,7 @@ const IMAGES = [
     viewBoxHeight: 104,
   }),
   defineImage(`${ARTWORK_DIRECTORY}/android-tv-banner.png`, 320, 180, BANNER),
+  defineImage(`${ARTWORK_DIRECTORY}/android-tv-icon.png`, 320, 320, ICON),
   defineTvosImage("icon", 400, 240, TVOS_ICON),
   defineTvosImage("icon", 800, 480, TVOS_ICON),
   defineTvosImage("icon", 1280, 768, TVOS_ICON),

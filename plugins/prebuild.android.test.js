@@ -1,69 +1,18 @@
-const { execFile } = require("node:child_process");
 const fs = require("node:fs");
-const os = require("node:os");
 const path = require("node:path");
-const { promisify } = require("node:util");
 const { AndroidConfig, XML } = require("expo/config-plugins");
+const {
+  createPrebuildHarness,
+  PREBUILD_TIMEOUT_MS,
+  PROJECT_ROOT,
+  readPngHeader,
+} = require("./createPrebuildHarness");
 
-const PROJECT_ROOT = path.resolve(__dirname, "..");
-const PREBUILD_INPUT_PATHS = ["app.json", "package.json", "plugins", "assets/artwork"];
-const PREBUILD_TIMEOUT_MS = 180_000;
 const MAIN_ACTIVITY_PATH = "android/app/src/main/java/app/roundcall/timer/MainActivity.kt";
 const RESOURCES_PATH = "android/app/src/main/res";
-const XCODE_PROJECT_PATH = "ios/Roundcall.xcodeproj/project.pbxproj";
-const ASSET_CATALOG_PATH = "ios/Roundcall/Images.xcassets";
-const PNG_COLOR_TYPE_RGB = 2;
 
-const ENVIRONMENTS = {
-  tv: { EXPO_TV: "1", EXPO_PUBLIC_REPORT_URL: "" },
-  phone: { EXPO_TV: "0", EXPO_PUBLIC_REPORT_URL: "" },
-  phoneWithReports: { EXPO_TV: "0", EXPO_PUBLIC_REPORT_URL: "https://reports.invalid/events" },
-};
-
-let temporaryDirectory;
-
-function resolvePath(variant, ...segments) {
-  return path.join(temporaryDirectory, variant, ...segments);
-}
-
-async function runPrebuild(variant) {
-  for (const inputPath of PREBUILD_INPUT_PATHS) {
-    fs.cpSync(path.join(PROJECT_ROOT, inputPath), resolvePath(variant, inputPath), {
-      recursive: true,
-    });
-  }
-  const modulesDirectory = path.join(PROJECT_ROOT, "node_modules");
-  fs.symlinkSync(modulesDirectory, resolvePath(variant, "node_modules"), "junction");
-  await promisify(execFile)(
-    process.execPath,
-    [require.resolve("expo/bin/cli"), "prebuild", "--no-install"],
-    {
-      cwd: resolvePath(variant),
-      env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", ...ENVIRONMENTS[variant] },
-    },
-  );
-}
-
-function readText(variant, filePath) {
-  return fs.readFileSync(resolvePath(variant, filePath), "utf8");
-}
-
-/** Returns a property list with no whitespace between its elements. */
-function readPlist(variant, fileName) {
-  return readText(variant, `ios/Roundcall/${fileName}`).replace(/>\s+</g, "><");
-}
-
-function readPngHeader(filePath) {
-  const bytes = fs.readFileSync(filePath);
-  return { size: `${bytes.readUInt32BE(16)}x${bytes.readUInt32BE(20)}`, colorType: bytes[25] };
-}
-
-function readPngHeaders(directory) {
-  return fs
-    .readdirSync(directory, { recursive: true })
-    .filter((fileName) => fileName.endsWith(".png"))
-    .map((fileName) => readPngHeader(path.join(directory, fileName)));
-}
+const { generateProjects, readLinkedVersion, readText, removeProjects, resolvePath } =
+  createPrebuildHarness("android");
 
 function getAndroidName(element) {
   return element.$["android:name"];
@@ -101,16 +50,8 @@ async function readLibraryPermissionNames() {
   return documents.flatMap(({ manifest }) => manifest["uses-permission"] ?? []).map(getAndroidName);
 }
 
-beforeAll(async () => {
-  temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "roundcall-prebuild-"));
-  for (const variant of Object.keys(ENVIRONMENTS)) {
-    await runPrebuild(variant);
-  }
-}, PREBUILD_TIMEOUT_MS);
-
-afterAll(() => {
-  fs.rmSync(temporaryDirectory, { recursive: true, force: true });
-});
+beforeAll(() => generateProjects(["tv", "phone"]), PREBUILD_TIMEOUT_MS);
+afterAll(removeProjects);
 
 describe.each(["tv", "phone"])("Android project for %s", (variant) => {
   test("sets the application id", () => {
@@ -158,6 +99,18 @@ describe.each(["tv", "phone"])("Android project for %s", (variant) => {
     const { application } = await readManifest(variant);
 
     expect(application.$["android:allowBackup"]).toBe("false");
+  });
+
+  test("keeps the activity when a Bluetooth remote changes the input configuration", async () => {
+    const { activity } = await readManifest(variant);
+
+    expect(activity.$["android:configChanges"].split("|")).toEqual(
+      expect.arrayContaining(["keyboard", "keyboardHidden", "navigation"]),
+    );
+  });
+
+  test("links Reanimated 4.5.5 instead of the SDK's 4.5.1", async () => {
+    expect(await readLinkedVersion(variant, "react-native-reanimated")).toBe("4.5.5");
   });
 
   test("assigns the release signing configuration after the template's debug one", () => {
@@ -211,6 +164,20 @@ describe("Android project for tv", () => {
     expect(readPngHeader(bannerPath).size).toBe("320x180");
   });
 
+  test("has a 320x320 launcher icon", async () => {
+    const { application } = await readManifest("tv");
+    const iconPath = resolvePath("tv", RESOURCES_PATH, "drawable/tv_icon.png");
+
+    expect(application.$["android:icon"]).toBe("@drawable/tv_icon");
+    expect(readPngHeader(iconPath).size).toBe("320x320");
+  });
+
+  test("declares no round icon to replace the launcher icon", async () => {
+    const { application } = await readManifest("tv");
+
+    expect(application.$["android:roundIcon"]).toBeUndefined();
+  });
+
   test("consumes Play/Pause after dispatching it to React Native", () => {
     const source = readText("tv", MAIN_ACTIVITY_PATH);
 
@@ -236,6 +203,12 @@ describe("Android project for phone", () => {
     expect(launcherCategories).toEqual(["android.intent.category.LAUNCHER"]);
   });
 
+  test("uses the adaptive icon", async () => {
+    const { application } = await readManifest("phone");
+
+    expect(application.$["android:icon"]).toBe("@mipmap/ic_launcher");
+  });
+
   test("allows both orientations", async () => {
     const { activity } = await readManifest("phone");
 
@@ -248,101 +221,5 @@ describe("Android project for phone", () => {
 
   test("leaves media keys to the system", () => {
     expect(readText("phone", MAIN_ACTIVITY_PATH)).not.toContain("dispatchKeyEvent");
-  });
-});
-
-describe.each(["tv", "phone"])("Xcode project for %s", (variant) => {
-  test("sets the bundle identifier", () => {
-    expect(readText(variant, XCODE_PROJECT_PATH)).toContain(
-      'PRODUCT_BUNDLE_IDENTIFIER = "app.roundcall.timer";',
-    );
-  });
-
-  test("requests no permission and no background mode", () => {
-    expect(readPlist(variant, "Info.plist")).not.toMatch(/UsageDescription|UIBackgroundModes/);
-  });
-
-  test("declares that it uses no non-exempt encryption", () => {
-    expect(readPlist(variant, "Info.plist")).toContain(
-      "<key>ITSAppUsesNonExemptEncryption</key><false/>",
-    );
-  });
-
-  test("uses the dark interface style", () => {
-    expect(readPlist(variant, "Info.plist")).toContain(
-      "<key>UIUserInterfaceStyle</key><string>Dark</string>",
-    );
-  });
-
-  test("gives its reason for using NSUserDefaults", () => {
-    expect(readPlist(variant, "PrivacyInfo.xcprivacy")).toContain(
-      "<string>NSPrivacyAccessedAPICategoryUserDefaults</string>" +
-        "<key>NSPrivacyAccessedAPITypeReasons</key><array><string>CA92.1</string></array>",
-    );
-  });
-
-  test("declares no tracking and no collected data", () => {
-    const privacyManifest = readPlist(variant, "PrivacyInfo.xcprivacy");
-
-    expect(privacyManifest).toContain("<key>NSPrivacyTracking</key><false/>");
-    expect(privacyManifest).toContain("<key>NSPrivacyCollectedDataTypes</key><array/>");
-  });
-});
-
-describe("Xcode project for tv", () => {
-  test("targets tvOS", () => {
-    expect(readText("tv", XCODE_PROJECT_PATH)).toContain("SDKROOT = appletvos;");
-    expect(readText("tv", "ios/Podfile")).toContain("platform :tvos");
-  });
-
-  test("has a tvOS launch storyboard", () => {
-    expect(readText("tv", "ios/Roundcall/SplashScreen.storyboard")).toContain(
-      'targetRuntime="AppleTV"',
-    );
-  });
-
-  test("has brand assets in every size", () => {
-    const headers = readPngHeaders(resolvePath("tv", ASSET_CATALOG_PATH, "TVAppIcon.brandassets"));
-
-    expect(new Set(headers.map((header) => header.size))).toEqual(
-      new Set(["400x240", "800x480", "1280x768", "1920x720", "3840x1440", "2320x720", "4640x1440"]),
-    );
-  });
-
-  test("has no alpha channel in its brand assets", () => {
-    const headers = readPngHeaders(resolvePath("tv", ASSET_CATALOG_PATH, "TVAppIcon.brandassets"));
-
-    expect(new Set(headers.map((header) => header.colorType))).toEqual(
-      new Set([PNG_COLOR_TYPE_RGB]),
-    );
-  });
-});
-
-describe("Xcode project for phone", () => {
-  test("targets iPhone and iPad", () => {
-    expect(readText("phone", XCODE_PROJECT_PATH)).toContain('TARGETED_DEVICE_FAMILY = "1,2";');
-    expect(readText("phone", "ios/Podfile")).toContain("platform :ios");
-  });
-
-  test("allows both orientations", () => {
-    expect(readPlist("phone", "Info.plist")).toContain(
-      "<key>UISupportedInterfaceOrientations</key><array>" +
-        "<string>UIInterfaceOrientationPortrait</string>" +
-        "<string>UIInterfaceOrientationPortraitUpsideDown</string>" +
-        "<string>UIInterfaceOrientationLandscapeLeft</string>" +
-        "<string>UIInterfaceOrientationLandscapeRight</string></array>",
-    );
-  });
-
-  test("has a 1024x1024 icon with no alpha channel", () => {
-    const headers = readPngHeaders(resolvePath("phone", ASSET_CATALOG_PATH, "AppIcon.appiconset"));
-
-    expect(headers).toEqual([{ size: "1024x1024", colorType: PNG_COLOR_TYPE_RGB }]);
-  });
-
-  test("declares performance data when EXPO_PUBLIC_REPORT_URL is set", () => {
-    expect(readPlist("phoneWithReports", "PrivacyInfo.xcprivacy")).toContain(
-      "<string>NSPrivacyCollectedDataTypePerformanceData</string>",
-    );
   });
 });
