@@ -1,18 +1,12 @@
 import mitt from "mitt";
 import { TONE_SOURCES, VOICE_SOURCES } from "../../assets/audio/sources";
+import { createAudioMode } from "./createAudioMode";
 import { createBackground } from "./createBackground";
 import { createKeepAlive } from "./createKeepAlive";
 import { createPlayerPool } from "./createPlayerPool";
 import { createSamples } from "./createSamples";
 import { createTimer } from "./createTimer";
 import { createWorkoutAudio } from "./createWorkoutAudio";
-
-// Every field is required: without `interruptionMode`, Android stops the user's own music.
-const AUDIO_MODE = {
-  playsInSilentMode: true,
-  interruptionMode: "mixWithOthers",
-  shouldPlayInBackground: false,
-};
 
 // One voice player speaks, one finishes the previous clip, and one loads the next.
 const VOICE_PLAYER_COUNT = 3;
@@ -21,28 +15,46 @@ const EFFECTS_PLAYER_COUNT = 2;
 const TV_WARM_UP_MS = 450;
 const PHONE_WARM_UP_MS = 150;
 const LIMIT_TONE_INTERVAL_MS = 500;
+// On backgrounding, Android can report the paused players before the app state changes.
+const INTERRUPTION_DELAY_MS = 100;
 
 /**
  * Creates the app's sound. `audioModule` is { createAudioPlayer, setAudioModeAsync } of expo-audio.
- * No audio failure throws or rejects. `events` emits "backgroundError" when a background track fails.
+ * No audio failure throws or rejects. `events` emits "backgroundError" when a background track fails,
+ * and "interruption" when the system pauses a loop, as Apple does on a headphone disconnect or a call.
  */
 export function createAudio({ audioModule, clock, isTV, random = Math.random }) {
   const events = mitt();
-  const voice = createPlayerPool({ audioModule, sources: VOICE_SOURCES, size: VOICE_PLAYER_COUNT });
+  const audioMode = createAudioMode(audioModule);
+  const voice = createPlayerPool({
+    audioModule,
+    audioMode,
+    sources: VOICE_SOURCES,
+    size: VOICE_PLAYER_COUNT,
+  });
   const effects = createPlayerPool({
     audioModule,
+    audioMode,
     sources: TONE_SOURCES,
     size: EFFECTS_PLAYER_COUNT,
   });
   const background = createBackground({
     audioModule,
+    audioMode,
     clock,
     onError: () => events.emit("backgroundError"),
+    onExternalPause: scheduleInterruption,
   });
-  const keepAlive = createKeepAlive({ audioModule, clock, isTV });
+  const keepAlive = createKeepAlive({
+    audioModule,
+    audioMode,
+    clock,
+    onExternalPause: scheduleInterruption,
+  });
   const channels = { voice, effects, background };
   const players = [...voice.players, ...effects.players, background.player, keepAlive.player];
   const limitToneTimer = createTimer(clock);
+  const interruptionTimer = createTimer(clock);
   let settings = null;
   let workout = null;
   let isForeground = true;
@@ -50,12 +62,12 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
   const getSettings = () => settings;
   const samples = createSamples({ channels, clock, getSettings });
 
-  async function setAudioMode() {
-    try {
-      await audioModule.setAudioModeAsync(AUDIO_MODE);
-    } catch {
-      // Sound still plays in the platform's default mode, and the next warm-up tries again.
-    }
+  // Both loops report the same interruption, and the second report replaces the first's timeout.
+  function scheduleInterruption() {
+    interruptionTimer.start(INTERRUPTION_DELAY_MS, () => {
+      for (const player of players) player.interrupt();
+      events.emit("interruption");
+    });
   }
 
   function startKeepAlive() {
@@ -63,8 +75,7 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     if (!workout?.isAttached()) keepAlive.scheduleStop();
   }
 
-  async function warmUp() {
-    await setAudioMode();
+  function warmUp() {
     startKeepAlive();
     for (const player of players) player.allocate();
   }
@@ -76,8 +87,6 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     applySettings(nextSettings) {
       const previousSettings = settings;
       settings = nextSettings;
-      // The limit tone and the samples can sound before any `prepare`.
-      if (!previousSettings) setAudioMode();
       voice.setVolume(settings.voiceVol / 100);
       effects.setVolume(settings.effectsVol / 100);
       background.setVolume(settings.bgVol / 100);
@@ -87,11 +96,13 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
 
     /** Opens the audio output. Resolves at once if it is open, else after a fixed warm-up time. */
     prepare() {
-      if (keepAlive.isStarted()) {
+      audioMode.request();
+      if (keepAlive.player.isPlaying()) {
         startKeepAlive();
         return Promise.resolve();
       }
-      warmUp();
+      // The first `play` can block for hundreds of milliseconds, so the caller renders first.
+      clock.setTimeout(warmUp, 0);
       const warmUpMs = isTV ? TV_WARM_UP_MS : PHONE_WARM_UP_MS;
       return new Promise((resolve) => clock.setTimeout(resolve, warmUpMs));
     },
@@ -100,7 +111,14 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     attachSession(session) {
       samples.stop();
       workout?.dispose();
-      const attachedWorkout = createWorkoutAudio({ session, channels, clock, random, getSettings });
+      const attachedWorkout = createWorkoutAudio({
+        session,
+        channels,
+        keepAlive,
+        clock,
+        random,
+        getSettings,
+      });
       workout = attachedWorkout;
       return () => {
         attachedWorkout.detach();
@@ -111,17 +129,21 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     playLimitTone() {
       if (limitToneTimer.isPending()) return;
       limitToneTimer.start(LIMIT_TONE_INTERVAL_MS);
+      audioMode.request();
       effects.play("limit");
     },
 
     /** `channel` is "voice", "effects" or "background". Ignored while a workout sounds. */
     playSample(channel) {
-      if (!workout?.isActive()) samples.play(channel);
+      if (workout?.isActive()) return;
+      audioMode.request();
+      samples.play(channel);
     },
 
     setForeground(nextIsForeground) {
       if (nextIsForeground === isForeground) return;
       isForeground = nextIsForeground;
+      interruptionTimer.cancel();
       samples.stop();
       // Timeouts stop in the background, so a pending finish line would sound on return.
       if (!workout?.isAttached()) workout?.dispose();

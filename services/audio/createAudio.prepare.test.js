@@ -35,8 +35,11 @@ describe("prepare", () => {
     await expect(audio.prepare()).resolves.toBeUndefined();
   });
 
-  test("on TV loops the keep-alive noise from the workout until 30 s after it", async () => {
-    const { audio, fake, detach } = startWorkout({}, createTestAudio({ isTV: true }));
+  test.each([
+    ["TV", true],
+    ["a phone", false],
+  ])("on %s loops the keep-alive noise until 30 s after the workout", async (_device, isTV) => {
+    const { audio, fake, detach } = startWorkout({}, createTestAudio({ isTV }));
     const isKeptAlive = () => fake.getPlayingSounds().some(({ id }) => id === "keep-alive");
     await prepareAudio(audio);
     advance(60_000);

@@ -8,8 +8,14 @@ const RESTORE_MS = 300;
 const RESTORE_STEP_MS = 20;
 
 /** Creates the background channel: one looping track that ducks under the voice. */
-export function createBackground({ audioModule, clock, onError }) {
-  const player = createPlayer({ audioModule, isLooping: true, onError });
+export function createBackground({ audioModule, audioMode, clock, onError, onExternalPause }) {
+  const player = createPlayer({
+    audioModule,
+    audioMode,
+    isLooping: true,
+    onError,
+    onExternalPause,
+  });
   const restoreTimer = createTimer(clock);
   let loadedTrack = null;
   let volume = 0;

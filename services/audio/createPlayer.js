@@ -1,5 +1,5 @@
 const PLAYER_OPTIONS = {
-  // Only errors are read from the status, and they are sent regardless of this interval.
+  // Only errors, starts and pauses are read from the status, and are sent regardless of this interval.
   updateInterval: 60_000,
   // Otherwise iOS deactivates the audio session after each clip, which delays the next one.
   keepAudioSessionActive: true,
@@ -8,11 +8,19 @@ const PLAYER_OPTIONS = {
 /**
  * Wraps one expo-audio player, which is created on first use and kept for the life of the app.
  * No method throws: an exception or an error status calls `onError`, once per loaded source.
+ * A looping player calls `onExternalPause` when the system pauses it.
  */
-export function createPlayer({ audioModule, isLooping = false, onError = () => {} }) {
+export function createPlayer({
+  audioModule,
+  audioMode,
+  isLooping = false,
+  onError = () => {},
+  onExternalPause,
+}) {
   let nativePlayer = null;
   let volume = 0;
   let isPlaying = false;
+  let hasStarted = false;
   let hasFailed = false;
   let isForeground = true;
   let isMuted = false;
@@ -32,11 +40,33 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
     }
   }
 
+  function isExpectedToPlay() {
+    return isPlaying && isForeground;
+  }
+
+  // A status is asynchronous, so it can describe a `pause` that a `play` has since undone. Android
+  // also reports a buffering player as paused, and the web a loop at its wrap-around.
+  function isPausedExternally() {
+    return isExpectedToPlay() && hasStarted && nativePlayer.paused && nativePlayer.isLoaded;
+  }
+
+  function handleLoopStatus(status) {
+    if (!status.playing) {
+      if (isPausedExternally()) onExternalPause();
+    } else if (isExpectedToPlay()) {
+      hasStarted = true;
+    } else {
+      // When a call ends, iOS restarts the players that the call paused.
+      nativePlayer.pause();
+    }
+  }
+
   function allocateNativePlayer() {
     if (nativePlayer) return;
     nativePlayer = audioModule.createAudioPlayer(null, PLAYER_OPTIONS);
     nativePlayer.addListener("playbackStatusUpdate", (status) => {
       if (status.error) handleFailure();
+      else if (isLooping) runGuarded(() => handleLoopStatus(status));
     });
   }
 
@@ -44,10 +74,16 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
     if (nativePlayer) nativePlayer.volume = isMuted ? 0 : volume;
   }
 
+  // A sound that starts in the default audio mode stops the user's own music.
   function startNativePlayer() {
-    isMuted = false;
-    applyVolume();
-    nativePlayer.play();
+    audioMode.runWhenSettled(() => {
+      if (!isExpectedToPlay()) return;
+      isMuted = false;
+      runGuarded(() => {
+        applyVolume();
+        nativePlayer.play();
+      });
+    });
   }
 
   function stop() {
@@ -58,6 +94,7 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
 
   return {
     stop,
+    isPlaying: () => isPlaying,
     hasFailed: () => hasFailed,
 
     /** Creates the native player ahead of its first use. */
@@ -72,6 +109,7 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
     /** Loads `source` at its start. Unlike `seekTo`, `replace` rewinds synchronously on every platform. */
     load(source) {
       hasFailed = false;
+      hasStarted = false;
       isPlaying = false;
       runGuarded(() => {
         allocateNativePlayer();
@@ -85,7 +123,14 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
     play() {
       if (isPlaying || hasFailed) return;
       isPlaying = true;
-      if (isForeground) runGuarded(startNativePlayer);
+      startNativePlayer();
+    },
+
+    /** Stops, and stays muted until the next `play`, because the system may restart the player. */
+    interrupt() {
+      isMuted = true;
+      runGuarded(applyVolume);
+      stop();
     },
 
     setVolume(nextVolume) {
@@ -104,8 +149,8 @@ export function createPlayer({ audioModule, isLooping = false, onError = () => {
       runGuarded(() => {
         applyVolume();
         nativePlayer?.pause();
-        if (isForeground && isPlaying) startNativePlayer();
       });
+      startNativePlayer();
     },
   };
 }

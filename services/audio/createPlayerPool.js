@@ -4,14 +4,14 @@ import { createPlayer } from "./createPlayer";
  * Creates a fixed pool of `size` players for the one-shot sounds in `sources`. A sound is loaded
  * into the least recently used player, so the sound before it plays to its end.
  */
-export function createPlayerPool({ audioModule, sources, size }) {
+export function createPlayerPool({ audioModule, audioMode, sources, size }) {
   // Ordered from least to most recently used. `readyId` is the sound that is loaded and unplayed.
   const slots = Array.from({ length: size }, createSlot);
   let currentPlayer = null;
 
   function createSlot() {
     const slot = { readyId: null, onError: null };
-    slot.player = createPlayer({ audioModule, onError: () => slot.onError?.() });
+    slot.player = createPlayer({ audioModule, audioMode, onError: () => slot.onError?.() });
     return slot;
   }
 

@@ -9,7 +9,7 @@ import { createTimer } from "./createTimer";
 const PRELOAD_DELAY_MS = 50;
 
 /** Subscribes to `session`, and plays its tones, voice and background. */
-export function createWorkoutAudio({ session, channels, clock, random, getSettings }) {
+export function createWorkoutAudio({ session, channels, keepAlive, clock, random, getSettings }) {
   const { phases } = session;
   const { effects, background } = channels;
   const coach = createCoach({ phases, random });
@@ -62,10 +62,15 @@ export function createWorkoutAudio({ session, channels, clock, random, getSettin
 
   function handlePhase(snapshot) {
     isPhaseAnnounced = false;
-    if (snapshot.state === "running") handleResume(snapshot);
+    if (snapshot.state === "running") playPhase(snapshot);
   }
 
   function handleResume(snapshot) {
+    keepAlive.resume();
+    playPhase(snapshot);
+  }
+
+  function playPhase(snapshot) {
     if (isPhaseAnnounced) queue.resume(getPhaseStartMs(snapshot));
     else announcePhase(snapshot);
     playBackground();

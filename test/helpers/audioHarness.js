@@ -20,6 +20,9 @@ const clock = { ...systemClock, now: () => systemClock.now() + stalledMs };
 
 export const advance = (durationMs) => jest.advanceTimersByTime(durationMs);
 
+/** Also runs promise callbacks, which deliver the players' statuses and the audio mode's result. */
+export const advanceAsync = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
 export function createTestAudio({ settings, isTV = false, fake = createFakeAudio() } = {}) {
   const audio = createAudio({ audioModule: fake.audioModule, clock, isTV, random: () => 0 });
   const onBackgroundError = jest.fn();
@@ -43,7 +46,7 @@ export function stall(durationMs) {
 
 export async function prepareAudio(audio) {
   const prepared = audio.prepare();
-  await jest.advanceTimersByTimeAsync(500);
+  await advanceAsync(500);
   return prepared;
 }
 

@@ -2,6 +2,7 @@ import timings from "../../assets/audio/timings.json";
 
 const LOAD_MS = 10;
 const MIN_FILE_MS = 1050;
+const MIN_LOOP_FILE_MS = 2000;
 
 /**
  * Returns { source, channel, id, soundMs } for an asset that Jest resolved to its path, where
@@ -12,14 +13,28 @@ function describeAsset(source) {
   if (!match) throw new TypeError(`source must be an audio asset path, received ${source}`);
   const [, directory, id] = match;
   const endMsById = { voice: timings.speechEndMs, tones: timings.toneEndMs }[directory];
-  return { source, channel: directory ?? id, id, soundMs: endMsById?.[id] ?? Infinity };
+  return { source, channel: directory ?? id, id, soundMs: endMsById?.[id] ?? MIN_LOOP_FILE_MS };
 }
 
-/** Creates one player, with the least forgiving behaviour of Android, iOS and the web. */
-function createFakePlayer({ getFailure, onPlay }) {
+const PLAYING = { playing: true, timeControlStatus: "playing", paused: false, isLoaded: true };
+const PAUSED = { playing: false, timeControlStatus: "paused", paused: true, isLoaded: true };
+// What each platform reports for a player that was told to play and is waiting for data. Sources:
+// `currentStatus` in AudioPlayer.swift and AudioPlayer.kt, and `getStatusFromMedia` on the web.
+const BUFFERING_BY_PLATFORM = {
+  ios: { ...PAUSED, timeControlStatus: "waitingToPlayAtSpecifiedRate", paused: false },
+  android: { ...PAUSED, isLoaded: false },
+  web: { ...PAUSED, paused: false },
+};
+
+/**
+ * Creates one player. It reports its state as `platform` does, and otherwise has the strictest
+ * behaviour of Android, iOS and the web.
+ */
+function createFakePlayer({ platform, getFailure, onPlay }) {
   const listeners = new Set();
   let asset = null;
   let isLoaded = false;
+  let isBuffering = false;
   let hasFailed = false;
   let pausedPositionMs = 0;
   let startedAtMs = null;
@@ -30,10 +45,29 @@ function createFakePlayer({ getFailure, onPlay }) {
     return pausedPositionMs + (startedAtMs === null ? 0 : performance.now() - startedAtMs);
   }
 
-  function emitStatus(status) {
-    const playing = startedAtMs !== null;
-    const fullStatus = { isLoaded, playing, didJustFinish: false, error: null, ...status };
-    for (const listener of listeners) listener(fullStatus);
+  function getSoundMs() {
+    return player.loop ? Infinity : asset.soundMs;
+  }
+
+  function getState() {
+    if (startedAtMs === null) return { ...PAUSED, isLoaded };
+    return isLoaded && !isBuffering ? PLAYING : BUFFERING_BY_PLATFORM[platform];
+  }
+
+  function createStatus(overrides) {
+    const { paused, ...state } = getState();
+    return { ...state, loop: player.loop, didJustFinish: false, error: null, ...overrides };
+  }
+
+  function emitStatus(overrides) {
+    const status = createStatus(overrides);
+    for (const listener of listeners) listener(status);
+  }
+
+  // The listeners run after the native call has returned, so the status can be out of date.
+  function queueStatus() {
+    const status = createStatus();
+    Promise.resolve().then(() => emitStatus(status));
   }
 
   function throwIfFailing(method) {
@@ -45,6 +79,14 @@ function createFakePlayer({ getFailure, onPlay }) {
   const player = {
     volume: 1,
     loop: false,
+
+    get paused() {
+      return getState().paused;
+    },
+
+    get isLoaded() {
+      return getState().isLoaded;
+    },
 
     addListener(eventName, listener) {
       if (eventName === "playbackStatusUpdate") listeners.add(listener);
@@ -73,10 +115,12 @@ function createFakePlayer({ getFailure, onPlay }) {
     play() {
       throwIfFailing("play");
       if (!asset || hasFailed || startedAtMs !== null) return;
+      if (getFailure(asset) === "autoplay") return;
       startedAtMs = performance.now();
+      queueStatus();
       const { source, channel, id } = asset;
       onPlay({ source, channel, id, volume: player.volume, atMs: startedAtMs });
-      if (asset.soundMs === Infinity) return;
+      if (player.loop) return;
       const remainingMs = Math.max(MIN_FILE_MS, asset.soundMs) - pausedPositionMs;
       finishTimeoutId = setTimeout(
         () => emitStatus({ playing: false, didJustFinish: true }),
@@ -84,10 +128,13 @@ function createFakePlayer({ getFailure, onPlay }) {
       );
     },
 
+    // On Apple the periodic time observer, which also fires on a start or stop, sends this status.
     pause() {
+      if (startedAtMs === null) return;
       clearTimeout(finishTimeoutId);
       pausedPositionMs = getPositionMs();
       startedAtMs = null;
+      queueStatus();
     },
   };
 
@@ -97,8 +144,13 @@ function createFakePlayer({ getFailure, onPlay }) {
 
     /** Returns the sound that is playing and not yet in its padding, or null. */
     getSound() {
-      if (startedAtMs === null || getPositionMs() >= asset.soundMs) return null;
+      if (startedAtMs === null || getPositionMs() >= getSoundMs()) return null;
       return { source: asset.source, channel: asset.channel, id: asset.id, volume: player.volume };
+    },
+
+    setBuffering(nextIsBuffering) {
+      isBuffering = nextIsBuffering;
+      queueStatus();
     },
 
     failPlayback() {
@@ -109,13 +161,17 @@ function createFakePlayer({ getFailure, onPlay }) {
   };
 }
 
-/** Creates a fake of expo-audio, on the global timers. Pass its `audioModule` to `createAudio`. */
-export function createFakeAudio() {
+/**
+ * Creates a fake of expo-audio, on the global timers. Pass its `audioModule` to `createAudio`.
+ * `platform` is "ios", "android" or "web".
+ */
+export function createFakeAudio({ platform = "ios" } = {}) {
   const fakePlayers = [];
   const plays = [];
   const audioModes = [];
   let failures = [];
-  let suspendedPlayers = [];
+  const suspendedPlayers = [];
+  const interruptedPlayers = [];
 
   function getFailure({ source }) {
     return failures.findLast(({ pattern }) => source.includes(pattern))?.mode;
@@ -129,11 +185,30 @@ export function createFakeAudio() {
     return fakePlayers.map((fakePlayer) => fakePlayer.getSound()).filter(Boolean);
   }
 
+  function getPlayingFakes() {
+    return fakePlayers.filter((fakePlayer) => fakePlayer.getSound());
+  }
+
+  function pausePlayingPlayers() {
+    const players = getPlayingFakes().map((fakePlayer) => fakePlayer.player);
+    for (const player of players) player.pause();
+    return players;
+  }
+
+  function restartPlayers(players) {
+    if (failures.some(({ mode }) => mode === "play")) return;
+    for (const player of players) player.play();
+  }
+
   return {
     audioModule: {
       createAudioPlayer(source) {
         throwIfFailing("create");
-        const fakePlayer = createFakePlayer({ getFailure, onPlay: (play) => plays.push(play) });
+        const fakePlayer = createFakePlayer({
+          platform,
+          getFailure,
+          onPlay: (play) => plays.push(play),
+        });
         fakePlayers.push(fakePlayer);
         if (source) fakePlayer.player.replace(source);
         return fakePlayer.player;
@@ -164,8 +239,9 @@ export function createFakeAudio() {
 
     /**
      * Makes each asset whose path contains `pattern` fail. `mode` is "status" (an error status, also
-     * for a sound that is playing), "replace" or "play" (the method throws), or, regardless of
-     * `pattern`, "create" (createAudioPlayer throws) or "audioMode" (setAudioModeAsync rejects).
+     * for a sound that is playing), "replace" or "play" (the method throws), "autoplay" (a browser
+     * ignores `play`), or, regardless of `pattern`, "create" (createAudioPlayer throws) or
+     * "audioMode" (setAudioModeAsync rejects).
      */
     fail(pattern = "", mode = "status") {
       failures.push({ pattern, mode });
@@ -179,17 +255,38 @@ export function createFakeAudio() {
       failures = [];
     },
 
-    /** Pauses the playing players, as the native module does before JavaScript is notified. */
-    enterBackground() {
-      suspendedPlayers = fakePlayers.filter((fake) => fake.getSound()).map((fake) => fake.player);
-      for (const player of suspendedPlayers) player.pause();
+    /** Makes the playing players wait for data, as they also do briefly at a loop's wrap-around. */
+    startBuffering() {
+      for (const fakePlayer of getPlayingFakes()) fakePlayer.setBuffering(true);
     },
 
-    /** Restarts the players that `enterBackground` paused, as the native module does. */
+    endBuffering() {
+      for (const fakePlayer of fakePlayers) fakePlayer.setBuffering(false);
+    },
+
+    /** Pauses the playing players, as the native module does before JavaScript is notified. */
+    enterBackground() {
+      suspendedPlayers.push(...pausePlayingPlayers());
+    },
+
+    /** Restarts the players that `enterBackground` or `disconnectHeadphones` paused. */
     enterForeground() {
-      for (const player of suspendedPlayers.splice(0)) {
-        if (!failures.some(({ mode }) => mode === "play")) player.play();
-      }
+      restartPlayers(suspendedPlayers.splice(0));
+    },
+
+    /** Follows `handleAudioSessionRouteChange` in AudioModule.swift. Other platforms play on. */
+    disconnectHeadphones() {
+      if (platform === "ios") suspendedPlayers.push(...pausePlayingPlayers());
+    },
+
+    /** Follows `handleInterruptionBegan`. Android, which holds no audio focus, plays on. */
+    startCall() {
+      if (platform === "ios") interruptedPlayers.push(...pausePlayingPlayers());
+    },
+
+    /** Follows `handleInterruptionEnded` with the `shouldResume` option. */
+    endCall() {
+      restartPlayers(interruptedPlayers.splice(0));
     },
   };
 }
