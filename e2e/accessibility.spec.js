@@ -1,6 +1,6 @@
+import { openState, STATES } from "../test/states";
 import { auditScreen } from "./support/auditScreen";
 import { DEVICES } from "./support/devices";
-import { openState, STATES } from "./support/states";
 import { expect, test } from "./support/test";
 
 for (const deviceName of ["tv720", "largeTextPortrait"]) {

@@ -1,4 +1,4 @@
-import { openState, STATES } from "./support/states";
+import { openState, STATES } from "../test/states";
 import { expect, test } from "./support/test";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });

@@ -21,6 +21,25 @@ const FREEZE_MARGIN_MS = 1000;
 
 const AUDIO_WARM_UP_SEC = 0.5;
 
+const SETTLED_READ_COUNT = 3;
+
+/**
+ * Runs in the page. Returns, after the next frame, the colours of every view and the bounds of
+ * every text and control. It omits the ring's rotation and the figures, which never stop moving.
+ */
+async function readAppearance() {
+  await new Promise(requestAnimationFrame);
+  const colors = [...document.querySelectorAll("div")].map((element) => {
+    const { backgroundColor, opacity } = getComputedStyle(element);
+    return [backgroundColor, opacity];
+  });
+  const contents = [...document.querySelectorAll("[dir=auto], [data-focusable]")].map((element) => [
+    element.textContent,
+    element.getBoundingClientRect(),
+  ]);
+  return JSON.stringify([colors, contents]);
+}
+
 function escapeRegExp(text) {
   return text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
 }
@@ -49,6 +68,12 @@ export class AppDriver {
     await this.page.addInitScript(recordAudio);
     if (hasFakeClock) await this.page.clock.install({ time: START_TIME_MS });
     await this.restart();
+  }
+
+  /** Opens Home with `data`, on a fake clock that starts at `timeMs`. */
+  async launch({ data, timeMs }) {
+    await this.page.clock.install({ time: timeMs });
+    await this.open({ data });
   }
 
   async restart() {
@@ -134,6 +159,31 @@ export class AppDriver {
     }
   }
 
+  async focus(name) {
+    await this.getControl(name).first().focus();
+  }
+
+  /** Presses the named controls in order: with OK on a TV, and with a tap on a phone. */
+  async activate(...names) {
+    for (const name of names) {
+      await this.focus(name);
+      await (this.isTV ? this.press("ok") : this.getControl(name).first().tap());
+    }
+  }
+
+  /** Waits until SETTLED_READ_COUNT consecutive reads find the same appearance. */
+  async waitUntilSettled() {
+    let previousAppearance;
+    let equalReadCount = 0;
+    const countEqualReads = async () => {
+      const appearance = await this.page.evaluate(readAppearance);
+      equalReadCount = appearance === previousAppearance ? equalReadCount + 1 : 1;
+      previousAppearance = appearance;
+      return equalReadCount;
+    };
+    await expect.poll(countEqualReads, { intervals: [20] }).toBe(SETTLED_READ_COUNT);
+  }
+
   /** Waits until exactly one control is focused, outlined and on screen, and returns `readFocus()`. */
   async waitForValidFocus(beforeRead = () => {}) {
     let focus;
@@ -153,6 +203,11 @@ export class AppDriver {
   /** Moves the fake clock forward, running every timeout on the way. */
   async advance(durationSec) {
     await this.page.clock.runFor(durationSec * 1000);
+  }
+
+  /** Moves the fake clock forward in one jump, as a stall does. */
+  async skipTime(durationSec) {
+    await this.page.clock.fastForward(durationSec * 1000);
   }
 
   /** Waits for the get-ready tone, which marks the start of the workout clock. */
@@ -193,6 +248,14 @@ export class AppDriver {
           }
         : window.originalSetItem;
     }, isFailing);
+  }
+
+  /** Replaces the routines in memory, without the validation of stored data. */
+  async setRoutines(routines) {
+    await this.page.evaluate(
+      (value) => window.roundcallServices.userData.routines.update(() => value),
+      routines,
+    );
   }
 
   async getPlays(channel) {

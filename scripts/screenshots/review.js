@@ -1,6 +1,6 @@
 import { DEVICES } from "../../e2e/support/devices";
-import { openState, STATES } from "../../e2e/support/states";
 import { test } from "../../e2e/support/test";
+import { openState, STATES } from "../../test/states";
 
 /* Captures every state on every device, as test-results/review/<device>/<state>.png. */
 

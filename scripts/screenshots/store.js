@@ -1,6 +1,6 @@
 import { DEVICES } from "../../e2e/support/devices";
-import { openState } from "../../e2e/support/states";
 import { test } from "../../e2e/support/test";
+import { openState } from "../../test/states";
 
 const STATE_NAMES = ["home", "player-work", "player-rest", "editor", "picker", "history"];
 const PLAY_STORE_DIRECTORY = "fastlane/metadata/android/en-US/images";

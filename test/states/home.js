@@ -1,0 +1,28 @@
+import { LARGEST_ROUTINE } from "../../dev/sampleData";
+import { LARGEST_DATA } from "./data";
+import { openCardMenu } from "./steps";
+
+export const HOME_STATES = {
+  home: {},
+  "home-empty": { data: {} },
+  "home-full": { data: LARGEST_DATA, open: (app) => app.focus("New routine") },
+  "home-preset-menu": { open: (app) => openCardMenu(app, "Tabata") },
+  "home-routine-menu": {
+    data: LARGEST_DATA,
+    open: (app) => openCardMenu(app, LARGEST_ROUTINE.name),
+  },
+  "home-delete": {
+    async open(app) {
+      await openCardMenu(app, "Quick Core Circuit");
+      await app.activate("Delete");
+    },
+  },
+  "home-damaged-data": { data: { routines: '{"version":1,"data":[{"id' } },
+  "home-save-error": {
+    async open(app) {
+      await app.setStorageFailing(true);
+      await openCardMenu(app, "Tabata");
+      await app.activate("Restore original");
+    },
+  },
+};
