@@ -1,5 +1,5 @@
 const IGNORED_MODULE_PATHS = ["<rootDir>/dev/(dist|package.json)", "<rootDir>/dist"];
-const AUDIO_TRANSFORM = { "\\.(mp3|wav)$": "<rootDir>/test/assetTransformer.js" };
+const ASSET_TRANSFORM = { "\\.(mp3|ttf|wav)$": "<rootDir>/test/assetTransformer.js" };
 
 const UNTRANSPILED_PACKAGES = [
   "react-native",
@@ -9,15 +9,16 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "@shopify",
   "standard-navigation",
+  "yoga-layout",
 ];
 
-function createNativeProject(platform) {
+function createNativeProject(platform, extraTestMatch = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js"],
+    testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js", ...extraTestMatch],
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
-    transform: AUDIO_TRANSFORM,
+    transform: ASSET_TRANSFORM,
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
@@ -31,11 +32,15 @@ const nodeProject = {
   modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
   transform: {
     "\\.js$": "babel-jest",
-    ...AUDIO_TRANSFORM,
+    ...ASSET_TRANSFORM,
   },
 };
 
 module.exports = {
-  projects: [nodeProject, createNativeProject("android"), createNativeProject("ios")],
+  projects: [
+    nodeProject,
+    createNativeProject("android", ["<rootDir>/test/layout/**/*.test.js"]),
+    createNativeProject("ios"),
+  ],
   testTimeout: 60_000,
 };

@@ -38,7 +38,7 @@ function DialFace({ size, session, phase, isPaused }) {
     size * NUMERAL_SIZE_BY_LENGTH[formatCountdown(phase.durationSec, phase.durationSec).length];
 
   return (
-    <View style={{ width: size, height: size }}>
+    <View testID="dial" style={{ width: size, height: size }}>
       <ProgressRing size={size} color={color} progress={progress} />
       <View style={[styles.line, { top: size * PHASE_NAME.top }]}>
         <AppText

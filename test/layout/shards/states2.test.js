@@ -1,0 +1,3 @@
+import { defineStateTests } from "../defineStateTests";
+
+defineStateTests({ shardIndex: 2, shardCount: 3 });
