@@ -13,8 +13,10 @@ export function PlayerLayout({ stats, dial, featured, following, timeline, contr
     return (
       <View style={styles.column}>
         {stats}
-        <View style={styles.portraitDial}>{dial}</View>
-        <View style={styles.portraitFeatured}>{featured}</View>
+        <View style={styles.column}>
+          {dial}
+          <View style={styles.portraitFeatured}>{featured}</View>
+        </View>
         {following}
         {timeline}
         {controls}
@@ -54,6 +56,6 @@ const useStyles = createStyles((layout) => ({
     gap: layout.select({ tv: SPACING.xxl, phone: SPACING.xl }),
   },
   sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "44%" }) },
-  portraitDial: { flex: 5 },
-  portraitFeatured: { flex: 2, minHeight: SIZES.playerFeaturedMinHeight * layout.fontScale },
+  // Yoga would add a `flex` share to `minHeight`, at the dial's expense, so the share is a height.
+  portraitFeatured: { height: "28%", minHeight: SIZES.playerFeaturedMinHeight * layout.fontScale },
 }));
