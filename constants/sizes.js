@@ -43,7 +43,7 @@ export const SIZES = {
   weekPanelWidth: { tv: 320, landscape: "40%" },
   chartBarWidth: 22,
   sidePanelOffset: 100,
-  legendWidth: 280,
+  legendWidth: 320,
   dialogWidth: 460,
   toastWidth: 520,
   resultsWidth: 690,

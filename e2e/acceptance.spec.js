@@ -68,12 +68,12 @@ test("6. a routine of three exercises is saved in 16 presses with no text input"
 }) => {
   await app.open();
 
-  await app.press("down", "ok");
+  await app.pressRapidly("down", "ok");
   await app.expectFocus("Push-ups");
-  await app.press("ok", "right", "ok", "right", "ok", "up", "up", "ok");
-  await app.pressTimes("ok", 5);
+  await app.pressRapidly("ok", "right", "ok", "right", "ok", "up", "up", "ok");
+  await app.pressRapidly("ok", "ok", "ok", "ok", "ok");
   await expect(page.locator("input, textarea")).toHaveCount(0);
-  await app.press("ok");
+  await app.pressRapidly("ok");
 
   await app.expectFocus("Routine 1, 6:00, 3 exercises");
   expect(app.pressCount).toBe(16);

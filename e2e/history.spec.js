@@ -1,5 +1,5 @@
 import { createHistory } from "../dev/sampleData";
-import { START_TIME_MS } from "./support/AppDriver";
+import { SAMPLE_TIME_MS } from "../test/states/data";
 import { expect, test } from "./support/test";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
@@ -15,7 +15,7 @@ async function endTabataAfter(app, elapsedSec) {
 }
 
 test("Complete counts the workout into the week", async ({ app }) => {
-  await app.open({ hasFakeClock: true, data: { history: createHistory(12, START_TIME_MS) } });
+  await app.open({ hasFakeClock: true, data: { history: createHistory(12, SAMPLE_TIME_MS) } });
   await app.startWorkout();
 
   await app.page.clock.fastForward(240_000);
@@ -41,7 +41,7 @@ test("a workout whose every phase was skipped is not recorded", async ({ app }) 
 });
 
 test("the list follows a change of the time zone", async ({ app, page }) => {
-  await app.open({ hasFakeClock: true, data: { history: createHistory(1, START_TIME_MS) } });
+  await app.open({ hasFakeClock: true, data: { history: createHistory(1, SAMPLE_TIME_MS) } });
   await app.press("up", "ok");
   const cdpSession = await page.context().newCDPSession(page);
 
@@ -58,7 +58,7 @@ test("a workout ended before a minute or a done round is not recorded", async ({
 });
 
 test("clearing asks first, then shows the empty state", async ({ app }) => {
-  await app.open({ data: { history: createHistory(3, START_TIME_MS) } });
+  await app.open({ data: { history: createHistory(3, SAMPLE_TIME_MS) } });
   await app.press("up", "ok");
   await app.expectFocus("Tabata");
 

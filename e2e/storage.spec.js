@@ -1,8 +1,8 @@
 import { SAMPLE_ROUTINES } from "../dev/sampleData";
 import { encodeRecords } from "../domain/stored/format";
 import storedValues from "../test/fixtures/storedVersion1.json";
+import { openState } from "../test/states";
 import { mapValues } from "../utils/mapValues";
-import { openState } from "./support/states";
 import { expect, test } from "./support/test";
 
 test("a failed write says so, keeps the edit, and can be retried by hand", async ({ app }) => {

@@ -98,5 +98,5 @@ const useStyles = createStyles(() => ({
   heading: { alignItems: "center", gap: SPACING.sm },
   actions: { alignSelf: "stretch", gap: SPACING.md, marginTop: SPACING.md },
   actionRow: { flexDirection: "row", flexWrap: "wrap" },
-  rowAction: { flexGrow: 1, flexBasis: "40%" },
+  rowAction: { flexGrow: 1, minWidth: "40%" },
 }));

@@ -1,5 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { SPACING } from "../constants/spacing";
 import { useScopeToast } from "../hooks/shared/useScopeToast";
+import { createStyles } from "./createStyles";
 import { Toast } from "./Toast";
 
 /**
@@ -12,6 +14,7 @@ export function ToastSlot({ isEnabled = true, style, children }) {
 }
 
 function EnabledSlot({ style, children }) {
+  const styles = useStyles();
   const toast = useScopeToast();
 
   return (
@@ -28,7 +31,13 @@ function EnabledSlot({ style, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+// A toast may extend into the empty margin above and below its slot.
+const useStyles = createStyles(() => ({
   hidden: { opacity: 0 },
-  overlay: { position: "absolute", inset: 0, justifyContent: "center" },
-});
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    marginVertical: -(SPACING.xs + SPACING.xxs),
+    justifyContent: "center",
+  },
+}));

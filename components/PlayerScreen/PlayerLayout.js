@@ -4,10 +4,13 @@ import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { createStyles } from "../../ui/createStyles";
 
+// Beside the dial, a lower window needs the following card's space for the featured exercise.
+const MIN_HEIGHT_WITH_FOLLOWING = 300;
+
 /** Arranges the Player's parts in one column in portrait, and beside the dial otherwise. */
 export function PlayerLayout({ stats, dial, featured, following, timeline, controls }) {
   const styles = useStyles();
-  const { isTV, isPortrait } = useLayout();
+  const { isTV, isPortrait, height, fontScale } = useLayout();
 
   if (isPortrait) {
     return (
@@ -31,7 +34,7 @@ export function PlayerLayout({ stats, dial, featured, following, timeline, contr
         <View style={styles.column}>
           {stats}
           {featured}
-          {following}
+          {height >= MIN_HEIGHT_WITH_FOLLOWING * fontScale && following}
           {!isTV && controls}
         </View>
       </View>

@@ -19,7 +19,7 @@ import { Timeline } from "../shared/Timeline";
 const MAX_FULL_SIZE_TOTAL_LENGTH = 5;
 const PICTOGRAM_SLOT_COUNT = 7;
 
-/** The live total, timeline and time per phase kind of `plan`. No value changes its height. */
+/** The live total, timeline and time per phase kind of `plan`.  */
 export function PlanSummary({ plan }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -30,6 +30,8 @@ export function PlanSummary({ plan }) {
   const shrinkRatio = Math.min(1, MAX_FULL_SIZE_TOTAL_LENGTH / totalText.length);
   const fullFontSize = layout.select(TEXT_VARIANTS.numeralXl) * layout.scale;
   const totalSecByKind = getTotalSecByKind(phases);
+  // In portrait the rows are below this panel, so the legend keeps a cell for every kind.
+  const legendKinds = Object.keys(layout.isPortrait ? PHASE_COLORS : totalSecByKind);
 
   return (
     <View style={styles.panel}>
@@ -53,7 +55,7 @@ export function PlanSummary({ plan }) {
         style={styles.timeline}
       />
       <Row gap={0} style={styles.legend}>
-        {Object.keys(PHASE_COLORS).map((kind) => (
+        {legendKinds.map((kind) => (
           <Row key={kind} gap={SPACING.xs} style={styles.legendItem}>
             <Dot color={totalSecByKind[kind] ? PHASE_COLORS[kind].segment : COLORS.control} />
             <AppText
@@ -80,11 +82,16 @@ const useStyles = createStyles((layout) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: layout.select({ tv: SPACING.lg, portrait: SPACING.md, landscape: SPACING.xs }),
-    padding: layout.select({ tv: SPACING.xl, portrait: SPACING.lg, landscape: SPACING.sm }),
+    padding: layout.select({ tv: SPACING.lg, portrait: SPACING.lg, landscape: SPACING.sm }),
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surfaceInset,
   },
   timeline: { alignSelf: "stretch" },
-  legend: { flexWrap: "wrap", width: "100%", maxWidth: SIZES.legendWidth, rowGap: SPACING.xxs },
-  legendItem: { width: "50%" },
+  legend: {
+    flexWrap: "wrap",
+    justifyContent: "center",
+    maxWidth: SIZES.legendWidth,
+    rowGap: SPACING.xxs,
+  },
+  legendItem: layout.isPortrait ? { width: "50%" } : { marginHorizontal: SPACING.xs },
 }));

@@ -113,6 +113,6 @@ const useStyles = createStyles((layout) => ({
     gap: layout.select({ tv: SPACING.xxl, phone: SPACING.lg }),
   },
   modifiedMark: { minWidth: SIZES.dot },
-  summaryColumn: { width: "43%", gap: SPACING.lg },
+  summaryColumn: { width: layout.select({ tv: "43%", phone: "39%" }), gap: SPACING.lg },
   start: { minHeight: SIZES.startButtonHeight },
 }));

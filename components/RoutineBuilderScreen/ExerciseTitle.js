@@ -28,7 +28,7 @@ export function ExerciseTitle({ exerciseId, index, isFocused = false }) {
         size={PICTOGRAM_SIZES.sm * scale}
         color={isFocused ? COLORS.text : COLORS.accent}
       />
-      <AppText variant="label" numberOfLines={2} style={styles.fill}>
+      <AppText variant="label" numberOfLines={isTV ? 2 : 3} style={styles.fill}>
         {getExercise(exerciseId).name}
       </AppText>
     </Row>

@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
+import { DURATIONS_MS } from "../../constants/durations";
 import { encodeSeedData } from "../../test/helpers/encodeSeedData";
+import { SAMPLE_TIME_MS } from "../../test/states/data";
 import { readFocus } from "./readFocus";
 import { recordAudio } from "./recordAudio";
 
@@ -12,9 +14,6 @@ const KEYS = {
   back: "Escape",
   playPause: "Space",
 };
-
-/** A Friday, so that sample history fills most of the week. */
-export const START_TIME_MS = Date.parse("2027-01-08T18:00:00Z");
 
 // The fake clock refuses to pause in the past, and runs on while the request travels.
 const FREEZE_MARGIN_MS = 1000;
@@ -66,7 +65,7 @@ export class AppDriver {
       }
     }, entries);
     await this.page.addInitScript(recordAudio);
-    if (hasFakeClock) await this.page.clock.install({ time: START_TIME_MS });
+    if (hasFakeClock) await this.page.clock.install({ time: SAMPLE_TIME_MS });
     await this.restart();
   }
 
@@ -123,6 +122,11 @@ export class AppDriver {
     await this.advance(AUDIO_WARM_UP_SEC);
   }
 
+  /** Holds OK for a long press, on the fake clock. */
+  async holdOk() {
+    await this.hold("ok", () => this.advance(DURATIONS_MS.longPress / 1000));
+  }
+
   async openMenu() {
     await this.hold("ok", () => this.page.getByRole("dialog").waitFor());
   }
@@ -167,7 +171,8 @@ export class AppDriver {
   async activate(...names) {
     for (const name of names) {
       await this.focus(name);
-      await (this.isTV ? this.press("ok") : this.getControl(name).first().tap());
+      await this.endDoublePressWindow();
+      await (this.isTV ? this.pressRapidly("ok") : this.getControl(name).first().tap());
     }
   }
 
@@ -250,11 +255,11 @@ export class AppDriver {
     }, isFailing);
   }
 
-  /** Replaces the routines in memory, without the validation of stored data. */
-  async setRoutines(routines) {
+  /** Saves `routine`, without the validation of stored data. */
+  async saveRoutine(routine) {
     await this.page.evaluate(
-      (value) => window.roundcallServices.userData.routines.update(() => value),
-      routines,
+      (draft) => window.roundcallServices.userData.saveRoutine(draft),
+      routine,
     );
   }
 

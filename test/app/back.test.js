@@ -53,7 +53,7 @@ test.each([
     () => app.startWorkout("Tabata").then(() => app.emitAppState("change", "inactive")),
     "Resume",
   ],
-  ["Complete", () => app.startWorkout("Tabata").then(() => app.advance(240_000)), "Tabata, 4:00"],
+  ["Complete", () => app.startWorkout("Tabata").then(() => app.skipTime(240_000)), "Tabata, 4:00"],
   ["History", () => app.select("History"), "History"],
   ["Clear history?", () => app.select("History", "Clear history"), "Clear history"],
   ["Settings", () => app.select("Settings"), "Settings"],

@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 describe("after 10 minutes, leaving and closing the app", () => {
   beforeEach(async () => {
-    await app.advance(600_000);
+    await app.skipTime(600_000);
     await app.emitAppState("change", "background");
   });
 
@@ -36,7 +36,7 @@ describe("after 10 minutes, leaving and closing the app", () => {
     app = await app.restart();
 
     await app.pressOk();
-    await app.advance(71_000);
+    await app.skipTime(71_000);
 
     expect(getHistory()).toMatchObject([
       { status: "completed", elapsedSec: 670, doneRoundCount: 3 },
@@ -86,7 +86,7 @@ test("disconnecting headphones pauses and asks to resume", async () => {
 });
 
 test("after a crash, resumes at the start of the phase", async () => {
-  await app.advance(100_000);
+  await app.skipTime(100_000);
 
   app = await app.restart();
   await app.pressOk();

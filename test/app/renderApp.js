@@ -1,6 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform, Settings } from "react-native";
 import { App } from "../../App";
+import { systemClock } from "../../services/clock";
 import { createDeviceServices } from "../../services/createDeviceServices";
 import { createFakeAudio } from "../helpers/createFakeAudio";
 import { createMemoryStorage } from "../helpers/createMemoryStorage";
@@ -10,6 +11,10 @@ const STORED_NAMES = ["settings", "presets", "routines", "history", "checkpoints
 const KEY_DOWN = 0;
 const KEY_UP = 1;
 const SETTLE_MS = 20;
+const TICK_MS = 1000;
+
+let clockOffsetMs = 0;
+systemClock.now = () => performance.now() + clockOffsetMs;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -19,6 +24,14 @@ afterEach(() => {
 
 async function advance(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Moves time on in one jump, as a stall does, and then lets the session's next tick run. */
+async function skipTime(durationMs) {
+  const jumpMs = Math.max(0, durationMs - TICK_MS);
+  clockOffsetMs += jumpMs;
+  jest.setSystemTime(Date.now() + jumpMs);
+  await advance(durationMs - jumpMs);
 }
 
 async function dispatch(sendEvent) {
@@ -75,6 +88,7 @@ export async function renderApp({ data = {}, storage = createStorage(data) } = {
     fakeAudio,
     storage,
     advance,
+    skipTime,
     dispatch,
     getControl,
     getFocusedLabel: () => focusedView.props.accessibilityLabel,

@@ -39,6 +39,7 @@ export class NativeDriver {
 
   async #tap(name) {
     const control = await this.#findControl(name);
+    this.#app.services.pressGuard.reset();
     await this.#app.dispatch(() => fireEvent.press(control));
   }
 
@@ -49,7 +50,7 @@ export class NativeDriver {
     }
   }
 
-  async openMenu() {
+  async holdOk() {
     await this.#app.pressOk(DURATIONS_MS.longPress);
   }
 
@@ -62,13 +63,8 @@ export class NativeDriver {
     }
   }
 
-  /** Runs every timeout on the way, and postpones animation frames, which are slow, to the end. */
   async skipTime(durationSec) {
-    const requestFrame = jest.spyOn(global, "requestAnimationFrame").mockImplementation(() => {});
-    await this.#app.advance(durationSec * 1000);
-    const callbacks = requestFrame.mock.calls.map(([callback]) => callback);
-    requestFrame.mockRestore();
-    callbacks.forEach((callback) => requestAnimationFrame(callback));
+    await this.#app.skipTime(durationSec * 1000);
   }
 
   async waitForWorkoutStart() {
@@ -91,7 +87,7 @@ export class NativeDriver {
     this.#app.storage.isFailingWrites = isFailing;
   }
 
-  async setRoutines(routines) {
-    await this.#app.dispatch(() => this.#app.services.userData.routines.update(() => routines));
+  async saveRoutine(routine) {
+    await this.#app.dispatch(() => this.#app.services.userData.saveRoutine(routine));
   }
 }

@@ -11,7 +11,7 @@ export const SAMPLE_TIME_MS = Date.parse("2027-01-08T18:00:00Z");
 export const SAMPLE_DATA = {
   routines: SAMPLE_ROUTINES,
   history: createHistory(12, SAMPLE_TIME_MS),
-  presets: { tabata: { current: { rounds: 10 } } },
+  presets: { tabata: { rounds: 10 } },
 };
 
 export const LARGEST_DATA = { routines: [LARGEST_ROUTINE, ...createRoutines(100).slice(1)] };

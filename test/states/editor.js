@@ -1,5 +1,3 @@
-import { LARGEST_ROUTINE } from "../../dev/sampleData";
-
 export const EDITOR_STATES = {
   editor: {
     async open(app) {
@@ -7,11 +5,17 @@ export const EDITOR_STATES = {
       if (app.isTV) await app.focus("Rounds");
     },
   },
+  "editor-restored": {
+    async open(app) {
+      await app.activate("Tabata");
+      await (app.isTV ? app.holdOk() : app.activate("Restore original"));
+    },
+  },
   "editor-hiit": { open: (app) => app.activate("HIIT 30/15") },
   "editor-emom": { open: (app) => app.activate("EMOM 10") },
   "editor-longest": {
     data: {
-      presets: { sevenMinute: { current: { ...LARGEST_ROUTINE.values, setsPerRound: 12 } } },
+      presets: { sevenMinute: { workSec: 600, restSec: 300, rounds: 50, recoverySec: 600 } },
     },
     open: (app) => app.activate("7-Minute Workout"),
   },

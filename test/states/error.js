@@ -4,6 +4,6 @@ export const ERROR_STATES = {
   error: {
     logsErrors: true,
     // An exercise id that parsing would have dropped makes the routine's card throw.
-    open: (app) => app.setRoutines([{ ...SAMPLE_ROUTINES[0], exerciseIds: ["unknown"] }]),
+    open: (app) => app.saveRoutine({ ...SAMPLE_ROUTINES[0], exerciseIds: ["unknown"] }),
   },
 };

@@ -18,6 +18,10 @@ export const HOME_STATES = {
     },
   },
   "home-damaged-data": { data: { routines: '{"version":1,"data":[{"id' } },
+  "home-newer-data": {
+    data: { routines: '{"version":3}\n' },
+    open: (app) => app.activate("Continue"),
+  },
   "home-save-error": {
     async open(app) {
       await app.setStorageFailing(true);

@@ -3,7 +3,7 @@
 export async function openCardMenu(app, cardName) {
   if (!app.isTV) return app.activate(`More options for ${cardName}`);
   await app.focus(cardName);
-  await app.openMenu();
+  await app.holdOk();
 }
 
 export async function startWorkout(app, cardName, { skipCount = 0, elapsedSec = 0 } = {}) {
