@@ -62,8 +62,8 @@ test("three quick taps on + step three times", async ({ app }) => {
   await expect(app.getControl("Rounds")).toHaveAttribute("aria-valuenow", "11");
 });
 
-test.describe("in landscape", () => {
-  test.use(DEVICES.landscape);
+test.describe("on a small phone", () => {
+  test.use(DEVICES.smallPortrait);
 
   test("the last Skip does not leave Complete", async ({ app }) => {
     await app.tap("More options for Boxing rounds", "Start");
