@@ -8,6 +8,7 @@ export const COLORS = {
   surfaceInset: "rgba(0, 0, 0, 0.26)",
   dialog: "#0e3841",
   scrim: "rgba(3, 18, 22, 0.86)",
+  sheetScrim: "rgba(3, 18, 22, 0.62)",
   control: "rgba(255, 255, 255, 0.12)",
   controlStrong: "rgba(255, 255, 255, 0.2)",
   border: "rgba(102, 217, 232, 0.55)",

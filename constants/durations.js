@@ -4,5 +4,7 @@ export const DURATIONS_MS = {
   toast: 2500,
   longToast: 5000,
   phaseColor: 250,
+  sheetEntry: 180,
+  ignoreAfterDone: 1000,
   screenFade: 150,
 };

@@ -1,1 +1,1 @@
-export const RADII = { xs: 3, sm: 6, lg: 16, xl: 24, pill: 999 };
+export const RADII = { xs: 3, sm: 6, md: 12, lg: 16, xl: 24, pill: 999 };

@@ -11,9 +11,7 @@ export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 30, xl: 40 };
 
 export const TILE_SIZES = { sm: 36, md: 40, lg: 56, xl: 72 };
 
-export const PICTOGRAM_SIZES = { sm: 40, md: 46, lg: 76, xl: 96 };
-
-export const TIMELINE_HEIGHTS = { sm: 5, md: 10, lg: 16, xl: 40 };
+export const TIMELINE_HEIGHTS = { sm: 5, md: 10, lg: 16, xl: 28 };
 
 export const SIZES = {
   hairline: 1,
@@ -31,13 +29,22 @@ export const SIZES = {
   logo: 34,
   rowHeight: { min: 56, max: 76 },
   startButtonHeight: 54,
-  exerciseRowHeight: 50,
+  itemRowHeight: { tv: 50, phone: 64 },
   settingsRowHeight: 46,
   settingsValueWidth: 44,
   sliderTrack: 8,
   sliderThumb: 22,
-  stepperValueWidth: 72,
-  stepperLargeValueWidth: { tv: 300, phone: 170 },
+  stepperValueWidth: { sm: 48, md: 72, lg: { tv: 320, phone: 170 } },
+  sheetWidth: 720,
+  overviewSideWidth: { tv: 300, landscape: "38%" },
+  blockRowHeight: { tv: 62, phone: 68 },
+  formatCardHeight: 310,
+  choiceCardMinWidth: 230,
+  combinedCardWidth: 320,
+  nameColumnWidth: 230,
+  nameHeight: { tv: 52, phone: 74 },
+  rowPictogram: { width: 46, height: 38 },
+  tilePictogram: { tv: { width: 112, height: 84 }, phone: { width: 88, height: 68 } },
   sidePanelWidth: 270,
   aboutTermWidth: 130,
   weekPanelWidth: { tv: 320, landscape: "40%" },
@@ -60,9 +67,8 @@ export const SIZES = {
   weekPanelHeight: 260,
   summaryPanelMaxHeight: 300,
 
-  playerButton: { sm: 56, lg: 72 },
-  playerRing: 432,
-  followingCardHeight: { tv: 60, portrait: 56, landscape: 50 },
-  playerExerciseTextHeight: 96,
-  playerFeaturedMinHeight: 90,
+  playerButton: { portrait: { side: 56, middle: 72 }, landscape: { side: 48, middle: 48 } },
+  playerRing: 424,
+  playerBarHeight: { tv: 56, phone: 50 },
+  playerFeaturedMinHeight: 96,
 };

@@ -9,6 +9,8 @@ import { useServices } from "./ServicesContext";
 const TABLET_SHORT_SIDE = 560;
 const MAX_TABLET_SCALE = 1.6;
 
+const LARGE_TEXT_SCALE = 1.25;
+
 const LayoutContext = createContext(null);
 
 function createLayout(isTV, windowWidth, windowHeight, fontScale) {
@@ -26,6 +28,8 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
     scale,
     /** The factor by which the system's text size enlarges text. */
     fontScale: isTV ? 1 : clamp(fontScale, 1, MAX_FONT_SCALE),
+    /** Text is so large that decoration gives way to it. */
+    hasLargeText: !isTV && fontScale > LARGE_TEXT_SCALE,
     width: windowWidth / scale,
     height: windowHeight / scale,
     /** Picks from { tv, portrait, landscape }; `phone` stands for both orientations. */

@@ -1,23 +1,34 @@
-/* `columns` is the word picker's list of word lists; `wordIndexes` holds one index per column. */
+/** The word picker's columns. Each word is a key under "nameWords" in the locale. */
+// prettier-ignore
+const WORDS_BY_COLUMN = {
+  adjective: [
+    "quick", "steady", "strong", "easy", "daily", "mighty", "fierce", "gentle", "ultimate", "power",
+    "morning", "evening", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday",
+  ],
+  focus: [
+    "core", "fullBody", "legs", "arms", "upperBody", "lowerBody", "glutes", "abs", "back", "cardio",
+    "boxing", "mobility", "chair", "kettlebell", "dumbbell",
+  ],
+  type: [
+    "circuit", "flow", "session", "builder", "workout", "intervals", "challenge", "express", "drill",
+    "finisher", "blast", "burner", "stretch", "ladder", "ride", "run", "amrap", "emom", "tabata",
+  ],
+};
 
-export function joinWords(columns, wordIndexes) {
-  return columns.map((words, columnIndex) => words[wordIndexes[columnIndex]]).join(" ");
-}
+/** Each column starts with null, for no word. With no word at all, a routine keeps its name. */
+export const NAME_COLUMNS = Object.entries(WORDS_BY_COLUMN).map(([id, words]) => ({
+  id,
+  words: [null, ...words],
+}));
 
-/** Returns the word indexes that spell `name`, or null when the picker did not produce it. */
-export function findWordIndexes(columns, name) {
-  let remainder = `${name} `;
-  const wordIndexes = [];
-  for (const words of columns) {
-    const wordIndex = words.findIndex((word) => remainder.startsWith(`${word} `));
-    if (wordIndex === -1) return null;
-    wordIndexes.push(wordIndex);
-    remainder = remainder.slice(words[wordIndex].length + 1);
-  }
-  return wordIndexes;
+export const NO_WORD_INDEXES = NAME_COLUMNS.map(() => 0);
+
+/** Returns the words that `wordIndexes`, one index per column, select. */
+export function listWords(wordIndexes) {
+  return NAME_COLUMNS.map(({ words }, index) => words[wordIndexes[index]]).filter(Boolean);
 }
 
 /** Returns the index `offset` words from `wordIndex`, wrapping at both ends of `words`. */
 export function offsetWordIndex(words, wordIndex, offset) {
-  return (wordIndex + offset + words.length) % words.length;
+  return (((wordIndex + offset) % words.length) + words.length) % words.length;
 }

@@ -1,43 +1,21 @@
 import { getExercise } from "./exercises";
+import { listSegmentsByBlock } from "./segments";
 
 /*
- * A plan is the one shape that presets and routines share:
- * { exerciseIds, workSecByExerciseId, values: { workSec, restSec, rounds, recoverySec, setsPerRound } }
+ * A plan, { sourceId, name, icon, blocks }, is the one shape of a preset, a routine and a
+ * ready-made workout. A phase is a segment of it with `index`, `startSec`, `block` and `blockIndex`.
  */
 
-/** Returns the work time of `exerciseId`: its override, or the plan's shared `workSec`. */
-export function getWorkSec(plan, exerciseId) {
-  return plan.workSecByExerciseId[exerciseId] ?? plan.values.workSec;
-}
-
-/**
- * Returns the timed phases of `plan` in order. Each is
- * { index, kind, round, exerciseId, startSec, durationSec }, where `startSec` is the offset from
- * the start of the workout and `exerciseId` is null outside work phases.
- */
-export function buildPhases(plan, getReadySec) {
-  const { restSec, rounds, recoverySec, setsPerRound } = plan.values;
+export function buildPhases({ blocks }, getReadySec) {
   const phases = [];
   let startSec = 0;
-
-  function appendPhase(kind, durationSec, round, exerciseId = null) {
-    if (durationSec === 0) return;
-    phases.push({ index: phases.length, kind, round, exerciseId, startSec, durationSec });
-    startSec += durationSec;
-  }
-
-  appendPhase("getReady", getReadySec, 1);
-  const workCount = rounds * setsPerRound;
-  for (let workIndex = 0; workIndex < workCount; workIndex += 1) {
-    const round = Math.floor(workIndex / setsPerRound) + 1;
-    const exerciseId = plan.exerciseIds[workIndex % plan.exerciseIds.length] ?? null;
-    appendPhase("work", getWorkSec(plan, exerciseId), round, exerciseId);
-
-    const isLastOfWorkout = workIndex === workCount - 1;
-    const isLastOfRound = (workIndex + 1) % setsPerRound === 0;
-    if (!isLastOfWorkout) appendPhase("rest", restSec, round);
-    if (!isLastOfWorkout && isLastOfRound) appendPhase("recovery", recoverySec, round);
-  }
+  listSegmentsByBlock(blocks, getReadySec).forEach((segments, blockIndex) => {
+    const block = blocks[blockIndex];
+    for (const segment of segments) {
+      phases.push({ index: phases.length, startSec, block, blockIndex, ...segment });
+      startSec += segment.durationSec;
+    }
+  });
   return phases;
 }
 
@@ -46,42 +24,31 @@ export function getTotalSec(phases) {
   return lastPhase.startSec + lastPhase.durationSec;
 }
 
-export function getRoundCount(phases) {
-  return phases.at(-1).round;
+/** Returns whether the user does something in `phase`, as opposed to get-ready or a shared break. */
+export function hasItems(phase) {
+  return phase.items.length > 0;
 }
 
-/**
- * Counts the rounds whose work phases all lie before `phaseIndex`, with at least half of them in
- * the Set `finishedIndexes`.
- */
-export function countDoneRounds(phases, finishedIndexes, phaseIndex) {
-  const indexesByRound = [];
-  for (const { kind, round, index } of phases) {
-    if (kind === "work") (indexesByRound[round] ??= []).push(index);
-  }
-  return indexesByRound.filter((indexes) => {
-    const finishedCount = indexes.filter((index) => finishedIndexes.has(index)).length;
-    return indexes.at(-1) < phaseIndex && finishedCount * 2 >= indexes.length;
-  }).length;
+export function hasDoneButton(phase) {
+  return phase.isUntimed || Boolean(phase.hasLaps);
 }
 
-/** Returns the summed duration of each phase kind that occurs, in order of first occurrence. */
-export function getTotalSecByKind(phases) {
-  const totalSecByKind = {};
-  for (const { kind, durationSec } of phases) {
-    totalSecByKind[kind] = (totalSecByKind[kind] ?? 0) + durationSec;
-  }
-  return totalSecByKind;
+/** Returns the time after which `phase` ends by itself, which is Infinity if only Done ends it. */
+export function getLimitSec(phase) {
+  return phase.isUntimed ? phase.capSec || Infinity : phase.durationSec;
 }
 
-/** Returns the first work phase after `phaseIndex`, or null when none follows. */
-export function findNextWorkPhase(phases, phaseIndex) {
-  for (let index = phaseIndex + 1; index < phases.length; index += 1) {
-    if (phases[index].kind === "work") return phases[index];
+/** Returns the nearest phase with items after (`direction` 1) or before (-1) `phaseIndex`, or null. */
+export function findItemPhase(phases, phaseIndex, direction) {
+  for (let index = phaseIndex + direction; phases[index]; index += direction) {
+    if (hasItems(phases[index])) return phases[index];
   }
   return null;
 }
 
-export function hasSideSwitch(phase) {
-  return getExercise(phase.exerciseId)?.isOneSided ?? false;
+/** Returns whether `phase` is one timed exercise that changes sides at its midpoint. */
+export function hasSideSwitch({ items }) {
+  const [item] = items;
+  if (items.length !== 1 || item.side || item.repCount) return false;
+  return getExercise(item.exerciseId)?.isOneSided ?? false;
 }

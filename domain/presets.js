@@ -1,27 +1,37 @@
+import { MAX_BLOCK_ITEM_COUNT, VALUE_LIMITS } from "../constants/limits";
+import { normalizeBlock } from "./blocks";
 import { getExercisesInCategory } from "./exercises";
 import { findRecord, putRecord, removeRecord } from "./records";
+import { roundToLimits } from "./values";
 
 const INTERVAL_FIELDS = ["workSec", "restSec", "rounds", "recoverySec"];
 
-function definePreset({ type = "interval", exerciseIds = [], values, ...definition }) {
-  const defaults = { restSec: 0, recoverySec: 0, setsPerRound: 1, ...values };
-  const fields = type === "emom" ? ["rounds"] : INTERVAL_FIELDS;
-  return { hasEditableExercises: false, ...definition, type, fields, exerciseIds, defaults };
+/** With `isRotating`, each round plays the next exercise; otherwise it plays them all. */
+function definePreset({ format = "circuit", exerciseIds = [], values, ...definition }) {
+  const defaults = { restSec: 0, recoverySec: 0, ...values };
+  const fields = format === "emom" ? ["rounds"] : INTERVAL_FIELDS;
+  return { ...definition, format, fields, exerciseIds, defaults };
 }
 
 export const PRESETS = [
-  definePreset({ id: "tabata", icon: "flame", values: { workSec: 20, restSec: 10, rounds: 8 } }),
+  definePreset({
+    id: "tabata",
+    icon: "flame",
+    isRotating: true,
+    values: { workSec: 20, restSec: 10, rounds: 8 },
+  }),
   definePreset({
     id: "hiit3015",
     icon: "flash",
     hasEditableExercises: true,
     exerciseIds: ["squats", "push-ups"],
-    values: { workSec: 30, restSec: 15, rounds: 8, setsPerRound: 2 },
+    values: { workSec: 30, restSec: 15, rounds: 8 },
   }),
   definePreset({
     id: "emom10",
     icon: "stopwatch",
-    type: "emom",
+    format: "emom",
+    isRotating: true,
     values: { workSec: 60, rounds: 10 },
   }),
   definePreset({
@@ -32,6 +42,7 @@ export const PRESETS = [
   definePreset({
     id: "stretching",
     icon: "leaf",
+    isRotating: true,
     exerciseIds: getExercisesInCategory("stretch").map((exercise) => exercise.id),
     values: { workSec: 45, restSec: 5, rounds: 12 },
   }),
@@ -53,12 +64,12 @@ export const PRESETS = [
       "push-up-and-rotation",
       "side-plank",
     ],
-    values: { workSec: 30, restSec: 10, rounds: 1, setsPerRound: 12 },
+    values: { workSec: 30, restSec: 10, rounds: 1 },
   }),
 ];
 
 export function getPreset(presetId) {
-  return PRESETS.find((preset) => preset.id === presetId);
+  return findRecord(PRESETS, presetId);
 }
 
 /*
@@ -86,18 +97,48 @@ export function changePreset(records, presetId, changes, updatedAt) {
   return putRecord(records, { id: presetId, ...Object.fromEntries(entries), updatedAt });
 }
 
-export function createPresetPlan(preset, changes, name) {
-  const { exerciseIds, ...values } = Object.fromEntries(getChangedEntries(preset, changes));
-  return {
-    sourceId: preset.id,
-    name,
-    icon: preset.icon,
-    exerciseIds: exerciseIds ?? preset.exerciseIds,
-    workSecByExerciseId: {},
-    values: {
-      ...preset.defaults,
-      ...values,
-      ...(exerciseIds && { setsPerRound: exerciseIds.length }),
-    },
-  };
+/** Returns the { values, exerciseIds } of `preset` with `changes` applied. */
+export function resolvePreset(preset, changes) {
+  const changedFields = Object.fromEntries(getChangedEntries(preset, changes));
+  const { exerciseIds = preset.exerciseIds, ...values } = changedFields;
+  return { values: { ...preset.defaults, ...values }, exerciseIds };
+}
+
+/** `formatName(values)` returns the preset's name. */
+export function createPresetPlan(preset, changes, formatName) {
+  const { id, icon, format, isRotating = false } = preset;
+  const { values, exerciseIds } = resolvePreset(preset, changes);
+  const playedIds = isRotating ? exerciseIds.slice(0, values.rounds) : exerciseIds;
+  const items = (playedIds.length > 0 ? playedIds : [null]).map((exerciseId) => ({ exerciseId }));
+  const blocks = [{ format, values, items, isRotating }];
+  return { sourceId: id, name: formatName(values), icon, blocks };
+}
+
+/** Returns routine blocks that play each round of the rotating `block` as an item. */
+function expandRotation({ format, values, items }) {
+  const allItems = Array.from({ length: values.rounds }, (_, index) => items[index % items.length]);
+  const breakSec = roundToLimits(values.restSec + values.recoverySec, VALUE_LIMITS.recoverySec);
+  const blocks = [];
+  while (allItems.length > 0) {
+    blocks.push({
+      format: format === "emom" ? "emom" : "sets",
+      values: { ...values, rounds: 1 },
+      items: allItems.splice(0, MAX_BLOCK_ITEM_COUNT),
+      recoveryAfterSec: allItems.length > 0 ? breakSec : 0,
+    });
+  }
+  return blocks;
+}
+
+/** Returns the blocks of a routine that plays like the block of a preset's plan. */
+export function convertPresetBlock(presetBlock) {
+  const { values, isRotating } = presetBlock;
+  const items = presetBlock.items.map(({ exerciseId }) => ({ exerciseId: exerciseId ?? "work" }));
+  const block = { ...presetBlock, items };
+  if (!isRotating || items.length === 1) return [normalizeBlock(block)];
+
+  const rounds = values.rounds / items.length;
+  const isCircuit = Number.isInteger(rounds) && values.recoverySec === 0;
+  const blocks = isCircuit ? [{ ...block, values: { ...values, rounds } }] : expandRotation(block);
+  return blocks.map(normalizeBlock);
 }

@@ -1,29 +1,70 @@
-import { findNextWorkPhase, getTotalSec, hasSideSwitch } from "./phases";
+import { findItemPhase, getTotalSec, hasItems, hasSideSwitch } from "./phases";
 
 /**
- * Returns the phases that the Player names. `featuredPhase` is the work phase in progress or the
- * one being prepared for. `followingPhase` is the work phase after it or, in a workout without
- * exercises, simply the next phase; it is null at the end.
+ * Returns the phases that the Player names. `featuredPhase` has the items in progress or being
+ * prepared for. `followingPhase` has the items after those or, in a workout without exercises, is
+ * simply the next phase; it is null at the end.
  */
 export function getNamedPhases(phases, phaseIndex) {
   const phase = phases[phaseIndex];
-  const featuredPhase = phase.kind === "work" ? phase : findNextWorkPhase(phases, phaseIndex);
-  const followingPhase = featuredPhase.exerciseId
-    ? findNextWorkPhase(phases, featuredPhase.index)
+  const featuredPhase = hasItems(phase) ? phase : findItemPhase(phases, phaseIndex, 1);
+  const followingPhase = featuredPhase.items[0].exerciseId
+    ? findItemPhase(phases, featuredPhase.index, 1)
     : (phases[phaseIndex + 1] ?? null);
   return { phase, featuredPhase, followingPhase };
 }
 
-/** Returns the offset of a session snapshot from the start of the workout. */
-export function getPositionSec(phases, { phaseIndex, remainingSec }) {
-  return phases[phaseIndex].startSec + phases[phaseIndex].durationSec - remainingSec;
+/** Returns the seconds left in the phase of `snapshot`: an estimate if it is untimed. */
+function getPhaseRemainingSec(phase, { remainingSec, elapsedSec, lapsMs }) {
+  if (!phase.isUntimed) return remainingSec;
+  const roundSec = phase.durationSec / (phase.lapTarget ?? 1);
+  const roundElapsedSec = elapsedSec - Math.floor((lapsMs.at(-1) ?? 0) / 1000);
+  const usedSec = lapsMs.length * roundSec + Math.min(roundElapsedSec, roundSec);
+  return Math.min(Math.ceil(phase.durationSec - usedSec), remainingSec);
 }
 
-export function getTotalRemainingSec(phases, snapshot) {
-  return getTotalSec(phases) - getPositionSec(phases, snapshot);
+/** Returns { totalSec, isEstimate } of what is left of the workout at `snapshot`. */
+export function getTimeLeft(phases, snapshot) {
+  const phase = phases[snapshot.phaseIndex];
+  const laterSec = getTotalSec(phases) - phase.startSec - phase.durationSec;
+  return {
+    totalSec: laterSec + getPhaseRemainingSec(phase, snapshot),
+    isEstimate: getLastUntimedIndex(phases) >= phase.index,
+  };
 }
 
-export function isOnSecondSide(phases, { phaseIndex, remainingSec }) {
-  const phase = phases[phaseIndex];
-  return hasSideSwitch(phase) && remainingSec <= Math.ceil(phase.durationSec / 2);
+const lastUntimedIndexes = new WeakMap();
+
+function getLastUntimedIndex(phases) {
+  if (!lastUntimedIndexes.has(phases)) {
+    lastUntimedIndexes.set(
+      phases,
+      phases.findLastIndex((phase) => phase.isUntimed),
+    );
+  }
+  return lastUntimedIndexes.get(phases);
+}
+
+/** Returns the fraction of the planned timeline that lies before `snapshot`. */
+export function getTimelineRatio(phases, snapshot) {
+  const phase = phases[snapshot.phaseIndex];
+  const lengthSec = phase.isUntimed ? phase.durationSec : snapshot.limitMs / 1000;
+  const phaseRatio = 1 - getPhaseRemainingSec(phase, snapshot) / lengthSec;
+  return (phase.startSec + phaseRatio * phase.durationSec) / getTotalSec(phases);
+}
+
+export function isOnSecondSide(phase, { remainingSec, limitMs }) {
+  return hasSideSwitch(phase) && remainingSec <= Math.ceil(limitMs / 2000);
+}
+
+/** Returns { unit, round, roundCount }, where `unit` is "round" or "set". An AMRAP's count is null. */
+export function getRoundPosition({ block, round, roundCount, hasLaps, lapTarget }, lapsMs) {
+  const unit = block.format === "sets" ? "set" : "round";
+  if (block.format === "amrap") return { unit, round: lapsMs.length + 1, roundCount: null };
+  return { unit, round: hasLaps ? Math.min(lapsMs.length + 1, lapTarget) : round, roundCount };
+}
+
+/** Returns the duration of the latest lap in `lapsMs`, which holds each lap's end, or null. */
+export function getLastLapSec(lapsMs) {
+  return lapsMs.length === 0 ? null : Math.floor((lapsMs.at(-1) - (lapsMs.at(-2) ?? 0)) / 1000);
 }

@@ -1,7 +1,7 @@
 import { MAX_ROUTINE_COUNT } from "../constants/limits";
+import { normalizeBlock } from "./blocks";
 import { findRecord, putRecord, removeRecord } from "./records";
 
-export const DEFAULT_ROUTINE_VALUES = { workSec: 30, restSec: 10, rounds: 3, recoverySec: 0 };
 export const ROUTINE_ICON = "barbell";
 
 function getRecencyMs(routine) {
@@ -23,13 +23,20 @@ export function canAddRoutine(routines) {
   return routines.length < MAX_ROUTINE_COUNT;
 }
 
-/** Returns `name`, with " 2", " 3" and so on appended while another routine has it. */
+/** Returns `name` without the number that a collision gave it. "EMOM 10" has no such number. */
+function getBaseName(name, usedNames) {
+  const baseName = name.replace(/ \d+$/, "");
+  return usedNames.has(baseName) || /\d$/.test(baseName) ? baseName : name;
+}
+
+/** Returns `name` or, if another routine has it, the same with the first free number from 2. */
 export function getUniqueName(name, routines, routineId) {
-  const otherRoutines = removeRecord(routines, routineId);
-  const usedNames = new Set(otherRoutines.map((routine) => routine.name));
-  let uniqueName = name;
-  for (let suffix = 2; usedNames.has(uniqueName); suffix += 1) uniqueName = `${name} ${suffix}`;
-  return uniqueName;
+  const usedNames = new Set(removeRecord(routines, routineId).map((routine) => routine.name));
+  if (!usedNames.has(name)) return name;
+  const baseName = getBaseName(name, usedNames);
+  let number = 2;
+  while (usedNames.has(`${baseName} ${number}`)) number += 1;
+  return `${baseName} ${number}`;
 }
 
 /** Returns the first unused `formatName(number)`, counting from the routine count plus one. */
@@ -54,9 +61,7 @@ export function saveRoutine(routines, draft, timestamp) {
   return addRoutine(routines, {
     id: draft.id,
     name: draft.name,
-    exerciseIds: draft.exerciseIds,
-    workSecByExerciseId: draft.workSecByExerciseId,
-    values: draft.values,
+    blocks: draft.blocks.map(normalizeBlock),
     createdAt: savedRoutine?.createdAt ?? getNewestTimestamp(routines, timestamp),
     updatedAt: timestamp,
     lastUsedAt: savedRoutine?.lastUsedAt ?? null,
@@ -70,7 +75,6 @@ export function markRoutineUsed(routines, routineId, timestamp) {
   );
 }
 
-/** Returns the plan of a saved routine or of a draft. */
-export function createRoutinePlan({ id, name, exerciseIds, workSecByExerciseId, values }) {
-  return { sourceId: id, name, icon: ROUTINE_ICON, exerciseIds, workSecByExerciseId, values };
+export function createRoutinePlan({ id, name, blocks }) {
+  return { sourceId: id, name, icon: ROUTINE_ICON, blocks };
 }

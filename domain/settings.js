@@ -11,6 +11,8 @@ export const DEFAULT_SETTINGS = {
   telemetry: false,
 };
 
+export const VOLUME_NAMES = ["voiceVol", "effectsVol", "bgVol"];
+
 /** The allowed values of each setting that is not a volume, in display order. */
 export const SETTING_OPTIONS = {
   bgTrack: ["off", "gym", "beat"],

@@ -1,23 +1,22 @@
-import { getRoundCount, getTotalSecByKind } from "./phases";
+import { getTotalSecByKind } from "./segments";
 
-// A merged group yields a work, a rest and a recovery segment at most.
-const SEGMENTS_PER_GROUP = 3;
+// A merged group yields at most one segment of each phase kind.
+const KIND_COUNT = 4;
 
 /**
- * Returns the { kind, durationSec } segments of a timeline. When `phases` exceeds `maxCount`,
- * groups of rounds are merged into one segment per kind, which keeps every kind's total.
+ * Returns the { kind, durationSec } parts of a timeline. When `segments` exceeds `maxCount`, equal
+ * groups of them are merged into one part per kind, which keeps every kind's total.
  */
-export function getTimelineSegments(phases, maxCount) {
-  if (phases.length <= maxCount) return phases;
+export function getTimelineParts(segments, maxCount) {
+  if (segments.length <= maxCount) return segments;
 
-  const roundsPerGroup = Math.ceil((getRoundCount(phases) * SEGMENTS_PER_GROUP) / maxCount);
-  const groups = [];
-  for (const phase of phases) {
-    const groupIndex = Math.floor((phase.round - 1) / roundsPerGroup);
-    groups[groupIndex] ??= [];
-    groups[groupIndex].push(phase);
+  const groupSize = Math.ceil(segments.length / Math.max(1, Math.floor(maxCount / KIND_COUNT)));
+  const parts = [];
+  for (let index = 0; index < segments.length; index += groupSize) {
+    const totalSecByKind = getTotalSecByKind(segments.slice(index, index + groupSize));
+    for (const [kind, durationSec] of Object.entries(totalSecByKind)) {
+      parts.push({ kind, durationSec });
+    }
   }
-  return groups.flatMap((group) =>
-    Object.entries(getTotalSecByKind(group)).map(([kind, durationSec]) => ({ kind, durationSec })),
-  );
+  return parts;
 }

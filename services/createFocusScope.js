@@ -41,6 +41,8 @@ export function createFocusScope({ requestFocus, defaultFocusId }) {
 
   return {
     focusedId,
+    /** The key hints of the control that has focus or, behind a dialog, last had it. */
+    hints: createObservable(null),
     restoreFocus,
     isActive: () => isActive,
     getTargetId: () => targetId,

@@ -30,6 +30,14 @@ export function createPressGuard(clock) {
   return {
     reset,
 
+    /** Ignores any repeat of the latest press for `durationMs`, even on the same control. */
+    ignoreRepeats(durationMs) {
+      const press = lastPress;
+      reset();
+      lastPress = press && { ...press, scope: null };
+      timeoutId = clock.setTimeout(reset, durationMs);
+    },
+
     /**
      * Returns whether `press` may act. It is { key, point, scope, focusId, isSequence }: `key` is
      * "touch" for a tap at `point`, and `isSequence` marks a press that is meant to be repeated

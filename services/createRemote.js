@@ -9,7 +9,7 @@ const HELD_KEYS = { longLeft: "left", longRight: "right", longUp: "up", longDown
 const SWIPED_KEYS = { swipeLeft: "left", swipeRight: "right", swipeUp: "up", swipeDown: "down" };
 
 /**
- * Translates react-native-tvos events into { key, gesture }, where `gesture` is "press", "repeat"
+ * Translates react-native-tvos events into { key, gesture, isFast }, where `gesture` is "press", "repeat"
  * or "swipe". OK is absent: it arrives through Pressable.
  */
 export function createRemote({ tvEventHandler, backHandler, tvEventControl, clock }) {
@@ -17,8 +17,8 @@ export function createRemote({ tvEventHandler, backHandler, tvEventControl, cloc
   const repeater = createRepeater(clock);
   let backListenerCount = 0;
 
-  function emitKey(key, gesture) {
-    events.emit("key", { key, gesture });
+  function emitKey(key, gesture, isFast = false) {
+    events.emit("key", { key, gesture, isFast });
   }
 
   tvEventHandler.addListener(({ eventType, eventKeyAction }) => {
@@ -27,7 +27,9 @@ export function createRemote({ tvEventHandler, backHandler, tvEventControl, cloc
       // A held direction sends one event when the hold is recognised and one on release.
       if (eventKeyAction === KEY_ACTION_UP) repeater.stop();
       if (isKeyDown) {
-        repeater.start((count) => emitKey(HELD_KEYS[eventType], count === 0 ? "press" : "repeat"));
+        repeater.start(({ isRepeat, isFast }) =>
+          emitKey(HELD_KEYS[eventType], isRepeat ? "repeat" : "press", isFast),
+        );
       }
     } else if (eventType in SWIPED_KEYS) {
       emitKey(SWIPED_KEYS[eventType], "swipe");

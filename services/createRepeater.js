@@ -1,8 +1,7 @@
-const INITIAL_INTERVAL_MS = 110;
-const FAST_INTERVAL_MS = 50;
+const INTERVAL_MS = 110;
 const SLOW_REPEAT_COUNT = 8;
 
-/** Creates the auto-repeat of a held key or button. It accelerates after SLOW_REPEAT_COUNT calls. */
+/** Creates the auto-repeat of a held key or button. */
 export function createRepeater(clock) {
   let timeoutId;
 
@@ -10,13 +9,15 @@ export function createRepeater(clock) {
     clock.clearTimeout(timeoutId);
   }
 
-  /** Calls `callback(repeatCount)` at once with 0, then repeatedly until `stop`. */
+  /**
+   * Calls `callback({ isRepeat, isFast })` at once, then repeatedly until `stop`. A long hold asks
+   * for larger steps with `isFast`, at the same rate, so that the user can still stop on a value.
+   */
   function start(callback) {
     function repeat(repeatCount) {
-      const intervalMs = repeatCount < SLOW_REPEAT_COUNT ? INITIAL_INTERVAL_MS : FAST_INTERVAL_MS;
       // The timeout is armed first, so that `callback` can cancel it.
-      timeoutId = clock.setTimeout(() => repeat(repeatCount + 1), intervalMs);
-      callback(repeatCount);
+      timeoutId = clock.setTimeout(() => repeat(repeatCount + 1), INTERVAL_MS);
+      callback({ isRepeat: repeatCount > 0, isFast: repeatCount >= SLOW_REPEAT_COUNT });
     }
     stop();
     repeat(0);

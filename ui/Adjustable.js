@@ -1,15 +1,15 @@
 import { Focusable } from "./Focusable";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "./FocusGroup";
 
-const STEP_COUNTS = { left: -1, right: 1 };
+const DIRECTIONS_BY_KEY = { left: -1, right: 1 };
 
 /**
  * A Focusable whose value Left, Right and the screen reader change, through
- * `onStep(stepCount)`. `range` is the optional { min, max, now } of the value.
+ * `onStep(direction, isFast)`. `range` is the optional { min, max, now } of the value.
  */
 export function Adjustable({ valueText, range, onStep, containerStyle, ...focusableProps }) {
-  function handleKey({ key }) {
-    if (key in STEP_COUNTS) onStep(STEP_COUNTS[key]);
+  function handleKey({ key, isFast }) {
+    if (key in DIRECTIONS_BY_KEY) onStep(DIRECTIONS_BY_KEY[key], isFast);
   }
 
   return (

@@ -1,9 +1,11 @@
 import { Text } from "react-native";
 import { COLORS } from "../constants/colors";
 import { LINE_HEIGHT_RATIO, TEXT_VARIANTS } from "../constants/typography";
+import { useLayout } from "../context/LayoutContext";
+import { mapValues } from "../utils/mapValues";
 import { createStyles } from "./createStyles";
 
-/** All text of the app. `fontSize`, in pixels, overrides the variant's size to fit a container. */
+/** All text of the app. `fontSize`, in design units, overrides the variant's size to fit a container. */
 export function AppText({
   variant = "body",
   color = COLORS.text,
@@ -13,8 +15,11 @@ export function AppText({
   ...textProps
 }) {
   const styles = useStyles();
-
-  const fittedSize = fontSize && { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
+  const { scale } = useLayout();
+  const fittedSize = fontSize && {
+    fontSize: fontSize * scale,
+    lineHeight: fontSize * scale * LINE_HEIGHT_RATIO,
+  };
 
   return (
     <Text
@@ -26,11 +31,16 @@ export function AppText({
   );
 }
 
-const useStyles = createStyles((layout) => {
-  const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
-    const fontSize = layout.select(variant) * (variant.isFixed ? 1 : layout.fontScale);
+/** Returns the font size of the text variant `name` in `layout`, in design units. */
+export function getFontSize(name, layout) {
+  const variant = TEXT_VARIANTS[name];
+  return layout.select(variant) * Math.min(layout.fontScale, variant.maxScale ?? Infinity);
+}
+
+const useStyles = createStyles((layout) =>
+  mapValues(TEXT_VARIANTS, (variant, name) => {
+    const fontSize = getFontSize(name, layout);
     const lineHeight = fontSize * (variant.lineHeightRatio ?? LINE_HEIGHT_RATIO);
-    return [name, { ...variant.font, fontSize, lineHeight, includeFontPadding: false }];
-  });
-  return Object.fromEntries(entries);
-});
+    return { ...variant.font, fontSize, lineHeight, includeFontPadding: false };
+  }),
+);

@@ -16,6 +16,10 @@ const SOLID_ACCENT = { color: COLORS.onAccent, backgroundColor: COLORS.accent };
 const TINTED_ACCENT = { color: COLORS.accent, backgroundColor: COLORS.surfaceRaised };
 const FOCUSED = { color: COLORS.text, backgroundColor: COLORS.surfaceFocused };
 
+function createPlainAppearance(color) {
+  return { base: { color, backgroundColor: COLORS.transparent }, focused: FOCUSED };
+}
+
 // On a TV the focused control is the brightest, so a primary button is solid only while focused.
 const APPEARANCES = {
   primary: { tv: TINTED_ACCENT, phone: SOLID_ACCENT, focused: SOLID_ACCENT },
@@ -28,19 +32,25 @@ const APPEARANCES = {
     base: { color: COLORS.warning, backgroundColor: COLORS.warningSurface },
     focused: { color: COLORS.onAccent, backgroundColor: COLORS.warning },
   },
+  plain: createPlainAppearance(COLORS.text),
+  plainAccent: createPlainAppearance(COLORS.accent),
+  plainDanger: createPlainAppearance(COLORS.danger),
 };
 
 /**
- * A pill button, or a round one with `isIconOnly`. With `isDisabled` it is dimmed and sounds the
- * limit tone. It sets no disabled state, because Android cannot focus a disabled view.
+ * A pill button, a round one with `isIconOnly`, or a left-aligned one with `isMenuRow`. With
+ * `isDisabled` it is dimmed and sounds the limit tone. It sets no disabled state, because Android
+ * cannot focus a disabled view.
  */
 export function Button({
   label,
+  accessibleLabel = label,
   icon,
+  trailingIcon,
   variant = "secondary",
   isIconOnly = false,
+  isMenuRow = false,
   isDisabled = false,
-  focusId = label,
   style,
   onPress,
   ...focusableProps
@@ -51,16 +61,16 @@ export function Button({
   const { audio } = useServices();
   const appearance = APPEARANCES[variant];
   const base = appearance.base ?? layout.select(appearance);
+  const iconSize = isIconOnly || isMenuRow ? ICON_SIZES.md : ICON_SIZES.sm;
 
   return (
     <Focusable
-      focusId={focusId}
-      label={isDisabled ? t("common.unavailable", { label }) : label}
+      label={isDisabled ? t("common.unavailable", { label: accessibleLabel }) : accessibleLabel}
       radius={RADII.pill}
       onPress={isDisabled ? audio.playLimitTone : onPress}
       style={[
         styles.button,
-        !isIconOnly && styles.labelled,
+        !isIconOnly && (isMenuRow ? styles.menuRow : styles.labelled),
         { backgroundColor: base.backgroundColor },
         style,
       ]}
@@ -70,15 +80,17 @@ export function Button({
       {(isFocused) => {
         const { color } = isFocused ? appearance.focused : base;
         return (
-          <Row gap={SPACING.sm} style={[styles.content, isDisabled && styles.disabled]}>
-            {icon && (
-              <Icon name={icon} size={isIconOnly ? ICON_SIZES.md : ICON_SIZES.sm} color={color} />
-            )}
+          <Row
+            gap={isMenuRow ? SPACING.xl : SPACING.sm}
+            style={[styles.content, isDisabled && styles.disabled]}
+          >
+            {icon && <Icon name={icon} size={iconSize} color={color} />}
             {!isIconOnly && (
-              <AppText variant="label" color={color} numberOfLines={1} style={styles.content}>
+              <AppText variant="label" color={color} style={styles.label}>
                 {label}
               </AppText>
             )}
+            {trailingIcon && <Icon name={trailingIcon} size={ICON_SIZES.xs} color={color} />}
           </Row>
         );
       }}
@@ -91,9 +103,16 @@ const useStyles = createStyles((layout) => {
   return {
     button: { minWidth: side, minHeight: side, alignItems: "center", justifyContent: "center" },
     labelled: {
-      paddingHorizontal: layout.select({ tv: SPACING.xl, phone: SPACING.lg + SPACING.xs }),
+      paddingHorizontal: layout.select({ tv: SPACING.xl, phone: SPACING.lg }),
+      paddingVertical: SPACING.xs,
     },
-    content: { flexShrink: 1 },
+    menuRow: {
+      alignItems: "flex-start",
+      paddingHorizontal: SPACING.sm,
+      paddingVertical: SPACING.xs,
+    },
+    content: { maxWidth: "100%" },
+    label: { flexShrink: 1 },
     disabled: { opacity: OPACITIES.disabled },
   };
 });

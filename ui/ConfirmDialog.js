@@ -12,8 +12,8 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const actions = [
-    { label: cancelLabel ?? t("common.cancel"), onPress: onCancel },
-    { label: confirmLabel, variant: "danger", onPress: onConfirm },
+    { focusId: "cancel", label: cancelLabel ?? t("common.cancel"), onPress: onCancel },
+    { focusId: "confirm", label: confirmLabel, variant: "danger", onPress: onConfirm },
   ];
   return (
     <Dialog icon={icon} tone="danger" actions={actions} onDismiss={onCancel} {...dialogProps} />

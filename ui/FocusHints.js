@@ -1,8 +1,9 @@
-import { useCurrentFocusId } from "../hooks/shared/useCurrentFocusId";
+import { useFocusScope } from "../context/FocusScopeContext";
+import { useObservable } from "../context/useObservable";
 import { RemoteHints } from "./RemoteHints";
 
-/** Hints that follow focus. `getHints(focusId)` returns constants, so that most moves render nothing. */
-export function FocusHints({ getHints, style }) {
-  const hints = useCurrentFocusId(getHints);
-  return <RemoteHints hints={hints} style={style} />;
+/** The `hints` of the focused control, or `defaultHints`, then `extraHints` for keys that they omit. */
+export function FocusHints({ defaultHints, extraHints, style }) {
+  const hints = useObservable(useFocusScope().hints) ?? defaultHints;
+  return <RemoteHints hints={{ ...hints, ...extraHints, ...hints }} style={style} />;
 }

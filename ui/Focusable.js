@@ -27,7 +27,8 @@ function getRoleProps(role) {
  * The one control primitive, for remote and touch. `focusId` is unique within the screen or dialog,
  * `children` is a function of `isFocused`, and `onKey` receives remote keys while focused.
  * `accessibilityHandlers` maps further accessibility action names to their handlers.
- * With `isSequence`, it accepts an OK that follows quickly on another control's.
+ * With `isSequence`, it accepts an OK that follows quickly on another control's. `hints` is a
+ * constant that FocusHints shows while it is focused.
  */
 export function Focusable({
   focusId,
@@ -36,6 +37,7 @@ export function Focusable({
   radius = RADII.lg,
   hasOutline = true,
   isSequence,
+  hints = null,
   style,
   focusedStyle = FOCUSED_STYLE,
   onPress,
@@ -57,6 +59,9 @@ export function Focusable({
 
   useLayoutEffect(() => scope.registerView(focusId, viewRef.current), [scope, focusId]);
   useRemoteKeys({ scope, isEnabled: isFocused && Boolean(onKey), onKey });
+  useLayoutEffect(() => {
+    if (isFocused) scope.hints.setValue(hints);
+  }, [scope, isFocused, hints]);
   const pressFilter = usePressFilter({ scope, focusId, isSequence });
 
   function handlePress(event) {

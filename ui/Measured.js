@@ -1,29 +1,32 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLayout } from "../context/LayoutContext";
 
-/** Calls `children({ width, height })` with the pixel size that `style` lays this view out to. */
+/** Calls `children({ width, height })` with the size, in design units, that `style` lays it out to. */
 export function Measured({ style, children, ...viewProps }) {
+  const { scale } = useLayout();
   const viewRef = useRef(null);
-  const [size, setSize] = useState(null);
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
 
-  const measure = useCallback(() => {
-    // A queued layout event can arrive after unmounting.
-    if (!viewRef.current) return;
-    const rect = viewRef.current.getBoundingClientRect();
-    const [width, height] = [rect.width, rect.height].map(Math.floor);
-    // A screen lower in the stack can have an empty layout; its content is kept for the return.
-    if (width === 0) return;
-    setSize((current) =>
-      width === current?.width && height === current.height ? current : { width, height },
-    );
-  }, []);
+  function setSize(rect) {
+    setWidth(Math.floor(rect.width));
+    setHeight(Math.floor(rect.height));
+  }
 
   // onLayout arrives after the first paint, so the first measurement is taken before it.
-  useLayoutEffect(measure, [measure]);
+  useLayoutEffect(() => setSize(viewRef.current.getBoundingClientRect()), []);
 
   return (
-    <View ref={viewRef} style={style} onLayout={measure} {...viewProps}>
-      <View style={styles.content}>{size && children(size)}</View>
+    <View
+      ref={viewRef}
+      style={style}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      {...viewProps}
+    >
+      <View style={styles.content}>
+        {width > 0 && children({ width: width / scale, height: height / scale })}
+      </View>
     </View>
   );
 }

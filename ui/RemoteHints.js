@@ -19,9 +19,25 @@ const KEY_ICONS = {
   upDown: ["caret-up", "caret-down"],
 };
 
-/** The line of key hints on a TV. `hints` maps a key name to a name under "hints" in the locale. */
-export function RemoteHints({ hints, color = COLORS.textSecondary, style }) {
+export function KeyCap({ keyName, color }) {
   const styles = useStyles();
+  const { t } = useTranslation();
+
+  return (
+    <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
+      {KEY_ICONS[keyName]?.map((icon) => (
+        <Icon key={icon} name={icon} size={ICON_SIZES.xs} color={color} />
+      )) ?? (
+        <AppText variant="captionBold" color={color}>
+          {t(`keys.${keyName}`)}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+/** The line of key hints on a TV. `hints` maps a key name to a name under "hints" in the locale. */
+export function RemoteHints({ hints, values, color = COLORS.textSecondary, style }) {
   const { t } = useTranslation();
   if (!useLayout().isTV) return null;
 
@@ -31,17 +47,9 @@ export function RemoteHints({ hints, color = COLORS.textSecondary, style }) {
         <Row gap={SPACING.xl} aria-hidden testID="remote-hints">
           {Object.entries(hints).map(([keyName, hintName]) => (
             <Row key={keyName} gap={SPACING.sm}>
-              <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
-                {KEY_ICONS[keyName]?.map((icon) => (
-                  <Icon key={icon} name={icon} size={ICON_SIZES.xs} color={color} />
-                )) ?? (
-                  <AppText variant="captionBold" color={color}>
-                    {t(`keys.${keyName}`)}
-                  </AppText>
-                )}
-              </Row>
+              <KeyCap keyName={keyName} color={color} />
               <AppText variant="caption" color={color}>
-                {t(`hints.${hintName}`)}
+                {t(`hints.${hintName}`, values)}
               </AppText>
             </Row>
           ))}

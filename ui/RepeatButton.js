@@ -5,11 +5,11 @@ import { useLatestCallback } from "../hooks/shared/useLatestCallback";
 import { createRepeater } from "../services/createRepeater";
 import { Button } from "./Button";
 
-/** A round touch button that repeats `onPress` while it is held. */
+/** A round touch button that repeats `onPress(isFast)` while it is held. */
 export function RepeatButton({ onPress, ...buttonProps }) {
   const { clock } = useServices();
   const [repeater] = useState(() => createRepeater(clock));
-  const handlePress = useLatestCallback(() => onPress());
+  const handlePress = useLatestCallback(({ isFast = false } = {}) => onPress(isFast));
   useEffect(() => repeater.stop, [repeater]);
 
   return (

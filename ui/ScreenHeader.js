@@ -9,6 +9,8 @@ import { FocusGroup, HORIZONTAL_DIRECTIONS } from "./FocusGroup";
 import { Row } from "./Row";
 import { ToastSlot } from "./ToastSlot";
 
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 /**
  * A title between `leading` and `accessory`, with `children` at the right edge. A phone also gets
  * a back button for `onBack`. Set `hasControls` when `children` can take focus.
@@ -18,7 +20,7 @@ export function ScreenHeader({
   leading,
   accessory,
   hasControls = false,
-  traps = HORIZONTAL_DIRECTIONS,
+
   onBack,
   children,
 }) {
@@ -27,14 +29,24 @@ export function ScreenHeader({
   const { isTV } = useLayout();
 
   return (
-    <FocusGroup autoFocus={hasControls} traps={traps} style={styles.header}>
+    <FocusGroup autoFocus={hasControls} traps={HORIZONTAL_DIRECTIONS} style={styles.header}>
       {onBack && !isTV && (
-        <Button isIconOnly icon="arrow-back" label={t("common.back")} onPress={onBack} />
+        <Button
+          isIconOnly
+          focusId="back"
+          icon="arrow-back"
+          label={t("common.back")}
+          onPress={onBack}
+        />
       )}
       <ToastSlot isEnabled={!isTV} style={styles.titleSlot}>
         <Row>
           {leading}
-          <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant={!isTV && title.length > MAX_LARGE_TITLE_LENGTH ? "compactTitle" : "title"}
+            role="heading"
+            style={styles.title}
+          >
             {title}
           </AppText>
           {accessory}

@@ -9,40 +9,41 @@ import { Icon } from "./Icon";
 import { RepeatButton } from "./RepeatButton";
 import { Row } from "./Row";
 
-const DIRECTIONS = {
-  decrease: { stepCount: -1, tvIcon: "caret-back", touchIcon: "remove" },
-  increase: { stepCount: 1, tvIcon: "caret-forward", touchIcon: "add" },
+const CONTROLS = {
+  decrease: { direction: -1, tvIcon: "caret-back", touchIcon: "remove" },
+  increase: { direction: 1, tvIcon: "caret-forward", touchIcon: "add" },
 };
 
+const TEXT_VARIANTS_BY_SIZE = { sm: "bodyBold", md: "numeralSm", lg: "numeralXl" };
+
 /** A value between arrows on a TV, or between − and + buttons on a phone. Goes in an Adjustable. */
-export function Stepper({ label, valueText, isFocused, isLarge = false, onStep }) {
+export function Stepper({ focusId, label, valueText, isFocused, size = "md", onStep }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV } = useLayout();
 
-  function renderControl(direction) {
-    const { stepCount, tvIcon, touchIcon } = DIRECTIONS[direction];
+  function renderControl(name) {
+    const { direction, tvIcon, touchIcon } = CONTROLS[name];
     if (isTV) {
       const color = isFocused ? COLORS.text : COLORS.border;
-      return <Icon name={tvIcon} size={isLarge ? ICON_SIZES.xl : ICON_SIZES.sm} color={color} />;
+      return (
+        <Icon name={tvIcon} size={size === "lg" ? ICON_SIZES.xl : ICON_SIZES.sm} color={color} />
+      );
     }
     return (
       <RepeatButton
+        focusId={`${focusId}:${name}`}
         icon={touchIcon}
-        label={t(`common.${direction}`, { label })}
-        onPress={() => onStep(stepCount)}
+        label={t(`common.${name}`, { label })}
+        onPress={(isFast) => onStep(direction, isFast)}
       />
     );
   }
 
   return (
-    <Row gap={isTV ? SPACING.md : 0}>
+    <Row gap={isTV && size !== "sm" ? SPACING.md : 0}>
       {renderControl("decrease")}
-      <AppText
-        variant={isLarge ? "numeralXl" : "numeralSm"}
-        align="center"
-        style={isLarge ? styles.largeValue : styles.value}
-      >
+      <AppText variant={TEXT_VARIANTS_BY_SIZE[size]} align="center" style={styles[size]}>
         {valueText}
       </AppText>
       {renderControl("increase")}
@@ -51,6 +52,7 @@ export function Stepper({ label, valueText, isFocused, isLarge = false, onStep }
 }
 
 const useStyles = createStyles((layout) => ({
-  value: { width: SIZES.stepperValueWidth },
-  largeValue: { width: layout.select(SIZES.stepperLargeValueWidth) },
+  sm: { width: SIZES.stepperValueWidth.sm },
+  md: { width: SIZES.stepperValueWidth.md },
+  lg: { width: layout.select(SIZES.stepperValueWidth.lg) },
 }));

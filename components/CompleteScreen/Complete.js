@@ -6,6 +6,7 @@ import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { useWeekSummary } from "../../hooks/shared/useWeekSummary";
+import { describeScore } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Badge } from "../../ui/Badge";
 import { Button } from "../../ui/Button";
@@ -54,9 +55,17 @@ export function Complete({ name, result, onRepeat, onHome }) {
           />
           <ResultCard label={t("complete.phasesSkipped")} value={result.skippedCount} />
         </View>
+        {result.scores.length > 0 && (
+          <AppText variant="heading">
+            {t("history.score", {
+              score: result.scores.map((score) => describeScore(t, score)).join(", "),
+            })}
+          </AppText>
+        )}
         <Badge tone="success" label={t("complete.weekCount", { count: workoutCount })} />
         <Row gap={SPACING.lg} style={styles.actions}>
           <Button
+            focusId="repeat"
             icon="repeat"
             label={t("complete.repeat")}
             style={styles.action}

@@ -1,53 +1,79 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
-import { MAX_EXERCISE_COUNT } from "../../constants/limits";
+import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useObservable } from "../../context/useObservable";
-import { EXERCISES, getExercisesInCategory } from "../../domain/exercises";
+import { CATEGORIES, EXERCISES, getExercisesInCategory } from "../../domain/exercises";
 import { useExerciseSelection } from "../../hooks/ExercisePickerScreen/useExerciseSelection";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
+import { Grid } from "../../ui/Grid";
 import { RemoteHints } from "../../ui/RemoteHints";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
-import { ALL_CATEGORIES, CategoryTabs } from "./CategoryTabs";
-import { ExerciseGrid } from "./ExerciseGrid";
+import { Tabs } from "../../ui/Tabs";
+import { ExerciseTile } from "./ExerciseTile";
 
-const HINTS = { ok: "toggle", back: "done" };
+const HINTS = { ok: "toggle", holdOk: "addAgain", back: "done" };
+const TV_COLUMN_COUNT = 6;
+const EXERCISES_BY_TAB = {
+  all: EXERCISES,
+  ...Object.fromEntries(CATEGORIES.map((category) => [category, getExercisesInCategory(category)])),
+};
 
-function SelectionCounter({ selection }) {
+function SelectionCounter({ selection, maxCount, style }) {
   const { t } = useTranslation();
-  const count = useObservable(selection, (selectedIds) => selectedIds.length);
+  const count = useObservable(selection, (items) => items.length);
   return (
-    <AppText variant="label" color={COLORS.textSecondary} accessibilityLiveRegion="polite">
-      {t("picker.counter", { count, max: MAX_EXERCISE_COUNT })}
+    <AppText
+      variant="label"
+      color={COLORS.textSecondary}
+      accessibilityLiveRegion="polite"
+      style={style}
+    >
+      {t("picker.counter", { count, max: maxCount })}
     </AppText>
   );
 }
 
 /**
  * Replaces the content of the builder or the editor while exercises are chosen. Done calls
- * `onDone(exerciseIds)`; so does Back, unless `onBack` takes the selection instead.
+ * `onDone(items)`; so does Back, unless `onBack` takes the selection instead.
  */
-export function ExercisePicker({ initialIds, onDone, onBack = onDone }) {
+export function ExercisePicker({ initialItems, maxCount, findLimit, onDone, onBack = onDone }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isPortrait } = useLayout();
+  const { isTV, isPortrait, width, fontScale } = useLayout();
   const scope = useNewFocusScope(EXERCISES[0].id);
-  const { selection, toggleExercise } = useExerciseSelection(initialIds);
-  const [category, setCategory] = useState(ALL_CATEGORIES);
-  const exercises = category === ALL_CATEGORIES ? EXERCISES : getExercisesInCategory(category);
+  const { selection, addExercise, toggleExercise } = useExerciseSelection(initialItems, findLimit);
+  const [tabId, setTabId] = useState("all");
+  const columnCount = isTV
+    ? TV_COLUMN_COUNT
+    : Math.floor(width / (SIZES.exerciseColumnMinWidth * fontScale));
+
+  const renderTile = useCallback(
+    ({ id }) => (
+      <ExerciseTile
+        exerciseId={id}
+        selection={selection}
+        onToggle={toggleExercise}
+        onAdd={addExercise}
+      />
+    ),
+    [selection, toggleExercise, addExercise],
+  );
 
   const goBack = () => onBack(selection.getValue());
   const counterAndDone = (
     <Row style={styles.counterAndDone}>
-      <SelectionCounter selection={selection} />
+      <SelectionCounter selection={selection} maxCount={maxCount} style={styles.counter} />
       <Button
+        focusId="done"
         variant="primary"
         icon="checkmark"
         label={t("common.done")}
@@ -61,12 +87,17 @@ export function ExercisePicker({ initialIds, onDone, onBack = onDone }) {
       <ScreenHeader title={t("picker.title")} hasControls onBack={goBack}>
         {!isPortrait && counterAndDone}
       </ScreenHeader>
-      <CategoryTabs selectedCategory={category} onSelect={setCategory} />
-      <ExerciseGrid
-        key={category}
-        exercises={exercises}
-        selection={selection}
-        onToggle={toggleExercise}
+      <Tabs
+        tabIds={Object.keys(EXERCISES_BY_TAB)}
+        selectedId={tabId}
+        getLabel={(id) => t(`categories.${id}`)}
+        onSelect={setTabId}
+      />
+      <Grid
+        key={tabId}
+        items={EXERCISES_BY_TAB[tabId]}
+        columnCount={columnCount}
+        renderCell={renderTile}
       />
       {isPortrait && counterAndDone}
       <RemoteHints hints={HINTS} />
@@ -77,4 +108,5 @@ export function ExercisePicker({ initialIds, onDone, onBack = onDone }) {
 const useStyles = createStyles((layout) => ({
   screen: { gap: layout.select({ tv: SPACING.sm, portrait: SPACING.sm, landscape: SPACING.xs }) },
   counterAndDone: { justifyContent: "space-between" },
+  counter: { flexShrink: 1 },
 }));

@@ -3,89 +3,113 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
-import { FOCUS_OUTLINE, PICTOGRAM_SIZES, SIZES } from "../../constants/sizes";
+import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useObservable } from "../../context/useObservable";
+import { getExerciseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
+import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
 import { AnimatedPictogram } from "../shared/AnimatedPictogram";
 import { Pictogram } from "../shared/Pictogram";
 
-export const TILE_MARGIN = { tv: FOCUS_OUTLINE.width + FOCUS_OUTLINE.offset, phone: SPACING.xs };
+/** Returns the positions of `exerciseId` among `items` as text, such as "1, 3". */
+function formatPositions(items, exerciseId) {
+  return items
+    .flatMap((item, index) => (item.exerciseId === exerciseId ? index + 1 : []))
+    .join(", ");
+}
 
-export const ExerciseTile = memo(function ExerciseTile({ exercise, selection, onToggle }) {
+export const ExerciseTile = memo(function ExerciseTile({ exerciseId, selection, onToggle, onAdd }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, scale } = useLayout();
-  const position = useObservable(selection, (selectedIds) => selectedIds.indexOf(exercise.id) + 1);
-  const isSelected = position > 0;
+  const { isTV, select } = useLayout();
+  const positions = useObservable(selection, (items) => formatPositions(items, exerciseId));
+  const isSelected = positions !== "";
+  const itemCount = positions.split(",").length;
+  const name = getExerciseName(t, exerciseId);
 
   return (
-    <Focusable
-      focusId={exercise.id}
-      role="checkbox"
-      isSequence
-      label={
-        isSelected ? t("picker.selectedTile", { name: exercise.name, position }) : exercise.name
-      }
-      aria-checked={isSelected}
-      style={[styles.tile, isSelected && styles.selectedTile]}
-      onPress={() => onToggle(exercise.id)}
-    >
-      {(isFocused) => {
-        const pictogramProps = {
-          exerciseId: exercise.id,
-          size: (isTV ? PICTOGRAM_SIZES.xl : PICTOGRAM_SIZES.lg) * scale,
-          color: isFocused || isSelected ? COLORS.text : COLORS.accent,
-        };
-        return (
-          <>
-            {isFocused ? (
-              <AnimatedPictogram isPlaying {...pictogramProps} />
-            ) : (
-              <Pictogram {...pictogramProps} />
-            )}
-            <View style={styles.name}>
-              <AppText variant="bodyBold" align="center" numberOfLines={2}>
-                {exercise.name}
-              </AppText>
-            </View>
-            {isSelected && (
-              <View style={styles.badge}>
-                <AppText variant="captionBold" color={COLORS.onAccent}>
-                  {position}
+    <View style={styles.frame}>
+      <Focusable
+        focusId={exerciseId}
+        role="checkbox"
+        isSequence
+        label={isSelected ? t("picker.selectedTile", { name, positions }) : name}
+        aria-checked={isSelected}
+        style={[styles.tile, isSelected && styles.selectedTile]}
+        onPress={() => onToggle(exerciseId)}
+        onLongPress={() => onAdd(exerciseId)}
+      >
+        {(isFocused) => {
+          const pictogramProps = {
+            figureId: exerciseId,
+            ...select(SIZES.tilePictogram),
+            color: isFocused || isSelected ? COLORS.text : COLORS.accent,
+          };
+          return (
+            <>
+              {isFocused ? (
+                <AnimatedPictogram isPlaying {...pictogramProps} />
+              ) : (
+                <Pictogram {...pictogramProps} />
+              )}
+              <View style={styles.name}>
+                <AppText variant="bodyBold" align="center">
+                  {name}
                 </AppText>
               </View>
-            )}
-          </>
-        );
-      }}
-    </Focusable>
+              {isSelected && (
+                <View style={styles.badge}>
+                  <AppText variant="tabLabel" color={COLORS.onAccent}>
+                    {itemCount > 2 ? t("common.reps", { count: itemCount }) : positions}
+                  </AppText>
+                </View>
+              )}
+            </>
+          );
+        }}
+      </Focusable>
+      {isSelected && !isTV && (
+        <Button
+          isIconOnly
+          focusId={`${exerciseId}:add`}
+          variant="plainAccent"
+          icon="add-circle"
+          label={t("picker.addAgain", { name })}
+          style={styles.addButton}
+          onPress={() => onAdd(exerciseId)}
+        />
+      )}
+    </View>
   );
 });
 
 const useStyles = createStyles((layout) => ({
+  frame: { flexGrow: 1 },
   tile: {
-    height: layout.select(SIZES.exerciseTileHeight) * layout.fontScale,
-    margin: layout.select(TILE_MARGIN),
+    flexGrow: 1,
+    minHeight: layout.select(SIZES.exerciseTileHeight),
     padding: SPACING.xs,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     alignItems: "center",
     backgroundColor: COLORS.surface,
   },
   selectedTile: { backgroundColor: COLORS.surfaceSelected },
-  name: { flex: 1, justifyContent: "center" },
+  name: { flexGrow: 1, justifyContent: "center" },
   badge: {
     position: "absolute",
     top: SPACING.sm,
-    right: SPACING.sm,
-    width: SIZES.badge,
+    left: SPACING.sm,
+    minWidth: SIZES.badge,
     height: SIZES.badge,
+    paddingHorizontal: SPACING.xs + SPACING.xxs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
     backgroundColor: COLORS.accent,
   },
+  addButton: { position: "absolute", top: 0, right: 0 },
 }));

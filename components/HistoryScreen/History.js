@@ -47,6 +47,7 @@ export function History({ onBack }) {
       <ScreenHeader title={t("history.title")} hasControls={hasEntries} onBack={onBack}>
         {hasEntries && (
           <Button
+            focusId="clear"
             isIconOnly={isPortrait}
             icon="trash"
             label={t("history.clear")}

@@ -5,6 +5,7 @@ import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { getEntryDate } from "../../domain/history";
+import { describeScore } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Badge } from "../../ui/Badge";
 import { createStyles } from "../../ui/createStyles";
@@ -20,7 +21,9 @@ export const HistoryCard = memo(function HistoryCard({ entry, today }) {
   const { t } = useTranslation();
   const { isTV } = useLayout();
   const dateText = formatDateTime(getEntryDate(entry), today);
-  const roundsText = t("history.rounds", { done: entry.doneRoundCount, count: entry.roundCount });
+  const roundsText = entry.scores
+    ? t("history.score", { score: entry.scores.map((score) => describeScore(t, score)).join(", ") })
+    : t("history.rounds", { done: entry.doneRoundCount, count: entry.roundCount });
   const elapsedText = formatDuration(entry.elapsedSec);
   const statusText = t(`history.status.${entry.status}`);
 

@@ -22,7 +22,6 @@ import { ReadErrorDialog } from "./ReadErrorDialog";
 import { RoutineMenu } from "./RoutineMenu";
 import { RoutineRow } from "./RoutineRow";
 
-const CARD_HINTS = { ok: "open", playPause: "startNow", holdOk: "more" };
 const BUTTON_HINTS = { ok: "select" };
 
 export function Home(props) {
@@ -41,9 +40,6 @@ export function Home(props) {
   const onEditRoutine = useLatestCallback(props.onEditRoutine);
   const openPresetMenu = useCallback((presetId) => setMenu({ presetId }), []);
   const openRoutineMenu = useCallback((routine) => setMenu({ routine }), []);
-
-  const isCardId = (focusId) =>
-    [...PRESETS, ...routineList.routines].some(({ id }) => id === focusId);
 
   function renderDialog() {
     const menuProps = { onStart, onClose: () => setMenu(null) };
@@ -99,10 +95,7 @@ export function Home(props) {
           onOpenMenu={openRoutineMenu}
         />
       </Body>
-      <FocusHints
-        getHints={(focusId) => (isCardId(focusId) ? CARD_HINTS : BUTTON_HINTS)}
-        style={sideMargins}
-      />
+      <FocusHints defaultHints={BUTTON_HINTS} style={sideMargins} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ export function HomeHeader({ onOpenHistory, onOpenSettings }) {
 
   const retryButton = hasSaveError && (
     <Button
+      focusId="retry-save"
       variant="warning"
       icon="warning"
       label={t("storage.retry")}
@@ -29,8 +30,20 @@ export function HomeHeader({ onOpenHistory, onOpenSettings }) {
     <>
       <ScreenHeader title={t("common.appName")} leading={<Logo />} hasControls>
         {!isPortrait && retryButton}
-        <Button isIconOnly icon="stats-chart" label={t("history.title")} onPress={onOpenHistory} />
-        <Button isIconOnly icon="settings" label={t("settings.title")} onPress={onOpenSettings} />
+        <Button
+          isIconOnly
+          focusId="history"
+          icon="stats-chart"
+          label={t("history.title")}
+          onPress={onOpenHistory}
+        />
+        <Button
+          isIconOnly
+          focusId="settings"
+          icon="settings"
+          label={t("settings.title")}
+          onPress={onOpenSettings}
+        />
       </ScreenHeader>
       {isPortrait && retryButton}
     </>

@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { getTotalSec } from "../../domain/phases";
-import { usePhases } from "../../hooks/shared/usePhases";
+import { sumSegments } from "../../domain/segments";
 import { usePreset } from "../../hooks/shared/usePreset";
+import { useSegments } from "../../hooks/shared/useSegments";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { IconTile } from "../../ui/IconTile";
 import { Row } from "../../ui/Row";
-import { formatDuration } from "../../utils/formatDuration";
+import { formatTotal } from "../../utils/formatDuration";
 import { Dot } from "../shared/Dot";
 import { Timeline } from "../shared/Timeline";
 import { WorkoutCard } from "./WorkoutCard";
@@ -20,8 +20,8 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
   const styles = useStyles();
   const { t } = useTranslation();
   const { plan, isModified } = usePreset(presetId);
-  const phases = usePhases(plan);
-  const totalText = formatDuration(getTotalSec(phases));
+  const segments = useSegments(plan.blocks);
+  const totalText = formatTotal(sumSegments(segments));
 
   return (
     <WorkoutCard
@@ -43,7 +43,7 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
               {plan.name}
             </AppText>
             <AppText variant="numeralMd">{totalText}</AppText>
-            <Timeline phases={phases} height={TIMELINE_HEIGHTS.sm} style={styles.timeline} />
+            <Timeline segments={segments} height={TIMELINE_HEIGHTS.sm} style={styles.timeline} />
           </View>
         </>
       )}

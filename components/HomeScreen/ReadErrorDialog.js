@@ -20,7 +20,14 @@ export function ReadErrorDialog({ readErrors }) {
       tone="warning"
       title={t("storage.readTitle")}
       message={sentences.join(" ")}
-      actions={[{ label: t("common.continue"), variant: "primary", onPress: dismissReadErrors }]}
+      actions={[
+        {
+          focusId: "continue",
+          label: t("common.continue"),
+          variant: "primary",
+          onPress: dismissReadErrors,
+        },
+      ]}
       onDismiss={dismissReadErrors}
     />
   );

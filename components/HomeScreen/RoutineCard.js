@@ -4,13 +4,15 @@ import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { getTotalSec } from "../../domain/phases";
+import { listFeaturedExerciseIds } from "../../domain/blocks";
 import { createRoutinePlan } from "../../domain/routines";
-import { usePhases } from "../../hooks/shared/usePhases";
+import { sumSegments } from "../../domain/segments";
+import { useSegments } from "../../hooks/shared/useSegments";
+import { describeSize } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
-import { formatDuration } from "../../utils/formatDuration";
+import { formatTotal } from "../../utils/formatDuration";
 import { PictogramStrip } from "../shared/PictogramStrip";
 import { WorkoutCard } from "./WorkoutCard";
 
@@ -23,8 +25,8 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart,
   const styles = useStyles();
   const { t } = useTranslation();
   const layout = useLayout();
-  const totalText = formatDuration(getTotalSec(usePhases(routine)));
-  const countText = t("common.exerciseCount", { count: routine.exerciseIds.length });
+  const totalText = formatTotal(sumSegments(useSegments(routine.blocks)));
+  const countText = describeSize(t, routine.blocks);
   const nameVariant = routine.name.length > MAX_SINGLE_LINE_NAME_LENGTH ? "captionBold" : "label";
 
   return (
@@ -39,7 +41,7 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart,
       {(isFocused) => (
         <>
           <PictogramStrip
-            exerciseIds={routine.exerciseIds}
+            exerciseIds={listFeaturedExerciseIds(routine.blocks)}
             slotCount={layout.select(SLOT_COUNTS)}
             color={isFocused ? COLORS.text : COLORS.accent}
           />

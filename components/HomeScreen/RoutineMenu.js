@@ -29,15 +29,28 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
   }
 
   const actions = [
-    { label: t("common.start"), icon: "play", variant: "primary", onPress: () => onStart(plan) },
-    { label: t("common.edit"), icon: "options", onPress: () => onEdit(routine.id) },
     {
-      label: t("home.duplicate"),
+      focusId: "start",
+      label: t("common.start"),
+      icon: "play",
+      variant: "primary",
+      onPress: () => onStart(plan),
+    },
+    {
+      focusId: "edit",
+      label: t("common.edit"),
+      icon: "options",
+      onPress: () => onEdit(routine.id),
+    },
+    {
+      focusId: "duplicate",
+      label: t("common.duplicate"),
       icon: "copy",
       isDisabled: !canAdd,
       onPress: () => duplicateRoutine(routine),
     },
     {
+      focusId: "delete",
       label: t("common.delete"),
       icon: "trash",
       variant: "danger",

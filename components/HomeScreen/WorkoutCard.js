@@ -1,17 +1,18 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
+import { MenuButton } from "../../ui/MenuButton";
 import { isPlayKey } from "../../utils/isPlayKey";
+
+const HINTS = { ok: "open", playPause: "startNow", holdOk: "more" };
 
 /** The frame of a preset or routine card. `details` follow the name in the accessible label. */
 export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+
   const { isTV } = useLayout();
 
   return (
@@ -19,6 +20,7 @@ export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu,
       <Focusable
         focusId={plan.sourceId}
         label={[plan.name, ...details].join(", ")}
+        hints={HINTS}
         style={styles.card}
         onPress={onOpen}
         onLongPress={onOpenMenu}
@@ -27,10 +29,9 @@ export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu,
         {children}
       </Focusable>
       {!isTV && (
-        <Button
-          isIconOnly
-          icon="ellipsis-vertical"
-          label={t("home.moreFor", { name: plan.name })}
+        <MenuButton
+          focusId={`${plan.sourceId}:menu`}
+          name={plan.name}
           style={styles.menuButton}
           onPress={onOpenMenu}
         />
@@ -50,6 +51,5 @@ const useStyles = createStyles(() => ({
     position: "absolute",
     top: SPACING.xs,
     right: 0,
-    backgroundColor: COLORS.transparent,
   },
 }));

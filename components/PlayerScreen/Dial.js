@@ -3,93 +3,153 @@ import { StyleSheet, View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { OPACITIES } from "../../constants/opacities";
 import { RADII } from "../../constants/radii";
-import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
+import { useLayout } from "../../context/LayoutContext";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { getPhaseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Measured } from "../../ui/Measured";
-import { formatCountdown } from "../../utils/formatDuration";
+import { formatCountdown, formatDuration } from "../../utils/formatDuration";
 import { ProgressRing } from "./ProgressRing";
 
 /* These are fractions of the ring's diameter. */
-const PHASE_NAME = { top: 0.125, fontSize: 0.078 };
-const PAUSED_LABEL = { bottom: 0.085, fontSize: 0.045, padding: 0.035 };
-// By the length of the phase's first countdown text: "5", "60", "3:00" and "10:00".
-const NUMERAL_SIZE_BY_LENGTH = { 1: 0.72, 2: 0.72, 4: 0.46, 5: 0.38 };
+const PHASE_NAME = { top: 0.135, fontSize: 0.074 };
+const FOOTNOTE = { bottom: 0.1, fontSize: 0.085 };
+const PAUSED_LABEL = { bottom: 0.085, fontSize: 0.05, padding: 0.035 };
+const TIMES_SIGN_RATIO = 0.5;
+// By the length of the text: "5", "60", "100", "3:00", "10:00" and "100:00".
+const NUMERAL_SIZES = [0.72, 0.72, 0.52, 0.46, 0.38, 0.31];
+const REP_NUMERAL_SIZES = [0.58, 0.58, 0.44];
 
-function Countdown({ session, durationSec, ...textProps }) {
-  const text = useSessionValue(session, ({ remainingSec }) =>
-    formatCountdown(remainingSec, durationSec),
-  );
+function formatClock(phase, { elapsedSec, remainingSec, limitMs }) {
+  return phase.isUntimed
+    ? formatDuration(elapsedSec)
+    : formatCountdown(remainingSec, limitMs / 1000);
+}
+
+function Line({ children, ...position }) {
+  return <View style={[styles.line, position]}>{children}</View>;
+}
+
+function Numerals({ size, fontSize, isPaused, ...textProps }) {
+  const { scale } = useLayout();
   return (
-    <AppText testID="countdown" role="timer" variant="numeralXl" {...textProps}>
+    <Line
+      top={((size - fontSize * LINE_HEIGHT_RATIO) / 2) * scale}
+      opacity={isPaused ? OPACITIES.paused : 1}
+    >
+      <AppText variant="numeralXl" fontSize={fontSize} {...textProps} />
+    </Line>
+  );
+}
+
+/** The countdown, or the count-up of a block for time. A countdown keeps the size of its start. */
+function Clock({ session, phase, size, ...numeralProps }) {
+  const text = useSessionValue(session, (snapshot) => formatClock(phase, snapshot));
+  const longestLength = useSessionValue(
+    session,
+    (snapshot) => formatClock(phase, { ...snapshot, remainingSec: snapshot.limitMs / 1000 }).length,
+  );
+  const fontSize = size * (NUMERAL_SIZES[longestLength - 1] ?? NUMERAL_SIZES.at(-1));
+  return (
+    <Numerals testID="countdown" role="timer" size={size} fontSize={fontSize} {...numeralProps}>
+      {text}
+    </Numerals>
+  );
+}
+
+function Reps({ repCount, size, color, isPaused }) {
+  const fontSize = size * REP_NUMERAL_SIZES[String(repCount).length - 1];
+  const { scale } = useLayout();
+  return (
+    <Numerals testID="rep-count" size={size} fontSize={fontSize} color={color} isPaused={isPaused}>
+      <AppText
+        variant="numeralXl"
+        color={color}
+        fontSize={fontSize}
+        style={{ fontSize: fontSize * scale * TIMES_SIGN_RATIO }}
+      >
+        ×
+      </AppText>
+      {repCount}
+    </Numerals>
+  );
+}
+
+function ElapsedTime({ session, ...textProps }) {
+  const text = useSessionValue(session, ({ elapsedSec }) => formatDuration(elapsedSec));
+  return (
+    <AppText testID="elapsed-time" role="timer" {...textProps}>
       {text}
     </AppText>
   );
 }
 
-function DialFace({ size, session, phase, isPaused }) {
+function DialFace({ size, workout: { session }, phase, isPaused }) {
   const { t } = useTranslation();
+  const pixelSize = size * useLayout().scale;
   const { text: color, background } = PHASE_COLORS[phase.kind];
-  const progress = useRingProgress(session, phase.durationSec * 1000);
-
-  const numeralSize =
-    size * NUMERAL_SIZE_BY_LENGTH[formatCountdown(phase.durationSec, phase.durationSec).length];
+  const progress = useRingProgress(session);
+  const isRepPhase = phase.isUntimed && !phase.hasLaps;
+  const numeralProps = { size, color, isPaused };
+  const footnoteProps = { variant: "numeralXl", color, fontSize: size * FOOTNOTE.fontSize };
 
   return (
-    <View testID="dial" style={{ width: size, height: size }}>
-      <ProgressRing size={size} color={color} progress={progress} />
-      <View style={[styles.line, { top: size * PHASE_NAME.top }]}>
+    <View testID="dial" style={{ width: pixelSize, height: pixelSize }}>
+      <ProgressRing size={pixelSize} color={color} progress={progress} />
+      <Line top={pixelSize * PHASE_NAME.top}>
         <AppText
           testID="phase-name"
           variant="overline"
           color={color}
           fontSize={size * PHASE_NAME.fontSize}
         >
-          {t(`phases.${phase.kind}`)}
+          {getPhaseName(t, phase)}
         </AppText>
-      </View>
-      <View
-        style={[
-          styles.line,
-          { top: (size - numeralSize * LINE_HEIGHT_RATIO) / 2 },
-          isPaused && styles.paused,
-        ]}
-      >
-        <Countdown
-          session={session}
-          durationSec={phase.durationSec}
-          color={color}
-          fontSize={numeralSize}
-        />
-      </View>
+      </Line>
+      {isRepPhase ? (
+        <Reps repCount={phase.items[0].repCount} {...numeralProps} />
+      ) : (
+        <Clock session={session} phase={phase} {...numeralProps} />
+      )}
+      {!isPaused && (
+        <Line bottom={pixelSize * FOOTNOTE.bottom}>
+          {isRepPhase && <ElapsedTime session={session} {...footnoteProps} />}
+          {phase.capSec > 0 && (
+            <AppText {...footnoteProps}>
+              {t("player.cap", { time: formatDuration(phase.capSec) })}
+            </AppText>
+          )}
+        </Line>
+      )}
       {isPaused && (
-        <View style={[styles.line, { bottom: size * PAUSED_LABEL.bottom }]}>
+        <Line bottom={pixelSize * PAUSED_LABEL.bottom}>
           <View
             style={[
               styles.pausedLabel,
-              { backgroundColor: color, paddingHorizontal: size * PAUSED_LABEL.padding },
+              { backgroundColor: color, paddingHorizontal: pixelSize * PAUSED_LABEL.padding },
             ]}
           >
             <AppText variant="overline" color={background} fontSize={size * PAUSED_LABEL.fontSize}>
               {t("player.paused")}
             </AppText>
           </View>
-        </View>
+        </Line>
       )}
     </View>
   );
 }
 
-/** The ring, phase name and countdown, as large as its container allows. */
+/** The ring, phase name and numerals, as large as its container allows. */
 export function Dial(faceProps) {
-  // An even diameter puts the joint of the ring's two halves on a pixel boundary.
+  const { scale } = useLayout();
+  // An even diameter in pixels puts the joint of the ring's two halves on a pixel boundary.
+  const getDiameter = ({ width, height }) =>
+    (2 * Math.floor((Math.min(width, height) * scale) / 2)) / scale;
   return (
     <Measured style={styles.container}>
-      {({ width, height }) => (
-        <DialFace size={2 * Math.floor(Math.min(width, height) / 2)} {...faceProps} />
-      )}
+      {(box) => <DialFace size={getDiameter(box)} {...faceProps} />}
     </Measured>
   );
 }
@@ -97,6 +157,5 @@ export function Dial(faceProps) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   line: { position: "absolute", left: 0, right: 0, alignItems: "center" },
-  paused: { opacity: OPACITIES.paused },
-  pausedLabel: { borderRadius: RADII.pill, paddingVertical: SPACING.xxs },
+  pausedLabel: { borderRadius: RADII.pill },
 });

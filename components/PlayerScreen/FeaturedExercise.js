@@ -2,90 +2,131 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
-import { RADII } from "../../constants/radii";
-import { ICON_SIZES, SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
-import { getExercise } from "../../domain/exercises";
-import { AppText } from "../../ui/AppText";
+import { hasSideSwitch } from "../../domain/phases";
+import { isOnSecondSide } from "../../domain/progress";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { describeItem, getExerciseName } from "../../i18n/describeWorkout";
+import { AppText, getFontSize } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Icon } from "../../ui/Icon";
-import { Measured } from "../../ui/Measured";
-import { Row } from "../../ui/Row";
+import { fitFontSize } from "../../utils/fitFontSize";
 import { AnimatedPictogram } from "../shared/AnimatedPictogram";
+import { SideLabel } from "./SideLabel";
 
-const MAX_LARGE_NAME_LENGTH = 17;
 const PRESET_ICON_RATIO = 0.72;
+// A lower box has the figure beside the text, in this share of its width.
+const MIN_STACKED_HEIGHT = 170;
+const SIDE_FIGURE_RATIO = 0.34;
+const MIN_ADVICE_HEIGHT = 110;
+const LABEL_HEIGHT = 30;
+
+/** Returns the sizes of the figure and the name in a box of `width` and `height`. */
+function fitContent({ width, height, name, hasLabel, hasAdvice }, layout) {
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const textWidth = isStacked ? width : width * (1 - SIDE_FIGURE_RATIO) - SPACING.md;
+  const maxSize = getFontSize("exerciseName", layout);
+  const oneLineSize = fitFontSize(name, { width: textWidth, maxSize });
+  // The name stays larger than the following card's, by wrapping if it must.
+  const lineCount = oneLineSize > getFontSize("followingName", layout) + SPACING.xs ? 1 : 2;
+  const adviceHeight = hasAdvice
+    ? getFontSize("advice", layout) * LINE_HEIGHT_RATIO * (isStacked ? 1 : 2)
+    : 0;
+  const otherHeight = (hasLabel ? LABEL_HEIGHT : 0) + adviceHeight;
+  const nameSize = Math.min(
+    lineCount === 1
+      ? oneLineSize
+      : fitFontSize(name, { width: textWidth, maxSize: getFontSize("title", layout), lineCount }),
+    (height - otherHeight) / lineCount / LINE_HEIGHT_RATIO,
+  );
+  const textHeight = otherHeight + nameSize * lineCount * LINE_HEIGHT_RATIO;
+  const figureBox = isStacked
+    ? { width, height: height - textHeight - SPACING.md }
+    : { width: width * SIDE_FIGURE_RATIO, height };
+  return { isStacked, nameSize, figureBox };
+}
 
 /**
- * The exercise in progress, or the next one with its form advice. Without an `exerciseId` it shows
- * the workout's own name and icon.
+ * The exercise in progress, or the next one with its form advice. A preset without exercises shows
+ * its own name and icon.
  */
 export const FeaturedExercise = memo(function FeaturedExercise({
-  plan,
-  exerciseId,
-  phaseKind,
-  isSecondSide,
+  width,
+  height,
+  workout,
+  phase,
+  featuredPhase,
   isPlaying,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, scale } = useLayout();
-  const { text: color, background } = PHASE_COLORS[phaseKind];
-  const name = getExercise(exerciseId)?.name ?? plan.name;
-  const isUpcoming = phaseKind !== "work" && exerciseId !== null;
-  const align = isTV ? "center" : "left";
-  const [largeVariant, smallVariant] = isTV ? ["display", "title"] : ["title", "label"];
+  const layout = useLayout();
+  const { plan, session } = workout;
+  const isSecondSide = useSessionValue(session, (snapshot) => isOnSecondSide(phase, snapshot));
+  const color = PHASE_COLORS[phase.kind].text;
+  const [item] = featuredPhase.items;
+  const { exerciseId, side } = item;
+  const isUpcoming = featuredPhase !== phase && exerciseId !== null;
+  const hasAdvice = isUpcoming && height >= MIN_ADVICE_HEIGHT;
 
-  function renderFigure({ width, height }) {
-    const size = Math.min(width, height);
-    if (exerciseId === null) {
-      return <Icon name={plan.icon} size={(size / scale) * PRESET_ICON_RATIO} color={color} />;
-    }
-    return (
-      <AnimatedPictogram
-        exerciseId={exerciseId}
-        size={size}
-        color={color}
-        isMirrored={isSecondSide}
-        isPlaying={isPlaying}
-      />
-    );
+  function getName() {
+    if (exerciseId === null) return plan.name;
+    if (isUpcoming) return describeItem(t, item);
+    // The dial shows the reps of an untimed phase, and the label shows the side.
+    return phase.isUntimed
+      ? getExerciseName(t, exerciseId)
+      : describeItem(t, { ...item, side: undefined });
   }
+  const name = getName();
+  const hasLabel = isUpcoming || Boolean(side) || hasSideSwitch(phase);
+  const { isStacked, nameSize, figureBox } = fitContent(
+    { width, height, name, hasLabel, hasAdvice },
+    layout,
+  );
+  const align = isStacked ? "center" : "left";
 
   return (
-    <View style={styles.featured}>
-      <Measured style={styles.figure}>{renderFigure}</Measured>
-      <View style={styles.text}>
-        {isUpcoming && (
-          <AppText variant="overline" color={color}>
-            {t(phaseKind === "getReady" ? "player.firstUp" : "player.nextUp")}
-          </AppText>
-        )}
-        {isSecondSide && (
-          <Row gap={SPACING.sm} style={[styles.switchSides, { backgroundColor: color }]}>
-            <Icon name="swap-horizontal" size={ICON_SIZES.sm} color={background} />
-            <AppText variant="label" color={background}>
-              {t("player.switchSides")}
-            </AppText>
-          </Row>
+    <View style={isStacked ? styles.stack : styles.row}>
+      {exerciseId === null ? (
+        <Icon
+          name={plan.icon}
+          size={Math.min(figureBox.width, figureBox.height) * PRESET_ICON_RATIO}
+          color={color}
+        />
+      ) : (
+        <AnimatedPictogram
+          figureId={exerciseId}
+          {...figureBox}
+          color={color}
+          isMirrored={isSecondSide || side === "right"}
+          isPlaying={isPlaying}
+        />
+      )}
+      <View style={isStacked ? styles.stackedText : styles.sideText}>
+        {hasLabel && (
+          <View style={styles.label}>
+            {isUpcoming ? (
+              <AppText variant="statLabel" color={color}>
+                {t(phase.kind === "getReady" ? "player.firstUp" : "player.nextUp")}
+              </AppText>
+            ) : (
+              <SideLabel side={side} isSecondSide={isSecondSide} kind={phase.kind} />
+            )}
+          </View>
         )}
         <AppText
           testID="exercise-name"
-          variant={name.length > MAX_LARGE_NAME_LENGTH ? smallVariant : largeVariant}
+          variant="exerciseName"
           color={color}
           align={align}
-          numberOfLines={2}
+          fontSize={nameSize}
         >
           {name}
         </AppText>
-        {isUpcoming && (
-          <AppText
-            variant={isTV ? "body" : "caption"}
-            color={color}
-            align={align}
-            numberOfLines={2}
-          >
+        {hasAdvice && (
+          <AppText variant="advice" color={color} align={align}>
             {t(`advice.${exerciseId}`)}
           </AppText>
         )}
@@ -94,25 +135,16 @@ export const FeaturedExercise = memo(function FeaturedExercise({
   );
 });
 
-const useStyles = createStyles((layout) => ({
-  featured: {
+const useStyles = createStyles(() => ({
+  stack: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+  row: {
     flex: 1,
-    flexDirection: layout.isTV ? "column" : "row",
+    flexDirection: "row",
+    alignItems: "center",
     justifyContent: "center",
-
-    gap: layout.select({ tv: SPACING.xs, phone: SPACING.md }),
+    gap: SPACING.md,
   },
-  figure: layout.isTV ? { flex: 1 } : { width: "32%" },
-  text: {
-    // On a TV the text has a fixed slot, so that the figure above it keeps its size between phases.
-    height: layout.isTV ? SIZES.playerExerciseTextHeight : undefined,
-    flexShrink: layout.isTV ? 0 : 1,
-    justifyContent: "center",
-    alignItems: layout.isTV ? "center" : "flex-start",
-  },
-  switchSides: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xxs,
-    borderRadius: RADII.pill,
-  },
+  stackedText: { alignSelf: "stretch", alignItems: "center" },
+  sideText: { flexShrink: 1, alignItems: "flex-start" },
+  label: { height: LABEL_HEIGHT, justifyContent: "center" },
 }));

@@ -1,61 +1,83 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
+import { FORMAT_ICONS } from "../../constants/formatIcons";
 import { RADII } from "../../constants/radii";
-import { ICON_SIZES, PICTOGRAM_SIZES, SIZES } from "../../constants/sizes";
+import { ICON_SIZES, SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { getExercise } from "../../domain/exercises";
-import { AppText } from "../../ui/AppText";
+import { isListed } from "../../domain/blocks";
+import { isPlainInterval } from "../../domain/exercises";
+import { describeItem, getBlockTitle } from "../../i18n/describeWorkout";
+import { AppText, getFontSize } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Row";
+import { fitFontSize } from "../../utils/fitFontSize";
 import { formatDuration } from "../../utils/formatDuration";
 import { Pictogram } from "../shared/Pictogram";
 
-/** What comes after the featured exercise: another exercise, a plain phase, or the finish. */
+// The padding, the gaps, the label and the pictogram.
+const RESERVED_WIDTH = 2 * SPACING.lg + 2 * SPACING.md + 42 + SIZES.rowPictogram.width;
+
+/** Returns the { title, figureId, icon } of `phase`, which is null at the end of the workout. */
+function describePhase(t, phase) {
+  if (!phase) return { title: t("player.finish"), icon: "flag" };
+  if (isListed(phase.block)) {
+    return { title: getBlockTitle(t, phase.block), icon: FORMAT_ICONS[phase.block.format] };
+  }
+  const [item] = phase.items;
+  const time = formatDuration(phase.durationSec);
+  if (!item?.exerciseId) return { title: `${t(`phases.${phase.kind}`)} ${time}` };
+  const name = describeItem(t, item);
+  return {
+    title: isPlainInterval(item) && !item.repCount ? `${name} ${time}` : name,
+    figureId: item.exerciseId,
+  };
+}
+
+/** What comes after the featured exercise: another exercise, a block, a plain phase, or the finish. */
 export const FollowingCard = memo(function FollowingCard({
-  phaseKind,
+  width,
+  phase,
+  featuredPhase,
   followingPhase,
-  isAfterUpcoming,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, scale } = useLayout();
-  const color = PHASE_COLORS[phaseKind].text;
-  const exercise = getExercise(followingPhase?.exerciseId);
-
-  function getTitle() {
-    if (!followingPhase) return t("player.finish");
-    return (
-      exercise?.name ??
-      `${t(`phases.${followingPhase.kind}`)} ${formatDuration(followingPhase.durationSec)}`
-    );
-  }
+  const layout = useLayout();
+  const color = PHASE_COLORS[phase.kind].text;
+  const { title, figureId, icon } = describePhase(t, followingPhase);
+  const isAfterUpcoming = featuredPhase !== phase && featuredPhase.items[0].exerciseId !== null;
+  const fontSize = fitFontSize(title, {
+    width: width - RESERVED_WIDTH,
+    maxSize: getFontSize("followingName", layout),
+    lineCount: 2,
+  });
 
   return (
     <Row style={styles.card}>
-      <AppText variant="overline" color={color}>
+      <AppText variant="statLabel" color={color}>
         {t(isAfterUpcoming ? "player.then" : "player.next")}
       </AppText>
-      <AppText variant="heading" color={color} numberOfLines={1} style={styles.title}>
-        {getTitle()}
+      <AppText
+        testID="following-name"
+        variant="followingName"
+        color={color}
+        fontSize={fontSize}
+        style={styles.title}
+      >
+        {title}
       </AppText>
-      {exercise && (
-        <Pictogram
-          exerciseId={exercise.id}
-          size={(isTV ? PICTOGRAM_SIZES.md : PICTOGRAM_SIZES.sm) * scale}
-          color={color}
-        />
-      )}
-      {!followingPhase && <Icon name="flag" size={ICON_SIZES.lg} color={color} />}
+      {figureId && <Pictogram figureId={figureId} {...SIZES.rowPictogram} color={color} />}
+      {icon && <Icon name={icon} size={ICON_SIZES.lg} color={color} />}
     </Row>
   );
 });
 
 const useStyles = createStyles((layout) => ({
   card: {
-    height: layout.select(SIZES.followingCardHeight),
+    height: layout.select(SIZES.playerBarHeight),
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.lg,
     backgroundColor: COLORS.playerInset,

@@ -3,9 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
-import { SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
-import { getNamedPhases, isOnSecondSide } from "../../domain/progress";
+import { isListed } from "../../domain/blocks";
+import { hasDoneButton } from "../../domain/phases";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useWorkoutEnd } from "../../hooks/PlayerScreen/useWorkoutEnd";
@@ -13,10 +13,9 @@ import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Focusable } from "../../ui/Focusable";
 import { Screen } from "../../ui/Screen";
 import { Dial } from "./Dial";
-import { FeaturedExercise } from "./FeaturedExercise";
-import { FollowingCard } from "./FollowingCard";
+import { getDoneLabel } from "./DoneButton";
 import { PhaseBackground } from "./PhaseBackground";
-import { PlayerButton } from "./PlayerButton";
+import { PhaseContent } from "./PhaseContent";
 import { PlayerLayout } from "./PlayerLayout";
 import { PlayerPrompt } from "./PlayerPrompt";
 import { PlayerStats } from "./PlayerStats";
@@ -33,38 +32,21 @@ export function Player({ workout, onComplete, onEnd }) {
   const { t } = useTranslation();
   const { isTV } = useLayout();
   const scope = useNewFocusScope(PLAYER_FOCUS_ID);
-  const { plan, session } = workout;
+  const { session } = workout;
   const isPaused = useSessionValue(session, ({ state }) => state === "paused");
+  const phase = useSessionValue(session, ({ phaseIndex }) => session.phases[phaseIndex]);
   const controls = usePlayerControls(workout);
   useWorkoutEnd(session, { onComplete, onEnd });
   useKeepAwake("player", KEEP_AWAKE_OPTIONS);
 
-  const phaseIndex = useSessionValue(session, (snapshot) => snapshot.phaseIndex);
-  const isSecondSide = useSessionValue(session, (snapshot) =>
-    isOnSecondSide(session.phases, snapshot),
-  );
-  const { phase, featuredPhase, followingPhase } = getNamedPhases(session.phases, phaseIndex);
-  const color = PHASE_COLORS[phase.kind].text;
-  const controlProps = { color, isPaused };
-  const closeButton = !isTV && (
-    <PlayerButton
-      icon="close"
-      label={t("player.end")}
-      size={SIZES.touchTarget}
-      color={color}
-      onPress={controls.openEndDialog}
-    />
-  );
+  const phaseProps = { workout, phase, isPaused, controls };
+  const pauseLabel = t(isPaused ? "player.resume" : "player.pause");
 
   return (
     <Screen
       scope={scope}
       background={<PhaseBackground kind={phase.kind} />}
-      dialog={
-        controls.prompt && (
-          <PlayerPrompt session={session} controls={controls} round={phase.round} />
-        )
-      }
+      dialog={controls.prompt && <PlayerPrompt {...phaseProps} />}
       onKey={controls.handleKey}
       onBack={controls.openEndDialog}
     >
@@ -72,54 +54,22 @@ export function Player({ workout, onComplete, onEnd }) {
         <StatusBar style={controls.prompt ? "light" : PHASE_COLORS[phase.kind].statusBar} />
       )}
       <PlayerLayout
-        stats={
-          <PlayerStats
-            session={session}
-            round={phase.round}
-            color={color}
-            closeButton={closeButton}
-          />
-        }
-        dial={<Dial session={session} phase={phase} isPaused={isPaused} />}
-        featured={
-          <FeaturedExercise
-            plan={plan}
-            exerciseId={featuredPhase.exerciseId}
-            phaseKind={phase.kind}
-            isSecondSide={isSecondSide}
-            isPlaying={!isPaused}
-          />
-        }
-        following={
-          <FollowingCard
-            phaseKind={phase.kind}
-            followingPhase={followingPhase}
-            isAfterUpcoming={featuredPhase !== phase && featuredPhase.exerciseId !== null}
-          />
-        }
+        hasList={isListed(phase.block)}
+        stats={<PlayerStats {...phaseProps} />}
+        dial={<Dial {...phaseProps} />}
+        content={<PhaseContent {...phaseProps} />}
         timeline={<PlayerTimeline session={session} />}
-        controls={
-          isTV ? (
-            <RemoteFooter name={plan.name} session={session} {...controlProps} />
-          ) : (
-            <TouchControls
-              onGoBack={session.goBack}
-              onTogglePause={controls.togglePause}
-              onSkip={session.skip}
-              {...controlProps}
-            />
-          )
-        }
+        controls={isTV ? <RemoteFooter {...phaseProps} /> : <TouchControls {...phaseProps} />}
       />
       {/* Android TV delivers no key events while no view has focus, so this stays mounted. */}
       {isTV && (
         <Focusable
           focusId={PLAYER_FOCUS_ID}
-          label={t(isPaused ? "player.resume" : "player.pause")}
+          label={hasDoneButton(phase) ? getDoneLabel(t, phase, isPaused) : pauseLabel}
           hasOutline={false}
           style={StyleSheet.absoluteFill}
           focusedStyle={null}
-          onPress={controls.togglePause}
+          onPress={controls.pressPrimary}
         />
       )}
     </Screen>

@@ -14,7 +14,7 @@ export function PlayerButton({ focusId, icon, label, size, color, onPress }) {
 
   return (
     <Focusable
-      focusId={focusId ?? label}
+      focusId={focusId}
       label={label}
       radius={RADII.pill}
       style={[styles.button, { width: side, height: side }]}

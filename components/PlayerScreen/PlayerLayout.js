@@ -4,23 +4,20 @@ import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { createStyles } from "../../ui/createStyles";
 
-// Beside the dial, a lower window needs the following card's space for the featured exercise.
-const MIN_HEIGHT_WITH_FOLLOWING = 300;
-
-/** Arranges the Player's parts in one column in portrait, and beside the dial otherwise. */
-export function PlayerLayout({ stats, dial, featured, following, timeline, controls }) {
+/**
+ * Arranges the Player's parts in one column in portrait, and beside the dial otherwise. With
+ * `hasList`, the content takes some of a portrait dial's height.
+ */
+export function PlayerLayout({ hasList, stats, dial, content, timeline, controls }) {
   const styles = useStyles();
-  const { isTV, isPortrait, height, fontScale } = useLayout();
+  const { isTV, isPortrait } = useLayout();
 
   if (isPortrait) {
     return (
       <View style={styles.column}>
         {stats}
-        <View style={styles.column}>
-          {dial}
-          <View style={styles.portraitFeatured}>{featured}</View>
-        </View>
-        {following}
+        <View style={hasList ? styles.smallPortraitDial : styles.portraitDial}>{dial}</View>
+        <View style={styles.portraitContent}>{content}</View>
         {timeline}
         {controls}
       </View>
@@ -33,8 +30,7 @@ export function PlayerLayout({ stats, dial, featured, following, timeline, contr
         <View style={styles.sideDial}>{dial}</View>
         <View style={styles.column}>
           {stats}
-          {featured}
-          {height >= MIN_HEIGHT_WITH_FOLLOWING * fontScale && following}
+          {content}
           {!isTV && controls}
         </View>
       </View>
@@ -45,20 +41,16 @@ export function PlayerLayout({ stats, dial, featured, following, timeline, contr
 }
 
 const useStyles = createStyles((layout) => ({
-  column: {
-    flex: 1,
-    gap: layout.select({
-      tv: SPACING.xs + SPACING.xxs,
-      portrait: SPACING.md,
-      landscape: SPACING.sm,
-    }),
-  },
+  column: { flex: 1, gap: SPACING.sm },
   row: {
     flex: 1,
     flexDirection: "row",
-    gap: layout.select({ tv: SPACING.xxl, phone: SPACING.xl }),
+    gap: layout.select({ tv: SPACING.xxl + SPACING.md, phone: SPACING.lg }),
+    marginBottom: SPACING.xs,
   },
-  sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "44%" }) },
-  // Yoga would add a `flex` share to `minHeight`, at the dial's expense, so the share is a height.
-  portraitFeatured: { height: "28%", minHeight: SIZES.playerFeaturedMinHeight * layout.fontScale },
+  sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "42%" }) },
+  // Yoga adds a view's flex share to its `minHeight`, so these have shares only.
+  portraitDial: { flex: 6 },
+  smallPortraitDial: { flex: 3.4 },
+  portraitContent: { flex: 5 },
 }));

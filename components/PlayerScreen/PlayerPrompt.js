@@ -1,33 +1,43 @@
 import { useTranslation } from "react-i18next";
-import { getRoundCount } from "../../domain/phases";
+import { getRoundPosition } from "../../domain/progress";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
 import { isPlayKey } from "../../utils/isPlayKey";
 
-/** "End workout?" after Back, or "Resume?" after the app lost focus. The session is paused. */
-export function PlayerPrompt({ session, controls, round }) {
+/** "End workout?" after Back, or "Resume?" after an interruption. The session is paused. */
+export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
   const { t } = useTranslation();
   const isEndPrompt = controls.prompt === "end";
-  const position = {
-    round,
-    roundCount: getRoundCount(session.phases),
-    time: useTimeLeftText(session),
-  };
+  const time = useTimeLeftText(session);
+  const { unit, round, roundCount } = getRoundPosition(phase, session.getSnapshot().lapsMs);
+  const position =
+    plan.blocks.length > 1
+      ? t("player.positions.block", {
+          number: phase.blockIndex + 1,
+          total: plan.blocks.length,
+          time,
+        })
+      : t(`player.positions.${roundCount === null ? "openRound" : unit}`, {
+          number: round,
+          total: roundCount,
+          time,
+        });
 
   const actions = [
     {
+      focusId: "resume",
       label: t(isEndPrompt ? "player.keepGoing" : "player.resume"),
       variant: "primary",
       onPress: controls.resume,
     },
-    { label: t("player.end"), variant: "danger", onPress: session.abandon },
+    { focusId: "end", label: t("player.end"), variant: "danger", onPress: () => session.abandon() },
   ];
 
   return (
     <Dialog
       icon="pause"
       title={t(isEndPrompt ? "player.endTitle" : "player.resumeTitle")}
-      message={t("player.position", position)}
+      message={position}
       actions={actions}
       onDismiss={controls.dismissPrompt}
       onKey={({ key }) => isPlayKey(key) && controls.resume()}

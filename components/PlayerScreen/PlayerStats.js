@@ -1,54 +1,128 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { PHASE_COLORS } from "../../constants/colors";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { getRoundCount, getTotalSec } from "../../domain/phases";
+import { getTotalSec } from "../../domain/phases";
+import { getLastLapSec, getRoundPosition } from "../../domain/progress";
+import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
 import { ToastSlot } from "../../ui/ToastSlot";
+import { formatDuration } from "../../utils/formatDuration";
+import { PlayerButton } from "./PlayerButton";
 
-// From 100:00, the time left in large numerals could touch a round such as "50/50".
+// From 100:00, the time left in large numerals could touch counts such as "50/50" and "20/20".
 const MIN_COMPACT_TOTAL_SEC = 6000;
 
-function TimeLeft({ session, ...textProps }) {
+function Stat({ label, value, align = "left", color, variant, testID }) {
   return (
-    <AppText testID="time-left" {...textProps}>
-      {useTimeLeftText(session)}
-    </AppText>
+    <View accessible>
+      <AppText variant="statLabel" color={color} align={align}>
+        {label}
+      </AppText>
+      <AppText testID={testID} variant={variant} color={color} align={align}>
+        {value}
+      </AppText>
+    </View>
   );
 }
 
-/** The round and the time left. `closeButton` is a phone's way to end the workout. */
-export function PlayerStats({ session, round, color, closeButton }) {
+function TimeLeftStat({ session, ...statProps }) {
+  const { t } = useTranslation();
+  const label = t(useLayout().isTV ? "player.timeLeft" : "player.left");
+  return (
+    <Stat
+      testID="time-left"
+      label={label}
+      value={useTimeLeftText(session)}
+      align="right"
+      {...statProps}
+    />
+  );
+}
+
+function RoundStats({ session, phase, ...statProps }) {
   const { t } = useTranslation();
   const { isTV } = useLayout();
-  const variant = getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC ? "numeralMd" : "numeralLg";
+  const lapsMs = useSessionValue(session, (snapshot) => snapshot.lapsMs);
+  const { unit, round, roundCount } = getRoundPosition(phase, lapsMs);
+  const itemCount = phase.block.items.length;
+  const lastLapSec = getLastLapSec(lapsMs);
 
   return (
-    <Row style={styles.stats}>
-      {closeButton}
+    <>
+      {roundCount === null ? (
+        <Stat
+          testID="round-count"
+          label={t(isTV ? "player.roundsDone" : "player.rounds")}
+          value={lapsMs.length}
+          {...statProps}
+        />
+      ) : (
+        <Stat
+          testID="round-count"
+          label={t(`player.${unit}`)}
+          value={`${round}/${roundCount}`}
+          {...statProps}
+        />
+      )}
+      {phase.hasLaps && phase.lapTarget !== 1 && (
+        <Stat
+          label={t("player.lastRound")}
+          value={lastLapSec === null ? "–" : formatDuration(lastLapSec)}
+          align="center"
+          {...statProps}
+        />
+      )}
+      {phase.itemIndex !== null && itemCount > 1 && (
+        <Stat
+          testID="exercise-count"
+          label={t("player.exercise")}
+          value={`${phase.itemIndex + 1}/${itemCount}`}
+          align="center"
+          {...statProps}
+        />
+      )}
+    </>
+  );
+}
+
+/** The round, the exercise and the time left, after a phone's button that ends the workout. */
+export function PlayerStats({ workout: { session }, phase, controls }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isTV } = useLayout();
+  const color = PHASE_COLORS[phase.kind].text;
+  const isCompact = getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
+  const statProps = { session, color, variant: isCompact ? "numeralStatCompact" : "numeralStat" };
+
+  return (
+    <Row>
+      {!isTV && (
+        <PlayerButton
+          focusId="end"
+          icon="close"
+          label={t("player.end")}
+          size={SIZES.touchTarget}
+          color={color}
+          onPress={controls.openEndDialog}
+        />
+      )}
       <ToastSlot isEnabled={!isTV} style={styles.slot}>
-        <Row style={styles.stats}>
-          <View accessible>
-            <AppText variant="overline" color={color}>
-              {t("player.round")}
-            </AppText>
-            <AppText
-              testID="round-count"
-              variant={variant}
-              color={color}
-            >{`${round}/${getRoundCount(session.phases)}`}</AppText>
-          </View>
-          <View accessible>
-            <AppText variant="overline" color={color} align="right">
-              {t("player.timeLeft")}
-            </AppText>
-            <TimeLeft session={session} variant={variant} color={color} align="right" />
-          </View>
+        <Row gap={SPACING.xs} style={styles.stats}>
+          <RoundStats phase={phase} {...statProps} />
+          <TimeLeftStat {...statProps} />
         </Row>
       </ToastSlot>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ slot: { flex: 1 }, stats: { justifyContent: "space-between" } });
+const useStyles = createStyles(() => ({
+  slot: { flex: 1 },
+  stats: { justifyContent: "space-between" },
+}));

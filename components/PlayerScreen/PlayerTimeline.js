@@ -5,20 +5,15 @@ import { OPACITIES } from "../../constants/opacities";
 import { RADII } from "../../constants/radii";
 import { TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { getTotalSec } from "../../domain/phases";
-import { getPositionSec } from "../../domain/progress";
+import { getTimelineRatio } from "../../domain/progress";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { createStyles } from "../../ui/createStyles";
 import { Timeline } from "../shared/Timeline";
 
 function UpcomingOverlay({ session }) {
   const { phases } = session;
-  const positionSec = useSessionValue(session, (snapshot) => getPositionSec(phases, snapshot));
-  return (
-    <View
-      style={[useStyles().upcoming, { left: `${(100 * positionSec) / getTotalSec(phases)}%` }]}
-    />
-  );
+  const ratio = useSessionValue(session, (snapshot) => getTimelineRatio(phases, snapshot));
+  return <View style={[useStyles().upcoming, { left: `${100 * ratio}%` }]} />;
 }
 
 /** The workout's timeline, dimmed after the current position. */
@@ -28,7 +23,7 @@ export const PlayerTimeline = memo(function PlayerTimeline({ session }) {
   return (
     <View style={styles.frame}>
       <View>
-        <Timeline phases={session.phases} height={TIMELINE_HEIGHTS.md} />
+        <Timeline segments={session.phases} height={TIMELINE_HEIGHTS.md} />
         <UpcomingOverlay session={session} />
       </View>
     </View>

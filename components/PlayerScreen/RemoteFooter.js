@@ -1,38 +1,63 @@
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
-import { getPositionSec } from "../../domain/progress";
+import { hasDoneButton } from "../../domain/phases";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { RemoteHints } from "../../ui/RemoteHints";
+import { Row } from "../../ui/Row";
 import { ToastSlot } from "../../ui/ToastSlot";
 
 const OPENING_HINT_SEC = 5;
 
-/** The last line of the Player on a TV: key hints while paused and at the start, else the name. */
-export function RemoteFooter({ session, name, color, isPaused }) {
+function getHints(phase, isPaused) {
+  const pauseHint = isPaused ? "resume" : "pause";
+  if (!hasDoneButton(phase)) return { ok: pauseHint, left: "restart", right: "skip", back: "end" };
+  return {
+    playPause: pauseHint,
+    left: phase.hasLaps ? "undoRound" : "goBack",
+    right: "skip",
+    back: "end",
+  };
+}
+
+/**
+ * The last line of the Player on a TV: the key hints at the start, while paused and where the keys
+ * differ, and otherwise the workout's name. Then the block, if there are several.
+ */
+export function RemoteFooter({ workout: { plan, session }, phase, isPaused }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const color = PHASE_COLORS[phase.kind].text;
   const isOpening = useSessionValue(
     session,
-    (snapshot) => getPositionSec(session.phases, snapshot) < OPENING_HINT_SEC,
+    ({ phaseIndex, elapsedSec }) => phaseIndex === 0 && elapsedSec < OPENING_HINT_SEC,
   );
-  const styles = useStyles();
-  const hints = { ok: isPaused ? "resume" : "pause", left: "restart", right: "skip", back: "end" };
+  const hasKeyHints = isPaused || isOpening;
 
   return (
-    <View style={styles.footer}>
-      {isPaused || isOpening ? (
-        <RemoteHints hints={hints} color={color} />
-      ) : (
-        <ToastSlot>
-          <AppText variant="overline" color={color}>
-            {name}
-          </AppText>
-        </ToastSlot>
+    <Row style={styles.footer}>
+      <View style={styles.main}>
+        {hasKeyHints || hasDoneButton(phase) ? (
+          <RemoteHints hints={getHints(phase, isPaused)} color={color} />
+        ) : (
+          <ToastSlot>
+            <AppText variant="overline" color={color}>
+              {plan.name}
+            </AppText>
+          </ToastSlot>
+        )}
+      </View>
+      {plan.blocks.length > 1 && !hasKeyHints && (
+        <AppText testID="block-position" variant="overline" color={color}>
+          {describeBlockPosition(t, plan, phase)}
+        </AppText>
       )}
-    </View>
+    </Row>
   );
 }
 
-const useStyles = createStyles(() => ({
-  footer: { height: SIZES.hintRow, justifyContent: "center" },
-}));
+const useStyles = createStyles(() => ({ footer: { height: SIZES.hintRow }, main: { flex: 1 } }));

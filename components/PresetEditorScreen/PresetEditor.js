@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
+import { MAX_BLOCK_ITEM_COUNT } from "../../constants/limits";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
@@ -9,6 +11,7 @@ import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
+import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
 import { IconTile } from "../../ui/IconTile";
 import { RemoteHints } from "../../ui/RemoteHints";
 import { Row } from "../../ui/Row";
@@ -18,10 +21,22 @@ import { ScrollArea } from "../../ui/ScrollArea";
 import { isPlayKey } from "../../utils/isPlayKey";
 import { ExercisePicker } from "../ExercisePickerScreen/ExercisePicker";
 import { Dot } from "../shared/Dot";
-import { PlanSummary } from "./PlanSummary";
 import { PresetRows } from "./PresetRows";
+import { PresetSummary } from "./PresetSummary";
 
 const HINTS = { leftRight: "change", holdOk: "restore", playPause: "start" };
+
+function PresetPicker({ editor }) {
+  const [initialItems] = useState(() => editor.exerciseIds.map((exerciseId) => ({ exerciseId })));
+  return (
+    <ExercisePicker
+      initialItems={initialItems}
+      maxCount={MAX_BLOCK_ITEM_COUNT}
+      findLimit={(items) => (items.length > MAX_BLOCK_ITEM_COUNT ? "blockItems" : null)}
+      onDone={editor.closePicker}
+    />
+  );
+}
 
 export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const styles = useStyles();
@@ -32,7 +47,7 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const { plan, isModified, restorePreset } = editor;
 
   if (editor.isPickerOpen) {
-    return <ExercisePicker initialIds={plan.exerciseIds} onDone={editor.closePicker} />;
+    return <PresetPicker editor={editor} />;
   }
 
   const start = () => onStart(plan);
@@ -42,8 +57,18 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
       variant="primary"
       icon="play"
       label={t("common.start")}
-      style={styles.start}
+      style={[styles.start, isTV && styles.action]}
       onPress={start}
+      onLongPress={isTV ? restorePreset : undefined}
+    />
+  );
+  const saveButton = (
+    <Button
+      focusId="save-as-routine"
+      icon="copy"
+      label={t("editor.saveAsRoutine")}
+      style={!isTV && styles.action}
+      onPress={editor.saveAsRoutine}
       onLongPress={isTV ? restorePreset : undefined}
     />
   );
@@ -74,25 +99,35 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
       />
       <View style={styles.columns}>
         <ScrollArea>
-          {isTV && startButton}
-          {isPortrait && <PlanSummary plan={plan} />}
+          {isTV && (
+            <FocusGroup autoFocus traps={HORIZONTAL_DIRECTIONS} style={styles.actions}>
+              {startButton}
+              {saveButton}
+            </FocusGroup>
+          )}
+          {isPortrait && <PresetSummary plan={plan} />}
           <PresetRows editor={editor} />
           {!isTV && (
-            <Button
-              icon="refresh"
-              label={t("editor.restore")}
-              isDisabled={!isModified}
-              onPress={restorePreset}
-            />
+            <View style={styles.actions}>
+              <Button
+                focusId="restore"
+                icon="refresh"
+                label={t("editor.restore")}
+                isDisabled={!isModified}
+                style={styles.action}
+                onPress={restorePreset}
+              />
+              {saveButton}
+            </View>
           )}
         </ScrollArea>
         {!isPortrait && (
           <View style={styles.summaryColumn}>
             {isTV ? (
-              <PlanSummary plan={plan} />
+              <PresetSummary plan={plan} />
             ) : (
               <ScrollArea>
-                <PlanSummary plan={plan} />
+                <PresetSummary plan={plan} />
               </ScrollArea>
             )}
             {isPhoneLandscape && startButton}
@@ -112,6 +147,12 @@ const useStyles = createStyles((layout) => ({
     flexDirection: "row",
     gap: layout.select({ tv: SPACING.xxl, phone: SPACING.lg }),
   },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: layout.select({ tv: SPACING.md, phone: SPACING.sm }),
+  },
+  action: { flexGrow: 1 },
   modifiedMark: { minWidth: SIZES.dot },
   summaryColumn: { width: layout.select({ tv: "43%", phone: "39%" }), gap: SPACING.lg },
   start: { minHeight: SIZES.startButtonHeight },

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
+import { VALUE_LIMITS } from "../../constants/limits";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { getExercise } from "../../domain/exercises";
 import { useValueControl } from "../../hooks/shared/useValueControl";
+import { getExerciseName } from "../../i18n/describeWorkout";
 import { Adjustable } from "../../ui/Adjustable";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -33,14 +34,20 @@ function RowTitle({ label, markerColor }) {
   );
 }
 
-function ValueRow({ onLongPress, ...valueProps }) {
+function ValueRow({ field, label, value, onChange, onLongPress }) {
   const styles = useStyles();
-  const { field } = valueProps;
-  const control = useValueControl(valueProps);
+  const unit = field === "rounds" ? "count" : "seconds";
+  const control = useValueControl({
+    focusId: field,
+    label,
+    value,
+    unit,
+    limits: VALUE_LIMITS[field],
+    onChange,
+  });
 
   return (
     <Adjustable
-      focusId={field}
       containerStyle={styles.slot}
       style={styles.row}
       onLongPress={onLongPress}
@@ -60,7 +67,7 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const label = t("fields.exercises");
-  const names = exerciseIds.map((exerciseId) => getExercise(exerciseId).name).join(", ");
+  const names = exerciseIds.map((exerciseId) => getExerciseName(t, exerciseId)).join(", ");
 
   return (
     <Focusable
@@ -92,7 +99,7 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
 export function PresetRows({ editor }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { preset, plan } = editor;
+  const { preset, values, exerciseIds } = editor;
   const onLongPress = useLayout().isTV ? editor.restorePreset : undefined;
 
   return (
@@ -101,20 +108,20 @@ export function PresetRows({ editor }) {
         <ValueRow
           key={field}
           field={field}
-          label={t(preset.type === "emom" ? "fields.minutes" : `fields.${field}`)}
-          value={plan.values[field]}
-          onStep={(stepCount) => editor.stepField(field, stepCount)}
+          label={t(preset.format === "emom" ? "fields.minutes" : `fields.${field}`)}
+          value={values[field]}
+          onChange={(value) => editor.changePreset({ [field]: value })}
           onLongPress={onLongPress}
         />
       ))}
       {preset.hasEditableExercises && (
         <ExercisesRow
-          exerciseIds={plan.exerciseIds}
+          exerciseIds={exerciseIds}
           onPress={editor.openPicker}
           onLongPress={onLongPress}
         />
       )}
-      {preset.type === "emom" && (
+      {preset.format === "emom" && (
         <AppText color={COLORS.textSecondary} style={styles.note}>
           {t("editor.emomNote")}
         </AppText>

@@ -1,109 +1,44 @@
-import { useTranslation } from "react-i18next";
-import { SPACING } from "../../constants/spacing";
-import { useLayout } from "../../context/LayoutContext";
-import { FOCUS_IDS, getControlKind } from "../../hooks/RoutineBuilderScreen/steps";
+import { MAX_ROUTINE_ITEM_COUNT } from "../../constants/limits";
+import { countItems, getFormat, getMaxItemCount } from "../../domain/blocks";
+import { findExceededLimit } from "../../domain/draft/blocks";
+import { replaceEntry } from "../../domain/draft/keys";
 import { useRoutineBuilder } from "../../hooks/RoutineBuilderScreen/useRoutineBuilder";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
-import { createStyles } from "../../ui/createStyles";
-import { HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
-import { FocusHints } from "../../ui/FocusHints";
-import { Screen } from "../../ui/Screen";
-import { ScreenHeader } from "../../ui/ScreenHeader";
-import { isPlayKey } from "../../utils/isPlayKey";
 import { ExercisePicker } from "../ExercisePickerScreen/ExercisePicker";
-import { BuilderFooter } from "./BuilderFooter";
-import { ExerciseMenu } from "./ExerciseMenu";
-import { ExercisesStep } from "./ExercisesStep";
-import { NameStep } from "./NameStep";
-import { StepTabs } from "./StepTabs";
-import { ValueStep } from "./ValueStep";
+import { START_FOCUS_ID } from "../shared/OverviewLayout";
+import { FormatChooser } from "./FormatChooser";
+import { RoutineOverview } from "./overview/RoutineOverview";
+import { StepScreen } from "./steps/StepScreen";
 
-const STEP_COMPONENTS = { exercises: ExercisesStep, name: NameStep };
-
-const HINTS = {
-  exercise: { ok: "move", leftRight: "ownTime", holdOk: "removeAndMore" },
-  moving: { upDown: "move", ok: "drop" },
-  value: { leftRight: "change", ok: "next", back: "goBack" },
-  word: { upDown: "changeWord", leftRight: "nextWord", ok: "save" },
-  button: { ok: "select", back: "goBack" },
-};
-
-export function RoutineBuilder(props) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { isPortrait } = useLayout();
-  const builder = useRoutineBuilder(props);
-  const { scope, step, draft, exerciseList, isEditing } = builder;
-
-  if (builder.isPickerOpen) {
-    return (
-      <ExercisePicker
-        initialIds={draft.exerciseIds}
-        onDone={builder.closePicker}
-        onBack={builder.leavePicker}
-      />
-    );
-  }
-
-  function renderDialog() {
-    if (exerciseList.menuId) return <ExerciseMenu draft={draft} exerciseList={exerciseList} />;
-    if (!builder.isConfirmingDiscard) return null;
-    return (
-      <ConfirmDialog
-        title={t("builder.discardTitle")}
-        message={t("builder.discardMessage")}
-        cancelLabel={t("builder.keepEditing")}
-        confirmLabel={t("builder.discard")}
-        onCancel={builder.cancelDiscard}
-        onConfirm={props.onLeave}
-      />
-    );
-  }
-
-  /*
-   * Up and Down turn a word wheel. Android moves focus before it reports the key, so a native move
-   * into a wheel would also turn it. The header and footer trap that move and make it on the key.
-   */
-  function getWheelEntry(direction) {
-    if (step !== "name") return { traps: HORIZONTAL_DIRECTIONS };
-    return {
-      traps: [...HORIZONTAL_DIRECTIONS, direction],
-      onKey: ({ key }) => key === direction && scope.moveFocus(FOCUS_IDS.getWordWheel(0)),
-    };
-  }
-
-  const Step = STEP_COMPONENTS[step] ?? ValueStep;
-  const headerEntry = getWheelEntry("down");
-  const stepTabs = <StepTabs builder={builder} onKey={headerEntry.onKey} />;
+function BlockPicker({ builder }) {
+  const { draft, block } = builder;
+  const otherItemCount = countItems(draft.blocks) - block.items.length;
+  const findLimit = (items) =>
+    findExceededLimit(replaceEntry(draft.blocks, block.key, () => ({ ...block, items })));
 
   return (
-    <Screen
-      scope={scope}
-      dialog={renderDialog()}
-      onBack={builder.goBack}
-      onKey={({ key }) => isEditing && isPlayKey(key) && builder.saveAndStart()}
-      style={styles.screen}
-    >
-      <ScreenHeader
-        title={t(isEditing ? "builder.editTitle" : "builder.newTitle")}
-        hasControls={isEditing}
-        traps={headerEntry.traps}
-        onBack={builder.goBack}
-      >
-        {!isPortrait && stepTabs}
-      </ScreenHeader>
-      {isPortrait && stepTabs}
-      <Step builder={builder} />
-      <BuilderFooter builder={builder} {...getWheelEntry("up")} />
-      <FocusHints
-        getHints={(focusId) =>
-          exerciseList.movingId ? HINTS.moving : (HINTS[getControlKind(focusId)] ?? HINTS.button)
-        }
-      />
-    </Screen>
+    <ExercisePicker
+      initialItems={block.items}
+      maxCount={Math.min(getMaxItemCount(block), MAX_ROUTINE_ITEM_COUNT - otherItemCount)}
+      findLimit={findLimit}
+      onDone={builder.closePicker}
+      onBack={builder.leavePicker}
+    />
   );
 }
 
-const useStyles = createStyles((layout) => ({
-  screen: { gap: layout.select({ tv: SPACING.md, phone: SPACING.sm }) },
-}));
+export function RoutineBuilder(props) {
+  const builder = useRoutineBuilder({ ...props, defaultFocusId: START_FOCUS_ID });
+
+  switch (builder.view.name) {
+    case "picker":
+      return <BlockPicker builder={builder} />;
+    case "format":
+      return (
+        <FormatChooser format={getFormat(builder.block)} onChoose={builder.closeFormatChooser} />
+      );
+    case "step":
+      return <StepScreen builder={builder} />;
+    default:
+      return <RoutineOverview builder={builder} />;
+  }
+}

@@ -4,7 +4,7 @@ import { Icon } from "../../ui/Icon";
 import { SettingTitle } from "./SettingTitle";
 import { useRowStyles } from "./useRowStyles";
 
-export function ActionRow({ name, isDanger = false, onPress }) {
+export function ActionRow({ name, isDanger = false, ...focusableProps }) {
   const rowStyles = useRowStyles();
   const { t } = useTranslation();
 
@@ -13,7 +13,7 @@ export function ActionRow({ name, isDanger = false, onPress }) {
       focusId={name}
       label={t(`settings.${name}.title`)}
       style={[rowStyles.row, isDanger && rowStyles.dangerRow]}
-      onPress={onPress}
+      {...focusableProps}
     >
       {(isFocused) => (
         <SettingTitle name={name} isFocused={isFocused} isDanger={isDanger}>

@@ -3,18 +3,18 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useObservable } from "../../context/useObservable";
 import { useSettingDescription } from "../../hooks/SettingsScreen/useSettingDescription";
-import { useCurrentFocusId } from "../../hooks/shared/useCurrentFocusId";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { IconTile } from "../../ui/IconTile";
 import { SETTING_ICONS } from "./settingIcons";
 
-/** Describes the focused row on a TV. */
-export function SettingHelp() {
+/** Describes the setting in the observable `focusedName`, on a TV. */
+export function SettingHelp({ focusedName }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const name = useCurrentFocusId();
+  const name = useObservable(focusedName);
   const description = useSettingDescription(name);
 
   return (

@@ -1,22 +1,27 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { VOLUME_NAMES } from "../../domain/settings";
 import { useDeleteRoutines } from "../../hooks/SettingsScreen/useDeleteRoutines";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Screen } from "../../ui/Screen";
+import { createObservable } from "../../utils/createObservable";
 import { SidePanelLayout } from "../shared/SidePanelLayout";
 import { ActionRow } from "./ActionRow";
 import { ChoiceRow } from "./ChoiceRow";
 import { SettingHelp } from "./SettingHelp";
 import { VolumeRow } from "./VolumeRow";
 
+const CHOICE_NAMES = ["bgTrack", "getReadySec", "encouragement", "telemetry"];
 const HINTS = { leftRight: "change", back: "home" };
 
 export function Settings({ onBack, onOpenAbout }) {
   const { t } = useTranslation();
   const { audio } = useServices();
-  const scope = useNewFocusScope("voiceVol");
+  const scope = useNewFocusScope(VOLUME_NAMES[0]);
+  const [focusedName] = useState(() => createObservable(VOLUME_NAMES[0]));
+  const getRowProps = (name) => ({ name, onFocus: () => focusedName.setValue(name) });
   const deletion = useDeleteRoutines();
   useEffect(() => audio.stopSamples, [audio]);
 
@@ -34,19 +39,22 @@ export function Settings({ onBack, onOpenAbout }) {
     <Screen scope={scope} dialog={dialog} onBack={onBack}>
       <SidePanelLayout
         title={t("settings.title")}
-        panel={<SettingHelp />}
+        panel={<SettingHelp focusedName={focusedName} />}
         hints={HINTS}
         onBack={onBack}
       >
-        <VolumeRow name="voiceVol" channel="voice" />
-        <VolumeRow name="effectsVol" channel="effects" />
-        <VolumeRow name="bgVol" channel="background" />
-        <ChoiceRow name="bgTrack" sampleChannel="background" />
-        <ChoiceRow name="getReadySec" />
-        <ChoiceRow name="encouragement" />
-        <ChoiceRow name="telemetry" />
-        <ActionRow name="deleteRoutines" isDanger onPress={deletion.openDeleteDialog} />
-        <ActionRow name="about" onPress={onOpenAbout} />
+        {VOLUME_NAMES.map((name) => (
+          <VolumeRow key={name} {...getRowProps(name)} />
+        ))}
+        {CHOICE_NAMES.map((name) => (
+          <ChoiceRow key={name} {...getRowProps(name)} />
+        ))}
+        <ActionRow
+          {...getRowProps("deleteRoutines")}
+          isDanger
+          onPress={deletion.openDeleteDialog}
+        />
+        <ActionRow {...getRowProps("about")} onPress={onOpenAbout} />
       </SidePanelLayout>
     </Screen>
   );

@@ -3,9 +3,9 @@ import { COLORS } from "../../constants/colors";
 import { VOLUME_LIMITS } from "../../constants/limits";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useServices } from "../../context/ServicesContext";
 import { stepValue } from "../../domain/values";
-import { useSettingControl } from "../../hooks/SettingsScreen/useSettingControl";
-import { useLimitedStep } from "../../hooks/shared/useLimitedStep";
+import { useSettingControl } from "../../hooks/shared/useSettingControl";
 import { Adjustable } from "../../ui/Adjustable";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -14,16 +14,20 @@ import { Slider } from "../../ui/Slider";
 import { SettingTitle } from "./SettingTitle";
 import { useRowStyles } from "./useRowStyles";
 
-export function VolumeRow({ name, channel }) {
+export function VolumeRow({ name, onFocus }) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
   const { t } = useTranslation();
 
-  const [volume, setVolume] = useSettingControl(name, channel);
-  const step = useLimitedStep(volume, VOLUME_LIMITS, (stepCount) =>
-    setVolume(stepValue(volume, stepCount, VOLUME_LIMITS)),
-  );
+  const { audio } = useServices();
+  const [volume, setVolume] = useSettingControl(name);
   const { min, max } = VOLUME_LIMITS;
+
+  function stepVolume(direction) {
+    const nextVolume = stepValue(volume, direction, VOLUME_LIMITS);
+    if (nextVolume === volume) audio.playLimitTone();
+    else setVolume(nextVolume);
+  }
 
   return (
     <Adjustable
@@ -32,7 +36,8 @@ export function VolumeRow({ name, channel }) {
       valueText={String(volume)}
       range={{ min, max, now: volume }}
       style={rowStyles.row}
-      onStep={step}
+      onStep={stepVolume}
+      onFocus={onFocus}
     >
       {(isFocused) => (
         <>

@@ -1,4 +1,4 @@
-/** The icon of each row, by the name that is also its `focusId` and its key in the locale. */
+/** The icon of each row, by its name. */
 export const SETTING_ICONS = {
   voiceVol: "mic",
   effectsVol: "notifications",

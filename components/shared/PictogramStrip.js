@@ -1,26 +1,20 @@
 import { COLORS } from "../../constants/colors";
-import { PICTOGRAM_SIZES } from "../../constants/sizes";
+import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
-import { useLayout } from "../../context/LayoutContext";
 import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/Row";
 import { Pictogram } from "./Pictogram";
 
 /** Pictograms in `slotCount` slots. When exercises remain, the last slot shows how many. */
 export function PictogramStrip({ exerciseIds, slotCount, color = COLORS.accent }) {
-  const { scale } = useLayout();
+  if (exerciseIds.length === 0) return null;
   const visibleCount = exerciseIds.length > slotCount ? slotCount - 1 : exerciseIds.length;
   const remainingCount = exerciseIds.length - visibleCount;
 
   return (
     <Row gap={SPACING.xs} aria-hidden>
       {exerciseIds.slice(0, visibleCount).map((exerciseId, slotIndex) => (
-        <Pictogram
-          key={slotIndex}
-          exerciseId={exerciseId}
-          size={PICTOGRAM_SIZES.sm * scale}
-          color={color}
-        />
+        <Pictogram key={slotIndex} figureId={exerciseId} {...SIZES.rowPictogram} color={color} />
       ))}
       {remainingCount > 0 && (
         <AppText variant="bodyBold" color={color}>{`+${remainingCount}`}</AppText>

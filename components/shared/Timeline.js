@@ -4,11 +4,11 @@ import { PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
-import { getTotalSec } from "../../domain/phases";
-import { getTimelineSegments } from "../../domain/timeline";
+import { sumSegments } from "../../domain/segments";
+import { getTimelineParts } from "../../domain/timeline";
 import { Measured } from "../../ui/Measured";
 
-const MIN_MEAN_SEGMENT_WIDTH = 2.5;
+const MIN_MEAN_PART_WIDTH = 2.5;
 const MAX_GAP_RATIO = 0.3;
 
 function traceRoundedRect(left, width, height, maxRadius) {
@@ -24,30 +24,34 @@ function traceRoundedRect(left, width, height, maxRadius) {
 }
 
 /** Returns one SVG path per phase kind, so the node count does not grow with the phase count. */
-function tracePathsByKind(phases, { width, height }, scale) {
-  const segments = getTimelineSegments(phases, Math.floor(width / scale / MIN_MEAN_SEGMENT_WIDTH));
-  const widthPerSec = width / getTotalSec(phases);
+function tracePathsByKind(segments, { width, height }) {
+  const parts = getTimelineParts(segments, Math.floor(width / MIN_MEAN_PART_WIDTH));
+  const widthPerSec = width / sumSegments(parts).totalSec;
   const pathsByKind = {};
   let left = 0;
-  for (const { kind, durationSec } of segments) {
+  for (const { kind, durationSec } of parts) {
     const slotWidth = durationSec * widthPerSec;
-    const gap = Math.min(SPACING.xxs * scale, slotWidth * MAX_GAP_RATIO);
-    const path = traceRoundedRect(left + gap / 2, slotWidth - gap, height, RADII.xs * scale);
+    const gap = Math.min(SPACING.xxs, slotWidth * MAX_GAP_RATIO);
+    const path = traceRoundedRect(left + gap / 2, slotWidth - gap, height, RADII.xs);
     pathsByKind[kind] = (pathsByKind[kind] ?? "") + path;
     left += slotWidth;
   }
   return pathsByKind;
 }
 
-/** The phases of a workout as a coloured bar of `height` design units. */
-export const Timeline = memo(function Timeline({ phases, height, style }) {
+/** The `segments` or phases of a workout as a coloured bar of `height` design units. */
+export const Timeline = memo(function Timeline({ segments, height, style }) {
   const { scale } = useLayout();
 
   return (
     <Measured testID="timeline" aria-hidden style={[{ height: Math.round(height * scale) }, style]}>
       {(size) => (
-        <Svg {...size}>
-          {Object.entries(tracePathsByKind(phases, size, scale)).map(([kind, path]) => (
+        <Svg
+          width={size.width * scale}
+          height={size.height * scale}
+          viewBox={`0 0 ${size.width} ${size.height}`}
+        >
+          {Object.entries(tracePathsByKind(segments, size)).map(([kind, path]) => (
             <Path key={kind} d={path} fill={PHASE_COLORS[kind].segment} />
           ))}
         </Svg>

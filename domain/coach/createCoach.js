@@ -1,6 +1,6 @@
-import { getExercise } from "../exercises";
+import { isStretch } from "../exercises";
 import { CALM_CLIP_IDS, ENCOURAGEMENT_CLIP_IDS } from "./clips";
-import { buildCues } from "./cues";
+import { buildCues, createLapCue, scheduleCues } from "./cues";
 
 // A line is not drawn again until this many others were spoken. Less than the size of either set.
 const RECENT_LINE_COUNT = 4;
@@ -11,28 +11,36 @@ const LINE_CLIP_IDS = new Set([...ENCOURAGEMENT_CLIP_IDS, ...CALM_CLIP_IDS]);
 export function createCoach({ phases, random }) {
   let recentLineClipIds = [];
   let previewedClipIds = [];
-  let isWorkPhase = false;
+  let cueOptions = null;
 
-  function pickLine(phase) {
-    const isStretch = getExercise(phase.exerciseId)?.category === "stretch";
-    const clipIds = (isStretch ? CALM_CLIP_IDS : ENCOURAGEMENT_CLIP_IDS).filter(
-      (clipId) => !recentLineClipIds.includes(clipId),
-    );
+  function selectEncouragementClipId({ items }) {
+    const lineClipIds = items.some(isStretch) ? CALM_CLIP_IDS : ENCOURAGEMENT_CLIP_IDS;
+    const clipIds = lineClipIds.filter((clipId) => !recentLineClipIds.includes(clipId));
     return clipIds[Math.floor(random() * clipIds.length)];
   }
 
+  function buildPhaseCues({ limitMs }) {
+    return buildCues({ ...cueOptions, limitSec: limitMs / 1000 });
+  }
+
   return {
-    /** Returns the cues of the phase at `phaseIndex`, which becomes the current phase. */
-    enterPhase(phaseIndex) {
-      const encouragementClipId = pickLine(phases[phaseIndex]);
-      const cues = buildCues({ phases, phaseIndex, previewedClipIds, encouragementClipId });
-      isWorkPhase = phases[phaseIndex].kind === "work";
+    /** Returns the cues of the phase of `snapshot`, which becomes the current phase. */
+    enterPhase(snapshot, toneId) {
+      const phase = phases[snapshot.phaseIndex];
+      const encouragementClipId = selectEncouragementClipId(phase);
+      cueOptions = { phases, phase, toneId, previewedClipIds, encouragementClipId };
       previewedClipIds = [];
-      return cues;
+      return buildPhaseCues(snapshot);
+    },
+
+    /** Returns the call of the round after the latest lap, and the cues that are still to come. */
+    getLapCues(snapshot) {
+      const laterCues = buildPhaseCues(snapshot).filter(({ atMs }) => atMs > snapshot.elapsedMs);
+      return scheduleCues([createLapCue(cueOptions.phase, snapshot.lapsMs), ...laterCues]);
     },
 
     recordSpokenClip(clipId) {
-      if (!isWorkPhase) previewedClipIds.push(clipId);
+      if (cueOptions?.phase.kind !== "work") previewedClipIds.push(clipId);
       if (LINE_CLIP_IDS.has(clipId)) {
         recentLineClipIds = [...recentLineClipIds, clipId].slice(-RECENT_LINE_COUNT);
       }

@@ -1,13 +1,14 @@
-import { getExercise } from "../exercises";
-import { findNextWorkPhase, getRoundCount, hasSideSwitch } from "../phases";
-import { getPhaseToneId, getToneEndMs } from "./clips";
+import { hasItems, hasSideSwitch } from "../phases";
+import { getToneEndMs } from "./clips";
+import { getOpeningWordings, getRoundCalls } from "./wordings";
 
 /*
- * A cue is one sentence: { atMs, endByMs, wordings, fallbackToneId }. `atMs` and `endByMs` are
+ * A cue is one sentence: { id, atMs, endByMs, wordings, fallbackToneId }. `atMs` and `endByMs` are
  * offsets from the start of the phase. `wordings` are alternative lists of clip ids, the preferred
  * one first. `fallbackToneId` sounds if a clip fails.
  */
 
+const MIN_SPEECH_PHASE_SEC = 5;
 const COUNTDOWN_DIGITS = [3, 2, 1];
 const MIN_ENCOURAGEMENT_WORK_SEC = 20;
 const MILESTONES = [
@@ -18,96 +19,88 @@ const MILESTONES = [
 // Within a phase the fallback is the neutral tick, as a phase tone would signal a phase change.
 const TICK_TONE_ID = "limit";
 
-export const FINISH_CUE = {
-  atMs: getToneEndMs("complete"),
-  endByMs: Infinity,
-  wordings: [["finish"]],
-  fallbackToneId: "complete",
-};
-
-function getNameClipId(phase) {
-  return getExercise(phase.exerciseId)?.voiceClip;
+export function createFinishCue(toneId) {
+  const atMs = getToneEndMs(toneId);
+  return { id: "finish", atMs, endByMs: Infinity, wordings: [["finish"]], fallbackToneId: toneId };
 }
 
-/** Returns the wordings that open a get-ready, rest or recovery phase. */
-function getPreviewWordings(phases, phase) {
-  const kindClipId = phase.kind === "getReady" ? "get-ready" : phase.kind;
-  const nameClipId = getNameClipId(findNextWorkPhase(phases, phase.index));
-  if (!nameClipId) return [[kindClipId]];
-  const linkClipId = phase.kind === "getReady" ? "first-up" : "next-up";
-  return [[kindClipId, linkClipId, nameClipId], [nameClipId]];
+/** Returns the cue that calls the next round after the lap that ended at `lapsMs.at(-1)`. */
+export function createLapCue(phase, lapsMs) {
+  const atMs = lapsMs.at(-1) + getToneEndMs("done");
+  const wordings = getRoundCalls(phase, lapsMs.length + 1);
+  return { id: "lap", atMs, wordings, fallbackToneId: TICK_TONE_ID };
 }
 
-function getWorkWordings(phases, phase, previewedClipIds) {
-  const nameClipId = getNameClipId(phase);
-  const nameClipIds = nameClipId && !previewedClipIds.includes(nameClipId) ? [nameClipId] : [];
-  const previousWorkPhase = phases.findLast(
-    ({ kind, index }) => kind === "work" && index < phase.index,
-  );
-  if (previousWorkPhase?.round === phase.round) return [nameClipIds];
-
-  const roundClipId = `round-${phase.round}`;
-  const wordings = [[roundClipId, ...nameClipIds], nameClipIds];
-  const isLastRound = phase.round > 1 && phase.round === getRoundCount(phases);
-  return isLastRound ? [[roundClipId, "last-round", ...nameClipIds], ...wordings] : wordings;
-}
-
-function createOpeningCue(phases, phase, previewedClipIds) {
-  const toneId = getPhaseToneId(phase);
-  const wordings =
-    phase.kind === "work"
-      ? getWorkWordings(phases, phase, previewedClipIds)
-      : getPreviewWordings(phases, phase);
-  return { atMs: getToneEndMs(toneId), wordings, fallbackToneId: toneId };
-}
-
-function createMidpointCue(phase, encouragementClipId) {
-  const lineClipIds = phase.durationSec >= MIN_ENCOURAGEMENT_WORK_SEC ? [encouragementClipId] : [];
+function createMidpointCue(phase, limitSec, encouragementClipId) {
+  const lineClipIds = limitSec >= MIN_ENCOURAGEMENT_WORK_SEC ? [encouragementClipId] : [];
+  let wordings = [lineClipIds];
+  if (phase.hasLaps) wordings = [["halfway", ...lineClipIds], ["halfway"]];
   // In a 5 s phase the midpoint falls between "three" and "two", where only "Switch" fits.
-  const wordings = hasSideSwitch(phase)
-    ? [["switch-sides", ...lineClipIds], ["switch-sides"], ["switch"]]
-    : [lineClipIds];
-  return { atMs: phase.durationSec * 500, wordings, fallbackToneId: TICK_TONE_ID };
+  else if (hasSideSwitch(phase)) {
+    wordings = [["switch-sides", ...lineClipIds], ["switch-sides"], ["switch"]];
+  }
+  return { id: "midpoint", atMs: limitSec * 500, wordings, fallbackToneId: TICK_TONE_ID };
 }
 
-function createRemainingTimeCue(phase, remainingSec, clipId) {
-  const atMs = (phase.durationSec - remainingSec) * 1000;
-  return { atMs, wordings: [[clipId]], fallbackToneId: TICK_TONE_ID };
+function createRemainingTimeCue(limitSec, remainingSec, clipId) {
+  const atMs = (limitSec - remainingSec) * 1000;
+  return { id: clipId, atMs, wordings: [[clipId]], fallbackToneId: TICK_TONE_ID };
 }
 
-function createMilestoneCues(phase) {
-  return MILESTONES.filter(({ minWorkSec }) => phase.durationSec >= minWorkSec).map(
-    ({ remainingSec, clipId }) => createRemainingTimeCue(phase, remainingSec, clipId),
+function createMilestoneCues(limitSec) {
+  return MILESTONES.filter(({ minWorkSec }) => limitSec >= minWorkSec).map(
+    ({ remainingSec, clipId }) => createRemainingTimeCue(limitSec, remainingSec, clipId),
   );
 }
 
-function createCountdownCues(phase) {
+function createCountdownCues(limitSec) {
   return COUNTDOWN_DIGITS.map((digit) => {
-    const cue = createRemainingTimeCue(phase, digit, `count-${digit}`);
-    return { ...cue, endByMs: cue.atMs + 1000 };
+    const cue = createRemainingTimeCue(limitSec, digit, `count-${digit}`);
+    return { ...cue, endByMs: cue.atMs + 1000, isCountdown: true };
   });
 }
 
-/**
- * Returns the cues of `phases[phaseIndex]` in order of time. A digit must end by the next second,
- * and any other cue by the start of the next cue, so no cue delays the countdown.
- * `previewedClipIds` are the clips spoken in the get-ready, rest or recovery just before: a work
- * phase names its exercise unless the name is among them.
- */
-export function buildCues({ phases, phaseIndex, previewedClipIds, encouragementClipId }) {
-  const phase = phases[phaseIndex];
-  const workCues =
-    phase.kind === "work"
-      ? [createMidpointCue(phase, encouragementClipId), ...createMilestoneCues(phase)]
-      : [];
-
+/** Returns the cues that tell the time, which only a phase whose clock will run out has. */
+function createClockCues(phase, limitSec, encouragementClipId) {
+  if (limitSec === Infinity) return [];
+  const hasMidpoint = phase.kind === "work" && !phase.isUntimed;
   return [
-    createOpeningCue(phases, phase, previewedClipIds),
-    ...workCues,
-    ...createCountdownCues(phase),
-  ]
+    ...(hasMidpoint ? [createMidpointCue(phase, limitSec, encouragementClipId)] : []),
+    ...(hasItems(phase) ? createMilestoneCues(limitSec) : []),
+    ...createCountdownCues(limitSec),
+  ];
+}
+
+/**
+ * Returns `cues` in order of time. A digit must end by the next second, and any other cue by the
+ * start of the next cue, so no cue delays the countdown.
+ */
+export function scheduleCues(cues) {
+  return cues
     .map((cue) => ({ ...cue, wordings: cue.wordings.filter((clipIds) => clipIds.length > 0) }))
     .filter((cue) => cue.wordings.length > 0)
     .sort((first, second) => first.atMs - second.atMs)
-    .map((cue, index, cues) => ({ ...cue, endByMs: cue.endByMs ?? cues[index + 1].atMs }));
+    .map((cue, index, sortedCues) => ({
+      ...cue,
+      endByMs: cue.endByMs ?? sortedCues[index + 1]?.atMs ?? Infinity,
+    }));
+}
+
+/** Returns the cues of `phase`, which opens with the tone `toneId` and ends after `limitSec`. */
+export function buildCues({
+  phases,
+  phase,
+  toneId,
+  limitSec,
+  previewedClipIds,
+  encouragementClipId,
+}) {
+  if (limitSec < MIN_SPEECH_PHASE_SEC) return [];
+  const openingCue = {
+    id: "opening",
+    atMs: getToneEndMs(toneId),
+    wordings: getOpeningWordings(phases, phase, previewedClipIds),
+    fallbackToneId: toneId,
+  };
+  return scheduleCues([openingCue, ...createClockCues(phase, limitSec, encouragementClipId)]);
 }

@@ -28,6 +28,7 @@ function isObject(value) {
 
 /** Returns whether `parsed` holds every leaf of `stored`. Fields that parsing added are ignored. */
 function isContainedIn(stored, parsed) {
+  if (stored === null) return parsed === null || parsed === Infinity;
   if (!isObject(stored) || !isObject(parsed)) return stored === parsed;
   return Object.keys(stored).every((key) => isContainedIn(stored[key], parsed[key]));
 }

@@ -1,10 +1,10 @@
 import * as v from "valibot";
-import { MAX_EXERCISE_COUNT, VALUE_LIMITS, VOLUME_LIMITS } from "../../constants/limits";
+import { MAX_BLOCK_ITEM_COUNT, VALUE_LIMITS, VOLUME_LIMITS } from "../../constants/limits";
 import { mapValues } from "../../utils/mapValues";
-import { EXERCISES } from "../exercises";
 import { PRESETS } from "../presets";
-import { DEFAULT_ROUTINE_VALUES, ROUTINE_ICON } from "../routines";
+import { ROUTINE_ICON } from "../routines";
 import { DEFAULT_SETTINGS, SETTING_OPTIONS } from "../settings";
+import { exerciseIdSchema, planBlocksSchema, routineBlocksSchema } from "./blockSchema";
 import {
   countSchema,
   createLimitedSchema,
@@ -16,8 +16,6 @@ import {
 
 const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
-const exerciseIdSchema = v.picklist(EXERCISES.map((exercise) => exercise.id));
-const exerciseIdsSchema = createListSchema(exerciseIdSchema, MAX_EXERCISE_COUNT);
 const iconSchema = v.fallback(v.picklist(PRESETS.map((preset) => preset.icon)), ROUTINE_ICON);
 
 const settingSchema = v.variant(
@@ -36,38 +34,23 @@ const settingSchema = v.variant(
 const presetSchema = v.object({
   id: v.picklist(PRESETS.map((preset) => preset.id)),
   ...mapValues(VALUE_LIMITS, (limits) => createOptionalSchema(createLimitedSchema(limits))),
-  exerciseIds: createOptionalSchema(exerciseIdsSchema),
+  exerciseIds: createOptionalSchema(createListSchema(exerciseIdSchema, MAX_BLOCK_ITEM_COUNT)),
   updatedAt: createOptionalSchema(timestampSchema),
 });
 
-const contentEntries = {
+const routineSchema = v.object({
+  id: textSchema,
   name: textSchema,
-  exerciseIds: exerciseIdsSchema,
-  workSecByExerciseId: v.fallback(
-    v.record(exerciseIdSchema, createLimitedSchema(VALUE_LIMITS.workSec)),
-    {},
-  ),
-  values: v.object({
-    ...mapValues(VALUE_LIMITS, (limits, field) =>
-      v.fallback(createLimitedSchema(limits), DEFAULT_ROUTINE_VALUES[field]),
-    ),
-    setsPerRound: countSchema,
-  }),
-};
+  blocks: routineBlocksSchema,
+  createdAt: v.fallback(timestampSchema, EPOCH_TIMESTAMP),
+  updatedAt: v.fallback(timestampSchema, EPOCH_TIMESTAMP),
+  lastUsedAt: v.fallback(timestampSchema, null),
+});
 
-const routineSchema = v.pipe(
-  v.object({
-    id: textSchema,
-    ...contentEntries,
-    createdAt: v.fallback(timestampSchema, EPOCH_TIMESTAMP),
-    updatedAt: v.fallback(timestampSchema, EPOCH_TIMESTAMP),
-    lastUsedAt: v.fallback(timestampSchema, null),
-  }),
-  v.transform((routine) => ({
-    ...routine,
-    values: { ...routine.values, setsPerRound: routine.exerciseIds.length },
-  })),
-);
+const scoreSchema = v.union([
+  v.object({ blockIndex: countSchema, rounds: v.number() }),
+  v.object({ blockIndex: countSchema, timeSec: v.number() }),
+]);
 
 const historyEntrySchema = v.object({
   id: textSchema,
@@ -79,23 +62,28 @@ const historyEntrySchema = v.object({
   doneRoundCount: countSchema,
   roundCount: countSchema,
   status: v.fallback(v.picklist(["completed", "ended"]), "ended"),
+  scores: createOptionalSchema(v.array(scoreSchema)),
 });
+
+// JSON stores the Infinity of an untimed phase as null.
+const limitSchema = v.nullable(v.pipe(v.number(), v.minValue(1000)), Infinity);
+const positionEntries = { phaseIndex: countSchema, elapsedMs: countSchema, limitMs: limitSchema };
 
 const checkpointSchema = v.object({
   id: textSchema,
   plan: v.object({
     sourceId: textSchema,
     icon: iconSchema,
-    ...contentEntries,
-    exerciseIds: v.array(exerciseIdSchema),
+    name: textSchema,
+    blocks: planBlocksSchema,
   }),
   getReadySec: v.picklist(SETTING_OPTIONS.getReadySec),
   startedAt: timestampSchema,
   savedAt: timestampSchema,
   progress: v.object({
-    phaseIndex: countSchema,
-    remainingMs: countSchema,
-    elapsedMs: countSchema,
+    ...positionEntries,
+    totalElapsedMs: countSchema,
+    lapRecords: v.array(v.object({ ...positionEntries, lapsMs: v.array(countSchema) })),
     skippedCount: countSchema,
     finishedIndexes: v.array(countSchema),
   }),

@@ -45,6 +45,18 @@ function migratePreset([id, state]) {
   };
 }
 
+/** A routine was what is now one circuit block. */
+function migrateRoutine(routine) {
+  if (!Array.isArray(routine?.exerciseIds)) return null;
+  const { exerciseIds, workSecByExerciseId, values, ...fields } = routine;
+  const items = exerciseIds.map((exerciseId) => {
+    const workSec = workSecByExerciseId?.[exerciseId];
+    return workSec === undefined ? { exerciseId } : { exerciseId, workSec };
+  });
+  const { workSec, restSec, rounds, recoverySec } = values ?? {};
+  return { ...fields, blocks: [{ values: { workSec, restSec, rounds, recoverySec }, items }] };
+}
+
 function migrateHistoryEntry(entry) {
   const endedAt = new Date(Date.parse(entry?.startedAt) + (Number(entry?.elapsedSec) || 0) * 1000);
   return { ...entry, endedAt: endedAt.toJSON() };
@@ -59,7 +71,10 @@ const MIGRATIONS = {
     findData: (text) => findEntries(text, PRESET_PATTERN),
     migrate: (data) => Object.entries(data).flatMap(migratePreset),
   },
-  routines: { findData: findListRecords, migrate: Object.values },
+  routines: {
+    findData: findListRecords,
+    migrate: (data) => Object.values(data).map(migrateRoutine),
+  },
   history: {
     findData: findListRecords,
     migrate: (data) => Object.values(data).map(migrateHistoryEntry),

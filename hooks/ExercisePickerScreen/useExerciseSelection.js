@@ -1,34 +1,36 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { MAX_EXERCISE_COUNT } from "../../constants/limits";
-import { useServices } from "../../context/ServicesContext";
-import { useShowToast } from "../../context/ToastContext";
+import { addKey } from "../../domain/draft/keys";
 import { createObservable } from "../../utils/createObservable";
 import { useLatestCallback } from "../shared/useLatestCallback";
+import { useShowLimit } from "../shared/useShowLimit";
 
-/** Returns the ordered selection as an observable, so that a toggle renders only changed tiles. */
-export function useExerciseSelection(initialIds) {
-  const { t } = useTranslation();
-  const { audio } = useServices();
-  const showToast = useShowToast();
-  const [selection] = useState(() => createObservable(initialIds));
+/**
+ * Returns the ordered items as an observable, so that a toggle renders only changed tiles.
+ * `findLimit(items)` returns the name of a limit that `items` would exceed, or null.
+ */
+export function useExerciseSelection(initialItems, findLimit) {
+  const showLimit = useShowLimit();
+  const [selection] = useState(() => createObservable(initialItems));
 
-  const toggleExercise = useLatestCallback((exerciseId) => {
-    const selectedIds = selection.getValue();
-    if (selectedIds.includes(exerciseId)) {
-      selection.setValue(selectedIds.filter((id) => id !== exerciseId));
-    } else if (selectedIds.length < MAX_EXERCISE_COUNT) {
-      selection.setValue([...selectedIds, exerciseId]);
-    } else {
-      audio.playLimitTone();
-      showToast({
-        icon: "information-circle",
-        tone: "warning",
-        title: t("picker.limitTitle", { count: MAX_EXERCISE_COUNT }),
-        message: t("picker.limitMessage"),
-      });
-    }
+  const addExercise = useLatestCallback((exerciseId) => {
+    const items = selection.getValue();
+    // An item that was toggled off returns with its own time, reps and side.
+    const removedItem = initialItems.find(
+      (item) => item.exerciseId === exerciseId && !items.includes(item),
+    );
+    const nextItems = [...items, removedItem ?? addKey({ exerciseId })];
+    const limitName = findLimit(nextItems);
+    if (limitName) showLimit(limitName);
+    else selection.setValue(nextItems);
   });
 
-  return { selection, toggleExercise };
+  /** Removes the last item of the exercise, or adds one if it has none. */
+  const toggleExercise = useLatestCallback((exerciseId) => {
+    const items = selection.getValue();
+    const lastItem = items.findLast((item) => item.exerciseId === exerciseId);
+    if (lastItem) selection.setValue(items.filter((item) => item !== lastItem));
+    else addExercise(exerciseId);
+  });
+
+  return { selection, addExercise, toggleExercise };
 }

@@ -1,9 +1,13 @@
 import { useState } from "react";
+import { DURATIONS_MS } from "../../constants/durations";
+import { useServices } from "../../context/ServicesContext";
 import { useObservable } from "../../context/useObservable";
+import { hasDoneButton } from "../../domain/phases";
 
 /** Maps the remote and the buttons to `workout`. `prompt` names the open dialog: "end" or "resume". */
 export function usePlayerControls(workout) {
   const { session } = workout;
+  const { pressGuard } = useServices();
   const isInterrupted = useObservable(workout.isInterrupted);
   const [endPrompt, setEndPrompt] = useState(null);
   const isPaused = () => session.getSnapshot().state === "paused";
@@ -13,6 +17,17 @@ export function usePlayerControls(workout) {
     else session.pause();
   }
 
+  /** OK presses Done where the Player shows it, and otherwise pauses and resumes. */
+  function pressPrimary() {
+    const phase = session.phases[session.getSnapshot().phaseIndex];
+    if (isPaused() || !hasDoneButton(phase)) {
+      togglePause();
+      return;
+    }
+    session.markDone();
+    pressGuard.ignoreRepeats(DURATIONS_MS.ignoreAfterDone);
+  }
+
   function closePrompt() {
     setEndPrompt(null);
     workout.isInterrupted.setValue(false);
@@ -20,6 +35,8 @@ export function usePlayerControls(workout) {
 
   const commandsByKey = {
     playPause: togglePause,
+    pressPrimary,
+
     play: session.resume,
     pause: session.pause,
     left: session.goBack,

@@ -5,15 +5,16 @@ import { useSessionValue } from "./useSessionValue";
 
 /**
  * Returns a shared value that falls from 1 to 0 over the phase, on the UI thread. It is set once
- * per deadline; while paused, and under reduced motion, it follows the snapshot instead.
+ * per deadline; while paused, and under reduced motion, it follows the snapshot instead. In a phase
+ * with no limit it stays at 1.
  */
-export function useRingProgress(session, durationMs) {
+export function useRingProgress(session) {
   const { clock } = useServices();
   const progress = useSharedValue(1);
+  const isMotionReduced = useReducedMotion();
   const deadlineMs = useSessionValue(session, (snapshot) => snapshot.deadlineMs);
-  const isAnimated = !useReducedMotion() && deadlineMs !== null;
-  const fixedProgress = useSessionValue(session, ({ remainingMs }) =>
-    isAnimated ? null : remainingMs / durationMs,
+  const fixedProgress = useSessionValue(session, ({ state, elapsedMs, limitMs }) =>
+    state === "running" && limitMs < Infinity && !isMotionReduced ? null : 1 - elapsedMs / limitMs,
   );
 
   useLayoutEffect(() => {
@@ -22,9 +23,9 @@ export function useRingProgress(session, durationMs) {
       return;
     }
     const duration = Math.max(0, deadlineMs - clock.now());
-    progress.set(duration / durationMs);
+    progress.set(duration / session.getSnapshot().limitMs);
     progress.set(withTiming(0, { duration, easing: Easing.linear }));
-  }, [progress, clock, fixedProgress, deadlineMs, durationMs]);
+  }, [progress, clock, session, fixedProgress, deadlineMs]);
 
   return progress;
 }

@@ -1,9 +1,7 @@
-import { getTotalRemainingSec } from "../../domain/progress";
-import { formatDuration } from "../../utils/formatDuration";
+import { getTimeLeft } from "../../domain/progress";
+import { formatTotal } from "../../utils/formatDuration";
 import { useSessionValue } from "./useSessionValue";
 
 export function useTimeLeftText(session) {
-  return useSessionValue(session, (snapshot) =>
-    formatDuration(getTotalRemainingSec(session.phases, snapshot)),
-  );
+  return useSessionValue(session, (snapshot) => formatTotal(getTimeLeft(session.phases, snapshot)));
 }

@@ -1,79 +1,78 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext";
-import { setExercises } from "../../domain/routineDraft";
+import { countItems } from "../../domain/blocks";
 import { createRoutinePlan } from "../../domain/routines";
 import { useNewFocusScope } from "../shared/useNewFocusScope";
-import { getStepFocusId, STEPS } from "./steps";
-import { useExerciseList } from "./useExerciseList";
+import { FOCUS_IDS } from "./focusIds";
+import { useBuilderViews } from "./useBuilderViews";
+import { useMoveMode } from "./useMoveMode";
 import { useRoutineDraft } from "./useRoutineDraft";
 
-/** The wizard: its current step, and the ways forward, back and out. */
-export function useRoutineBuilder({ routineId, onSaved, onStart, onLeave }) {
+/** The builder's draft, view and open `dialog`, and the ways forward, back and out. */
+export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart, onLeave }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { draft, updateDraft, hasChanges, saveDraft } = useRoutineDraft(routineId, onLeave);
-  const isEditing = routineId !== null;
-  const exerciseCount = draft.exerciseIds.length;
-  const [step, setStep] = useState(STEPS[0]);
-  const [isPickerOpen, setIsPickerOpen] = useState(!isEditing);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const scope = useNewFocusScope(getStepFocusId(step, { isEditing, exerciseCount }));
-  const exerciseList = useExerciseList({ scope, draft, updateDraft });
-  const stepIndex = STEPS.indexOf(step);
+  const scope = useNewFocusScope(defaultFocusId);
+  const draft = useRoutineDraft(routineId, onLeave);
+  const views = useBuilderViews({ scope, draft, isNewRoutine: routineId === null });
+  const moveMode = useMoveMode({ scope, draft });
+  /** { name, key }, where `key` is that of the block or item that the dialog is about. */
+  const [dialog, setDialog] = useState(null);
+  const { view, isWizard, block, steps } = views;
+  const stepIndex = steps.indexOf(view.step);
 
-  function openStep(nextStep) {
-    exerciseList.stopMoving();
-    setStep(nextStep);
-    scope.moveFocus(getStepFocusId(nextStep, { isEditing, exerciseCount }));
-  }
-
-  /** Returns `action`, replaced by a notice while the routine has no exercise. */
+  /** Returns `action`, replaced by a notice while the open block or the routine has no exercise. */
   function requireExercise(action) {
-    if (exerciseCount > 0) return action;
+    if (countItems(block ? [block] : draft.blocks) > 0) return action;
     return () => {
       showToast({ icon: "information-circle", tone: "warning", title: t("builder.needsExercise") });
-      openStep("exercises");
+      if (block) views.openStep("exercises");
+      else scope.moveFocus(FOCUS_IDS.addBlock);
     };
   }
 
-  function closePicker(exerciseIds) {
-    updateDraft((current) => setExercises(current, exerciseIds));
-    setIsPickerOpen(false);
-    scope.moveFocus(getStepFocusId("exercises", { isEditing, exerciseCount: exerciseIds.length }));
-  }
-
-  function leavePicker(exerciseIds) {
-    if (!isEditing && !hasChanges && exerciseIds.length === 0) onLeave();
-    else closePicker(exerciseIds);
-  }
-
   function goBack() {
-    if (exerciseList.movingId) exerciseList.stopMoving();
-    else if (stepIndex > 0) openStep(STEPS[stepIndex - 1]);
-    else if (hasChanges) setIsConfirmingDiscard(true);
+    if (moveMode.movingKey) moveMode.cancel();
+    else if (!isWizard && view.name === "step") views.openOverview();
+    else if (stepIndex > 0) views.openStep(steps[stepIndex - 1]);
+    else if (draft.hasChanges) setDialog({ name: "discard" });
     else onLeave();
   }
 
-  const save = requireExercise(() => onSaved(saveDraft().id));
+  function leavePicker(items) {
+    const isUntouched = items.length === 0 && view.step === undefined;
+    if (!isUntouched) views.closePicker(items);
+    else if (isWizard) onLeave();
+    else views.openOverview();
+  }
+
+  const save = requireExercise(() => onSaved(draft.save().id));
+  const finish = isWizard ? save : () => views.openOverview();
+  const isLastStep = stepIndex === steps.length - 1;
 
   return {
+    ...views,
     scope,
     draft,
-    updateDraft,
-    exerciseList,
-    isEditing,
-    step,
-    openStep,
+    moveMode,
+    dialog,
+    openDialog: (name, key) => setDialog({ name, key }),
+    closeDialog: () => setDialog(null),
+    isLastStep,
     goBack,
-    advance: step === STEPS.at(-1) ? save : requireExercise(() => openStep(STEPS[stepIndex + 1])),
-    save,
-    saveAndStart: requireExercise(() => onStart(createRoutinePlan(saveDraft()))),
-    isPickerOpen,
-    openPicker: () => setIsPickerOpen(true),
-    closePicker,
+    leave: onLeave,
     leavePicker,
-    isConfirmingDiscard,
-    cancelDiscard: () => setIsConfirmingDiscard(false),
+    save,
+    finish,
+    advance: isLastStep ? finish : requireExercise(() => views.openStep(steps[stepIndex + 1])),
+    start: requireExercise(() =>
+      onStart(createRoutinePlan(draft.hasChanges ? draft.save() : draft)),
+    ),
+
+    leaveWizard: requireExercise(() => {
+      views.openOverview(FOCUS_IDS.addBlock);
+      setDialog({ name: "addBlock" });
+    }),
   };
 }

@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
 import { usePresetChanges } from "../../context/userData";
-import { createPresetPlan, getPreset, isPresetModified } from "../../domain/presets";
+import {
+  convertPresetBlock,
+  createPresetPlan,
+  getPreset,
+  isPresetModified,
+  resolvePreset,
+} from "../../domain/presets";
+import { useSaveCopy } from "./useSaveCopy";
 
 /** Returns a preset with the user's values, and the functions that change and save them. */
 export function usePreset(presetId) {
@@ -12,8 +19,11 @@ export function usePreset(presetId) {
   const showToast = useShowToast();
   const preset = getPreset(presetId);
   const changes = usePresetChanges(presetId);
-  const name = t(`presets.${presetId}.name`);
-  const plan = useMemo(() => createPresetPlan(preset, changes, name), [preset, changes, name]);
+  const saveCopy = useSaveCopy();
+  const plan = useMemo(
+    () => createPresetPlan(preset, changes, (values) => t(`presets.${preset.id}.name`, values)),
+    [preset, changes, t],
+  );
   const changePreset = (nextChanges) => userData.changePreset(presetId, nextChanges);
 
   function restorePreset() {
@@ -25,6 +35,8 @@ export function usePreset(presetId) {
   return {
     preset,
     plan,
+    ...resolvePreset(preset, changes),
+    saveAsRoutine: () => saveCopy({ name: plan.name, blocks: convertPresetBlock(plan.blocks[0]) }),
     isModified: isPresetModified(preset, changes),
     changePreset,
     restorePreset,

@@ -1,19 +1,31 @@
 import { useTranslation } from "react-i18next";
-import { VALUE_LIMITS } from "../../constants/limits";
+import { stepValue } from "../../domain/values";
 import { formatDuration } from "../../utils/formatDuration";
-import { useLimitedStep } from "./useLimitedStep";
+import { useShowLimit } from "./useShowLimit";
 
-/** Returns the props that an Adjustable and its Stepper share for the plan value `field`. */
-export function useValueControl({ field, label, value, onStep }) {
+/** Returns `value` as text. `unit` is "seconds", "reps" or "count". */
+export function formatValue(t, value, unit) {
+  if (unit === "seconds") return value === 0 ? t("common.off") : formatDuration(value);
+  return unit === "reps" ? t("common.reps", { count: value }) : String(value);
+}
+
+/** Returns the props that an Adjustable and its Stepper share, for a `value` within `limits`. */
+export function useValueControl({ focusId, label, value, unit, limits, onChange }) {
   const { t } = useTranslation();
-  const limits = VALUE_LIMITS[field];
-  const step = useLimitedStep(value, limits, onStep);
-  const durationText = value === 0 ? t("common.off") : formatDuration(value);
+  const showLimit = useShowLimit();
+  const valueText = formatValue(t, value, unit);
+
+  function onStep(direction, isFast) {
+    const nextValue = stepValue(value, direction, limits, isFast);
+    if (nextValue !== value) onChange(nextValue);
+    else showLimit(direction > 0 ? "highest" : "lowest", { value: valueText });
+  }
 
   return {
+    focusId,
     label,
-    valueText: field === "rounds" ? String(value) : durationText,
+    valueText,
     range: { min: limits.min, max: limits.max, now: value },
-    onStep: step,
+    onStep,
   };
 }

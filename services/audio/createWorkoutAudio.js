@@ -1,6 +1,6 @@
 import { getPhaseToneId, getToneEndMs } from "../../domain/coach/clips";
 import { createCoach } from "../../domain/coach/createCoach";
-import { FINISH_CUE } from "../../domain/coach/cues";
+import { createFinishCue } from "../../domain/coach/cues";
 import { MAX_STALE_MS } from "../../domain/coach/selectWording";
 import { createCueQueue } from "./createCueQueue";
 import { createTimer } from "./createTimer";
@@ -28,25 +28,20 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     return phaseIndex < phases.length ? getPhaseToneId(phases[phaseIndex]) : "complete";
   }
 
-  function getPhaseStartMs({ phaseIndex, deadlineMs }) {
-    return deadlineMs - phases[phaseIndex].durationSec * 1000;
-  }
-
   function playTone(toneId) {
     effects.stop();
     effects.play(toneId);
   }
 
   function announcePhase(snapshot) {
-    const { phaseIndex, remainingMs } = snapshot;
+    const { phaseIndex, elapsedMs, startMs, limitMs } = snapshot;
     const toneId = getToneId(phaseIndex);
-    const durationMs = phases[phaseIndex].durationSec * 1000;
-    const isStale = durationMs - remainingMs > MAX_STALE_MS;
+    const isStale = elapsedMs > MAX_STALE_MS;
     if (!isStale) playTone(toneId);
     queue.start({
-      cues: coach.enterPhase(phaseIndex),
-      startMs: getPhaseStartMs(snapshot),
-      durationMs,
+      cues: coach.enterPhase(snapshot, toneId),
+      startMs,
+      durationMs: limitMs,
       minDelayMs: isStale ? 0 : getToneEndMs(toneId),
     });
     isPhaseAnnounced = true;
@@ -71,9 +66,16 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
   }
 
   function playPhase(snapshot) {
-    if (isPhaseAnnounced) queue.resume(getPhaseStartMs(snapshot));
+    if (isPhaseAnnounced) queue.resume(snapshot.startMs);
     else announcePhase(snapshot);
     playBackground();
+  }
+
+  function handleLap(snapshot) {
+    if (snapshot.state !== "running") return;
+    playTone("done");
+    const { startMs, limitMs } = snapshot;
+    queue.start({ cues: coach.getLapCues(snapshot), startMs, durationMs: limitMs });
   }
 
   function handlePause() {
@@ -86,7 +88,11 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     hasCompleted = true;
     background.stop();
     playTone("complete");
-    queue.start({ cues: [FINISH_CUE], startMs: clock.now(), durationMs: Infinity });
+    queue.start({
+      cues: [createFinishCue("complete")],
+      startMs: clock.now(),
+      durationMs: Infinity,
+    });
     preloadTimer.start(PRELOAD_DELAY_MS, queue.preloadNextCue);
   }
 
@@ -99,6 +105,8 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
 
   const handlerEntries = Object.entries({
     phase: handlePhase,
+    lap: handleLap,
+    undo: () => playTone("limit"),
     resume: handleResume,
     pause: handlePause,
     complete: handleComplete,

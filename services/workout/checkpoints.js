@@ -14,7 +14,18 @@ export function hasExpired(checkpoint) {
 /** Returns the history entry of a workout, or null if its `result` is too short to record. */
 export function createHistoryEntry({ id, plan, startedAt }, result, { status, endedAt }) {
   if (!shouldRecordResult(result)) return null;
-  const { elapsedSec, doneRoundCount, roundCount } = result;
+  const { elapsedSec, doneRoundCount, roundCount, scores } = result;
   const { name, icon } = plan;
-  return { id, name, icon, startedAt, endedAt, elapsedSec, doneRoundCount, roundCount, status };
+  return {
+    id,
+    name,
+    icon,
+    startedAt,
+    endedAt,
+    elapsedSec,
+    doneRoundCount,
+    roundCount,
+    status,
+    ...(scores.length > 0 && { scores }),
+  };
 }

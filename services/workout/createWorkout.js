@@ -1,9 +1,11 @@
 import { buildPhases } from "../../domain/phases";
-import { createSession } from "../../domain/session";
+import { createSession } from "../../domain/session/createSession";
 import { createObservable } from "../../utils/createObservable";
 import { subscribeTo } from "../../utils/subscribeTo";
 import { createHistoryEntry, hasExpired } from "./checkpoints";
 import { reportTiming } from "./reportTiming";
+
+const CHECKPOINT_EVENTS = ["phase", "lap", "undo", "pause"];
 
 /**
  * Creates one workout from `checkpoint`, and owns its session, sound, saved position and history
@@ -46,8 +48,7 @@ export function createWorkout(checkpoint, { appActivity, audio, clock, reporter,
     reportTiming(session, reporter),
     appActivity.subscribe(handleActivity),
     subscribeTo(audio.events, "interruption", interrupt),
-    subscribeTo(session.events, "phase", saveCheckpoint),
-    subscribeTo(session.events, "pause", saveCheckpoint),
+    ...CHECKPOINT_EVENTS.map((eventName) => subscribeTo(session.events, eventName, saveCheckpoint)),
     subscribeTo(session.events, "resume", () => isInterrupted.setValue(false)),
     subscribeTo(session.events, "complete", () => finish("completed", new Date().toISOString())),
     subscribeTo(session.events, "abandon", () => finish("ended", lastCheckpoint.savedAt)),

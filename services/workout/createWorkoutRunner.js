@@ -1,6 +1,6 @@
 import { buildPhases } from "../../domain/phases";
 import { findRecord } from "../../domain/records";
-import { createSession } from "../../domain/session";
+import { createSession } from "../../domain/session/createSession";
 import { createHistoryEntry, hasExpired } from "./checkpoints";
 import { createWorkout } from "./createWorkout";
 

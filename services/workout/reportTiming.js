@@ -6,9 +6,9 @@ import { subscribeTo } from "../../utils/subscribeTo";
  */
 export function reportTiming(session, reporter) {
   let maxLatenessMs = 0;
-  const unsubscribe = subscribeTo(session.events, "phase", ({ phaseIndex, remainingMs }) => {
-    const latenessMs = session.phases[phaseIndex].durationSec * 1000 - remainingMs;
-    maxLatenessMs = Math.max(maxLatenessMs, latenessMs);
+  const unsubscribe = subscribeTo(session.events, "phase", ({ phaseIndex, elapsedMs }) => {
+    // A phase with laps can be entered again part of the way through.
+    if (!session.phases[phaseIndex].hasLaps) maxLatenessMs = Math.max(maxLatenessMs, elapsedMs);
   });
 
   return () => {

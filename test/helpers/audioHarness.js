@@ -1,5 +1,5 @@
 import { buildPhases } from "../../domain/phases";
-import { createSession } from "../../domain/session";
+import { createSession } from "../../domain/session/createSession";
 import { createAudio } from "../../services/audio/createAudio";
 import { systemClock } from "../../services/clock";
 import { createFakeAudio } from "./createFakeAudio";

@@ -2,6 +2,7 @@ import {
   createHistory,
   createRoutines,
   LARGEST_ROUTINE,
+  MIXED_ROUTINE,
   SAMPLE_ROUTINES,
 } from "../../dev/sampleData";
 
@@ -13,5 +14,7 @@ export const SAMPLE_DATA = {
   history: createHistory(12, SAMPLE_TIME_MS),
   presets: { tabata: { rounds: 10 } },
 };
+
+export const MIXED_DATA = { routines: [MIXED_ROUTINE] };
 
 export const LARGEST_DATA = { routines: [LARGEST_ROUTINE, ...createRoutines(100).slice(1)] };

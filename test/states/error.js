@@ -1,9 +1,9 @@
-import { SAMPLE_ROUTINES } from "../../dev/sampleData";
+import { createRoutine } from "../../dev/sampleData";
 
 export const ERROR_STATES = {
   error: {
     logsErrors: true,
     // An exercise id that parsing would have dropped makes the routine's card throw.
-    open: (app) => app.saveRoutine({ ...SAMPLE_ROUTINES[0], exerciseIds: ["unknown"] }),
+    open: (app) => app.saveRoutine(createRoutine(0, { exerciseIds: ["unknown"] })),
   },
 };

@@ -7,6 +7,7 @@ import { HISTORY_STATES } from "./history";
 import { HOME_STATES } from "./home";
 import { PICKER_STATES } from "./picker";
 import { PLAYER_STATES } from "./player";
+import { PLAYER_FORMAT_STATES } from "./playerFormats";
 import { SETTINGS_STATES } from "./settings";
 
 /**
@@ -20,6 +21,7 @@ export const STATES = {
   ...PICKER_STATES,
   ...BUILDER_STATES,
   ...PLAYER_STATES,
+  ...PLAYER_FORMAT_STATES,
   ...COMPLETE_STATES,
   ...HISTORY_STATES,
   ...SETTINGS_STATES,

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { PHASE_COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { ICON_SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/Row";
+
+/** The item's own `side` or, for an exercise that changes sides halfway, the left and then the right. */
+export function SideLabel({ side, isSecondSide, kind }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { text, background } = PHASE_COLORS[kind];
+
+  return (
+    <Row gap={SPACING.sm} style={[styles.pill, { backgroundColor: text }]}>
+      {isSecondSide && <Icon name="swap-horizontal" size={ICON_SIZES.sm} color={background} />}
+      <AppText testID="side" variant="playerLabel" color={background}>
+        {t(isSecondSide ? "player.switchSides" : `player.sides.${side ?? "left"}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xxs, borderRadius: RADII.pill },
+}));

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "../../ui/ConfirmDialog";
+
+export function DiscardDialog({ builder }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      title={t("builder.discardTitle")}
+      message={t("builder.discardMessage")}
+      cancelLabel={t("builder.keepEditing")}
+      confirmLabel={t("builder.discard")}
+      onCancel={builder.closeDialog}
+      onConfirm={builder.leave}
+    />
+  );
+}

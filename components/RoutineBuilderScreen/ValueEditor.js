@@ -1,0 +1,89 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { roundToLimits } from "../../domain/values";
+import { formatValue, useValueControl } from "../../hooks/shared/useValueControl";
+import { Adjustable } from "../../ui/Adjustable";
+import { AppText } from "../../ui/AppText";
+import { createStyles } from "../../ui/createStyles";
+import { Focusable } from "../../ui/Focusable";
+import { Stepper } from "../../ui/Stepper";
+
+const CHIPS_PER_ROW = 5;
+
+// Each list is in order of preference; the first ten that the limits allow are offered.
+const COMMON_VALUES = {
+  seconds: [0, 20, 30, 45, 60, 90, 120, 180, 240, 300, 10, 600, 900, 1200, 1800, 720, 15],
+  reps: [5, 6, 8, 10, 12, 15, 20, 25, 30, 50],
+  count: [1, 2, 3, 4, 5, 6, 8, 10, 12, 20],
+};
+
+function listCommonValues(unit, limits) {
+  return COMMON_VALUES[unit]
+    .filter((value) => roundToLimits(value, limits) === value)
+    .slice(0, 2 * CHIPS_PER_ROW)
+    .sort((first, second) => first - second);
+}
+
+/** A phone's editor of one value: a large stepper, and common values that take one tap. */
+export function ValueEditor(valueProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { focusId, value, unit, limits, onChange } = valueProps;
+  const control = useValueControl(valueProps);
+
+  function renderChip(commonValue) {
+    const text = formatValue(t, commonValue, unit === "reps" ? "count" : unit);
+    const isSelected = commonValue === value;
+    return (
+      <View key={commonValue} style={styles.chipCell}>
+        <Focusable
+          focusId={`${focusId}:${commonValue}`}
+          role="radio"
+          label={text}
+          aria-checked={isSelected}
+          radius={RADII.md}
+          style={[styles.chip, isSelected && styles.selectedChip]}
+          onPress={() => onChange(commonValue)}
+        >
+          {() => (
+            <AppText variant="numeralXs" color={isSelected ? COLORS.onAccent : COLORS.text}>
+              {text}
+            </AppText>
+          )}
+        </Focusable>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.editor}>
+      <Adjustable {...control}>{() => <Stepper size="lg" {...control} />}</Adjustable>
+      <View style={styles.chips}>{listCommonValues(unit, limits).map(renderChip)}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  editor: {
+    flexDirection: layout.isPortrait ? "column" : "row",
+    alignItems: "center",
+    gap: layout.isPortrait ? SPACING.md : SPACING.sm,
+  },
+  chips: {
+    ...(layout.isPortrait ? { alignSelf: "stretch" } : { flex: 1 }),
+    flexDirection: "row",
+    flexWrap: "wrap",
+  },
+  chipCell: { width: `${100 / CHIPS_PER_ROW}%`, padding: SPACING.xxs + 1 },
+  chip: {
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: COLORS.control,
+  },
+  selectedChip: { backgroundColor: COLORS.accent },
+}));

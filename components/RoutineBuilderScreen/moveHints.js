@@ -1,0 +1,1 @@
+export const MOVE_HINTS = { upDown: "move", ok: "drop", back: "cancel" };

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { COLORS } from "../../../constants/colors";
+import { RADII } from "../../../constants/radii";
+import { TIMELINE_HEIGHTS } from "../../../constants/sizes";
+import { SPACING } from "../../../constants/spacing";
+import { useLayout } from "../../../context/LayoutContext";
+import { sumSegments } from "../../../domain/segments";
+import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
+import { useSegments } from "../../../hooks/shared/useSegments";
+import { AppText } from "../../../ui/AppText";
+import { Button } from "../../../ui/Button";
+import { createStyles } from "../../../ui/createStyles";
+import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../../ui/FocusGroup";
+import { Row } from "../../../ui/Row";
+import { formatTotal } from "../../../utils/formatDuration";
+import { Timeline } from "../../shared/Timeline";
+
+/** Returns the buttons of the current step, the primary one last. */
+function listActions(t, { isWizard, isLastStep, ...builder }) {
+  const next = { focusId: FOCUS_IDS.next, label: t("common.next"), onPress: builder.advance };
+  const finish = {
+    focusId: FOCUS_IDS.finish,
+    label: t(isWizard ? "common.save" : "common.done"),
+    onPress: builder.finish,
+  };
+  if (!isWizard) return isLastStep ? [finish] : [finish, next];
+  if (!isLastStep) {
+    return [{ focusId: "previous", label: t("common.back"), onPress: builder.goBack }, next];
+  }
+  return [
+    { focusId: "leave-wizard", label: t("builder.addBlock"), onPress: builder.leaveWizard },
+    finish,
+  ];
+}
+
+/** The live total and timeline of the draft, with the actions of the current step. */
+export function BuilderFooter({ builder, traps = HORIZONTAL_DIRECTIONS, onKey }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isPortrait } = useLayout();
+  const segments = useSegments(builder.draft.blocks);
+  const actions = listActions(t, builder);
+
+  return (
+    <FocusGroup autoFocus traps={traps} style={styles.footer}>
+      <Row style={!isPortrait && styles.fill}>
+        <AppText variant="overline" color={COLORS.textSecondary}>
+          {t("builder.total")}
+        </AppText>
+        <AppText testID="total-time" variant="numeralMd">
+          {formatTotal(sumSegments(segments))}
+        </AppText>
+        <Timeline segments={segments} height={TIMELINE_HEIGHTS.lg} style={styles.fill} />
+      </Row>
+      <Row gap={isPortrait ? SPACING.sm : SPACING.md}>
+        {actions.map((action) => (
+          <Button
+            key={action.focusId}
+            variant={action === actions.at(-1) ? "primary" : "secondary"}
+            isSequence={action === actions.at(-1)}
+            style={isPortrait && styles.portraitButton}
+            onKey={onKey}
+            {...action}
+          />
+        ))}
+      </Row>
+    </FocusGroup>
+  );
+}
+
+const useStyles = createStyles((layout) => ({
+  footer: {
+    flexDirection: layout.isPortrait ? "column" : "row",
+    gap: layout.isPortrait ? SPACING.xs : SPACING.lg,
+    paddingHorizontal: layout.select({ tv: SPACING.lg, phone: SPACING.md }),
+    paddingVertical: layout.select({ tv: SPACING.md, portrait: SPACING.sm, landscape: SPACING.xs }),
+    borderRadius: RADII.lg,
+    backgroundColor: COLORS.surfaceInset,
+  },
+  fill: { flex: 1 },
+  portraitButton: { flexGrow: 1, flexShrink: 1 },
+}));

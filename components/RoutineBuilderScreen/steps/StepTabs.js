@@ -1,0 +1,108 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLORS } from "../../../constants/colors";
+import { RADII } from "../../../constants/radii";
+import { ICON_SIZES, SIZES } from "../../../constants/sizes";
+import { SPACING } from "../../../constants/spacing";
+import { useLayout } from "../../../context/LayoutContext";
+import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
+import { AppText } from "../../../ui/AppText";
+import { createStyles } from "../../../ui/createStyles";
+import { Focusable } from "../../../ui/Focusable";
+import { Icon } from "../../../ui/Icon";
+import { Row } from "../../../ui/Row";
+
+function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
+  const styles = useStyles();
+
+  const color = isCurrent || isFocused ? COLORS.text : COLORS.textSecondary;
+
+  return (
+    <>
+      <View style={[styles.marker, isCurrent && styles.currentMarker]}>
+        {isPassed ? (
+          <Icon name="checkmark" size={ICON_SIZES.xs} />
+        ) : (
+          <AppText variant="tabLabel" color={isCurrent ? COLORS.onAccent : COLORS.text}>
+            {number}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="tabLabel" color={color}>
+        {label}
+      </AppText>
+    </>
+  );
+}
+
+/** The steps, each of which opens. In a TV's wizard they only show progress. */
+export function StepTabs({ builder }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isInteractive = !useLayout().isTV || !builder.isWizard;
+  const currentIndex = builder.steps.indexOf(builder.view.step);
+
+  function renderStep(step, index) {
+    const label = t(`fields.${step}`);
+    const isCurrent = index === currentIndex;
+    const labelProps = {
+      number: index + 1,
+      label,
+      isCurrent,
+      isPassed: builder.isWizard && index < currentIndex,
+    };
+    if (!isInteractive) {
+      return (
+        <View key={step} style={styles.tab}>
+          <StepLabel {...labelProps} />
+        </View>
+      );
+    }
+
+    return (
+      <Focusable
+        key={step}
+        focusId={FOCUS_IDS.getStepTab(step)}
+        role="tab"
+        label={label}
+        aria-selected={isCurrent}
+        radius={RADII.pill}
+        style={styles.tab}
+        onPress={() => builder.openStep(step)}
+      >
+        {(isFocused) => <StepLabel isFocused={isFocused} {...labelProps} />}
+      </Focusable>
+    );
+  }
+
+  return (
+    <Row gap={0} role={isInteractive ? "tablist" : undefined} style={styles.tabs}>
+      {builder.steps.map(renderStep)}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((layout) => {
+  const markerSide = layout.select(SIZES.stepMarker);
+  return {
+    tabs: { justifyContent: "space-around", gap: layout.isPortrait ? 0 : SPACING.xs },
+    tab: {
+      flexDirection: layout.isTV ? "row" : "column",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: layout.select({ tv: SPACING.xs + SPACING.xxs, phone: SPACING.xxs }),
+      minWidth: SIZES.touchTarget,
+      height: layout.select({ tv: SIZES.tvTab, phone: SIZES.touchTarget }),
+      paddingHorizontal: layout.select({ tv: SPACING.sm, phone: 0 }),
+    },
+    marker: {
+      width: markerSide,
+      height: markerSide,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: RADII.pill,
+      backgroundColor: COLORS.control,
+    },
+    currentMarker: { backgroundColor: COLORS.accent },
+  };
+});

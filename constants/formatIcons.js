@@ -1,0 +1,7 @@
+export const FORMAT_ICONS = {
+  circuit: "repeat",
+  sets: "layers",
+  emom: "stopwatch",
+  amrap: "infinite",
+  forTime: "flag",
+};

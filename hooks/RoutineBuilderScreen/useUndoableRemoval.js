@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { useCurrentToast } from "../../context/ToastContext";
+
+/** Returns removeWithUndo(name, applyChange). Undo restores the blocks, until they change again. */
+export function useUndoableRemoval(draft) {
+  const { t } = useTranslation();
+  const currentToast = useCurrentToast();
+
+  return function removeWithUndo(name, applyChange) {
+    const previousBlocks = draft.getBlocks();
+    draft.changeBlocks(applyChange);
+    const toast = {
+      icon: "trash",
+      tone: "accent",
+      title: t("builder.removed", { name }),
+      onUndo: () => draft.changeBlocks(() => previousBlocks),
+    };
+    currentToast.setValue(toast);
+    const unsubscribe = draft.subscribeToBlocks(() => {
+      unsubscribe();
+      if (currentToast.getValue() === toast) currentToast.setValue(null);
+    });
+  };
+}

@@ -1,0 +1,24 @@
+import { useServices } from "../../context/ServicesContext";
+import { useSetting } from "../../context/userData";
+
+const SAMPLE_CHANNELS = {
+  voiceVol: "voice",
+  effectsVol: "effects",
+  bgVol: "background",
+  bgTrack: "background",
+};
+
+/** Returns a setting and its setter, which also plays a sample of a setting that is heard. */
+export function useSettingControl(name) {
+  const { userData, audio } = useServices();
+  const value = useSetting(name);
+
+  function setValue(nextValue) {
+    if (nextValue === userData.getSettings()[name]) return;
+    userData.setSetting(name, nextValue);
+    if (nextValue === "off") audio.stopSamples();
+    else if (name in SAMPLE_CHANNELS) audio.playSample(SAMPLE_CHANNELS[name]);
+  }
+
+  return [value, setValue];
+}
