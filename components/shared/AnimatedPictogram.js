@@ -41,35 +41,38 @@ function AnimatedLayer({ paths, name, attributes }) {
   return <AnimatedPath animatedProps={animatedProps} {...attributes} />;
 }
 
-// Memoised because the player renders every second while these props stay the same.
-const AnimatedFigure = memo(function AnimatedFigure({
-  exerciseId,
-  size,
-  color,
-  isMirrored,
-  isPlaying,
-}) {
-  const figure = getFigure(exerciseId);
+function AnimatedFigure({ figureId, width, height, color, isMirrored, isPlaying }) {
+  const figure = getFigure(figureId);
   const elapsedMs = useElapsedMs(isPlaying);
   const paths = useDerivedValue(() => buildPaths(figure, elapsedMs.get()));
 
   return (
-    <PictogramFrame viewBox={figure.viewBox} size={size} isMirrored={isMirrored}>
-      {getLayers(figure, color).map(({ name, attributes }) => (
+    <PictogramFrame bounds={figure.bounds} width={width} height={height} isMirrored={isMirrored}>
+      {getLayers(buildPaths(figure, 0), color).map(({ name, attributes }) => (
         <AnimatedLayer key={name} paths={paths} name={name} attributes={attributes} />
       ))}
     </PictogramFrame>
   );
-});
+}
 
-/** A pictogram that performs its exercise while `isPlaying`, and otherwise keeps its pose. */
-export function AnimatedPictogram({ exerciseId, size, color, isMirrored = false, isPlaying }) {
+/**
+ * A figure that moves while `isPlaying`, and otherwise keeps its pose. Its whole cycle is fitted to
+ * a box of `width` by `height` design units.
+ */
+export const AnimatedPictogram = memo(function AnimatedPictogram({
+  figureId,
+  width,
+  height = width,
+  color,
+  isMirrored = false,
+  isPlaying,
+}) {
   const isMotionReduced = useReducedMotion();
-  const pictogramProps = { exerciseId, size, color, isMirrored };
+  const pictogramProps = { figureId, width, height, color, isMirrored };
 
   if (isMotionReduced) {
     return <Pictogram {...pictogramProps} />;
   }
-  // The key restarts the cycle from the still when the exercise changes.
-  return <AnimatedFigure key={exerciseId} {...pictogramProps} isPlaying={isPlaying} />;
-}
+  // The key restarts the cycle when figureId changes.
+  return <AnimatedFigure key={figureId} {...pictogramProps} isPlaying={isPlaying} />;
+});

@@ -1,12 +1,14 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { Path } from "react-native-svg";
-import { getFigure } from "../../domain/figures";
+import Svg, { Path } from "react-native-svg";
+import { getFigure, getStill } from "../../domain/figures";
 import { buildPaths } from "../../domain/figures/paths";
 import { AnimatedPictogram } from "./AnimatedPictogram";
 
-const PROPS = { exerciseId: "squats", size: 96, color: "white" };
+jest.mock("../../context/LayoutContext", () => ({ useLayout: () => ({ scale: 2 }) }));
+
+const PROPS = { figureId: "squats", width: 96, color: "white" };
 
 function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
@@ -32,7 +34,7 @@ test("shows the still until it plays", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).toBe(getFigure("squats").stillPaths.head);
+  expect(getHeadPath()).toBe(getStill("squats").paths.head);
 });
 
 test("moves without a React render while it plays", () => {
@@ -46,7 +48,7 @@ test("moves without a React render while it plays", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).not.toBe(getFigure("squats").stillPaths.head);
+  expect(getHeadPath()).not.toBe(getStill("squats").paths.head);
   expect(onRender).not.toHaveBeenCalled();
 });
 
@@ -59,7 +61,7 @@ test("keeps its pose while paused", () => {
 
   advanceTime(500);
 
-  expect(pausedPath).not.toBe(getFigure("squats").stillPaths.head);
+  expect(pausedPath).not.toBe(getStill("squats").paths.head);
   expect(getHeadPath()).toBe(pausedPath);
 });
 
@@ -76,13 +78,13 @@ test("continues from the paused pose", () => {
   expect(getHeadPath()).toBe(buildPaths(getFigure("squats"), 1100).head);
 });
 
-test("returns to the still when the exercise changes", () => {
+test("returns to the still when figureId changes", () => {
   render(<AnimatedPictogram {...PROPS} isPlaying />);
   advanceTime(500);
 
-  screen.rerender(<AnimatedPictogram {...PROPS} exerciseId="jab" isPlaying={false} />);
+  screen.rerender(<AnimatedPictogram {...PROPS} figureId="jab" isPlaying={false} />);
 
-  expect(getHeadPath()).toBe(getFigure("jab").stillPaths.head);
+  expect(getHeadPath()).toBe(getStill("jab").paths.head);
 });
 
 test("shows the still under reduced motion", () => {
@@ -91,5 +93,19 @@ test("shows the still under reduced motion", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).toBe(getFigure("squats").stillPaths.head);
+  expect(getHeadPath()).toBe(getStill("squats").paths.head);
+});
+
+test("fits the whole cycle, whose standing pose fills the height", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+
+  expect(screen.UNSAFE_getByType(Svg).props.height).toBeCloseTo(192);
+});
+
+test("fits only the still under reduced motion", () => {
+  useReducedMotion.mockReturnValue(true);
+
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+
+  expect(screen.UNSAFE_getByType(Svg).props.height).toBeLessThan(170);
 });

@@ -1,17 +1,23 @@
 import { memo } from "react";
 import { Path } from "react-native-svg";
-import { getFigure } from "../../domain/figures";
+import { getStill } from "../../domain/figures";
 import { getLayers } from "../../domain/figures/layers";
 import { PictogramFrame } from "./PictogramFrame";
 
-/** The key pose of an exercise, in a square of `size` pixels. */
-export const Pictogram = memo(function Pictogram({ exerciseId, size, color, isMirrored = false }) {
-  const figure = getFigure(exerciseId);
+/** The still of a figure, fitted to a box of `width` by `height` design units. */
+export const Pictogram = memo(function Pictogram({
+  figureId,
+  width,
+  height = width,
+  color,
+  isMirrored = false,
+}) {
+  const { paths, bounds } = getStill(figureId);
 
   return (
-    <PictogramFrame viewBox={figure.viewBox} size={size} isMirrored={isMirrored}>
-      {getLayers(figure, color).map(({ name, attributes }) => (
-        <Path key={name} d={figure.stillPaths[name]} {...attributes} />
+    <PictogramFrame bounds={bounds} width={width} height={height} isMirrored={isMirrored}>
+      {getLayers(paths, color).map(({ name, attributes }) => (
+        <Path key={name} d={paths[name]} {...attributes} />
       ))}
     </PictogramFrame>
   );

@@ -1,12 +1,11 @@
-import { EXERCISES } from "../exercises";
 import { BODY, LIMB_NAMES } from "./body";
 import { interpolatePose } from "./interpolation";
 import { buildPaths } from "./paths";
 import { projectPoint, solveSkeleton } from "./skeleton";
 import { getDistance } from "./vector";
-import { getFigure } from ".";
+import { fitViewport } from "./viewport";
+import { FIGURE_IDS, getFigure, getStill } from ".";
 
-const EXERCISE_IDS = EXERCISES.map((exercise) => exercise.id);
 const FRAME_MS = 1000 / 60;
 
 // In figure units: 0.5 is under 2 px in a 300 px pictogram.
@@ -47,8 +46,8 @@ function measurePlantedDrifts(figure) {
 }
 
 /** Returns the joints of the still in the picture plane, relative to the floor below the pelvis. */
-function getStillPoints(exerciseId) {
-  const figure = getFigure(exerciseId);
+function getStillPoints(figureId) {
+  const figure = getFigure(figureId);
   const skeleton = solveSkeleton(interpolatePose(figure, 0));
   const [pelvisX] = projectPoint(skeleton.spine[0], figure.camera);
   return getJoints(skeleton)
@@ -61,8 +60,8 @@ function getMeanDistance(points, otherPoints) {
   return distances.reduce((sum, distance) => sum + distance) / distances.length;
 }
 
-describe.each(EXERCISE_IDS)("the figure of %s", (exerciseId) => {
-  const figure = getFigure(exerciseId);
+describe.each(FIGURE_IDS)("the figure of %s", (figureId) => {
+  const figure = getFigure(figureId);
   const skeletons = sampleSkeletons(figure);
 
   test("keeps the length of every bone", () => {
@@ -84,7 +83,9 @@ describe.each(EXERCISE_IDS)("the figure of %s", (exerciseId) => {
   });
 
   test("stays inside its viewBox", () => {
-    const [left, top, width, height] = figure.viewBox.split(" ").map(Number);
+    const [left, top, width, height] = fitViewport(figure.bounds, 100, 100)
+      .viewBox.split(" ")
+      .map(Number);
     const getClearance = (joint, radius) => {
       const [x, y] = projectPoint(joint, figure.camera);
       return Math.min(x - left, left + width - x, y - top, top + height - y) - radius;
@@ -111,7 +112,7 @@ describe.each(EXERCISE_IDS)("the figure of %s", (exerciseId) => {
 });
 
 test("no two stills have a similar pose", () => {
-  const stills = EXERCISE_IDS.map((id) => ({ id, points: getStillPoints(id) }));
+  const stills = FIGURE_IDS.map((id) => ({ id, points: getStillPoints(id) }));
 
   const similarPairs = stills.flatMap((still, index) =>
     stills
@@ -126,14 +127,14 @@ test("no two stills have a similar pose", () => {
 test("draws arrows in the still only", () => {
   const figure = getFigure("calf-raises");
 
-  expect(figure.stillPaths.lines).toMatch(/^M/);
-  expect(buildPaths(figure, figure.cycleMs).lines).toBe("");
+  expect(getStill("calf-raises").paths.lines).toMatch(/^M/);
+  expect(buildPaths(figure, 0).lines).toBe("");
 });
 
 test("returns the cached figure on a second call", () => {
   expect(getFigure("squats")).toBe(getFigure("squats"));
 });
 
-test("rejects an unknown exerciseId", () => {
+test("rejects an unknown figureId", () => {
   expect(() => getFigure("handstand")).toThrow("received handstand");
 });

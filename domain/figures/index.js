@@ -1,4 +1,5 @@
 import { getExercise } from "../exercises";
+import { getSampleTimesMs, measureBounds } from "./bounds";
 import { BOXING_FIGURES } from "./data/boxing";
 import { CARDIO_FIGURES } from "./data/cardio";
 import { CORE_FIGURES } from "./data/core";
@@ -7,7 +8,6 @@ import { STRETCH_FIGURES } from "./data/stretch";
 import { UPPER_FIGURES } from "./data/upper";
 import { createKeyframes } from "./keyframes";
 import { buildPaths, formatPolyline } from "./paths";
-import { fitViewBox } from "./viewBox";
 
 const DEFINITIONS = {
   ...UPPER_FIGURES,
@@ -17,6 +17,8 @@ const DEFINITIONS = {
   ...STRETCH_FIGURES,
   ...BOXING_FIGURES,
 };
+
+export const FIGURE_IDS = Object.keys(DEFINITIONS);
 
 const figuresByKey = new Map();
 
@@ -44,23 +46,31 @@ function createFigure({
     dimmedLimbs,
     hasFists,
     propPath: propLines.map(formatPolyline).join(""),
-    arrowPath: arrowLines.map(formatPolyline).join(""),
   };
+  const paths = buildPaths(figure, 0);
   return {
     ...figure,
-    viewBox: fitViewBox(figure, [...propLines, ...arrowLines].flat()),
-    stillPaths: buildPaths(figure, 0),
+    bounds: measureBounds(figure, getSampleTimesMs(keyframes), propLines.flat()),
+    still: {
+      paths: { ...paths, lines: paths.lines + arrowLines.map(formatPolyline).join("") },
+      bounds: measureBounds(figure, [0], [...propLines, ...arrowLines].flat()),
+    },
   };
 }
 
-/** Returns the figure of `exerciseId`. Its geometry is computed on first use and cached. */
-export function getFigure(exerciseId) {
-  const key = getExercise(exerciseId)?.iconAsset;
+/** Returns the figure of `figureId`. Its geometry is computed on first use and cached. */
+export function getFigure(figureId) {
+  const key = getExercise(figureId)?.iconAsset ?? figureId;
   if (!(key in DEFINITIONS)) {
-    throw new RangeError(`exerciseId must name an exercise with a figure, received ${exerciseId}`);
+    throw new RangeError(`figureId must name a figure, received ${figureId}`);
   }
   if (!figuresByKey.has(key)) {
     figuresByKey.set(key, createFigure(DEFINITIONS[key]));
   }
   return figuresByKey.get(key);
+}
+
+/** Returns the `paths` and `bounds` of the still of `figureId`. */
+export function getStill(figureId) {
+  return getFigure(figureId).still;
 }

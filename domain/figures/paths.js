@@ -69,10 +69,8 @@ export function buildPaths(figure, elapsedMs) {
   const { camera } = figure;
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
-  // Arrows stand in for the movement, so only the still has them.
-  const arrowPath = elapsedMs === 0 ? figure.arrowPath : "";
   const paths = {
-    lines: arrowPath + (pose.rope ? formatRope(skeleton, pose.rope.height, camera) : ""),
+    lines: pose.rope ? formatRope(skeleton, pose.rope.height, camera) : "",
     dimmed: figure.propPath,
     solid: formatTorso(skeleton, camera),
     head: formatHead(projectPoint(skeleton.head, camera)),

@@ -1,83 +1,45 @@
-// Usage: jiti scripts/figures/render.js <outputDirectory>
-// Writes figures.png (every still) and one strips-<category>.png (frames of each cycle).
-import { mkdirSync, writeFileSync } from "node:fs";
+// Usage: jiti scripts/figures/render.js <outputDirectory> [figureId...]
+// Writes the stills to figures.png and, at the size of a list row, to figures-small.png. Each
+// strips-<number>.png holds frames of several cycles. The default is every figure.
+import { mkdirSync } from "node:fs";
 import path from "node:path";
-import { Resvg } from "@resvg/resvg-js";
-import { COLORS } from "../../constants/colors";
-import { CATEGORIES, EXERCISES, getExercisesInCategory } from "../../domain/exercises";
-import { getFigure } from "../../domain/figures";
-import { getLayers } from "../../domain/figures/layers";
+import { FIGURE_IDS, getFigure, getStill } from "../../domain/figures";
 import { buildPaths } from "../../domain/figures/paths";
+import locale from "../../i18n/locales/en.json";
+import { writeSheet } from "./sheet";
 
-const FONT_PATH = require.resolve("../../assets/fonts/Barlow_700Bold.ttf");
-const FIGURE_SIZE = 150;
-const PADDING = 10;
-const LABEL_HEIGHT = 26;
-const CELL_WIDTH = FIGURE_SIZE + 2 * PADDING;
-const CELL_HEIGHT = CELL_WIDTH + LABEL_HEIGHT;
-const SHEET_COLUMN_COUNT = 10;
-const STRIP_FRAME_COUNT = 12;
+const STILL_GRID = { columnCount: 11, figureSize: 130 };
+const SMALL_STILL_GRID = { columnCount: 11, figureSize: 40 };
+const STRIP_GRID = { columnCount: 10, figureSize: 120 };
+const STRIPS_PER_SHEET = 6;
 
-function formatAttributes(attributes) {
-  return Object.entries(attributes)
-    .map(([name, value]) => `${name.replace(/[A-Z]/g, "-$&").toLowerCase()}="${value}"`)
-    .join(" ");
+function getLabel(figureId) {
+  return locale.exercises[figureId] ?? figureId;
 }
 
-function formatCell({ figure, elapsedMs, label }, x, y) {
-  const paths = buildPaths(figure, elapsedMs);
-  const layers = getLayers(figure, COLORS.accent).map(
-    ({ name, attributes }) => `<path d="${paths[name]}" ${formatAttributes(attributes)}/>`,
-  );
-  return `<g transform="translate(${x} ${y})">
-    <rect x="3" y="3" width="${CELL_WIDTH - 6}" height="${CELL_HEIGHT - 6}" rx="14" fill="${COLORS.surface}"/>
-    <svg x="${PADDING}" y="${PADDING}" width="${FIGURE_SIZE}" height="${FIGURE_SIZE}" viewBox="${figure.viewBox}">${layers.join("")}</svg>
-    <text x="${CELL_WIDTH / 2}" y="${CELL_HEIGHT - 14}" text-anchor="middle" font-size="15" fill="${COLORS.text}">${label}</text>
-  </g>`;
-}
-
-function writeGrid(filePath, cells, columnCount) {
-  const width = columnCount * CELL_WIDTH;
-  const height = Math.ceil(cells.length / columnCount) * CELL_HEIGHT;
-  const content = cells.map((cell, index) =>
-    formatCell(
-      cell,
-      (index % columnCount) * CELL_WIDTH,
-      Math.floor(index / columnCount) * CELL_HEIGHT,
-    ),
-  );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content.join("")}</svg>`;
-  const renderer = new Resvg(svg, {
-    background: COLORS.backgroundBottom,
-    font: { fontFiles: [FONT_PATH], loadSystemFonts: false, defaultFontFamily: "Barlow" },
-  });
-  writeFileSync(filePath, renderer.render().asPng());
-}
-
-function createStillCell(exercise) {
-  return { figure: getFigure(exercise.id), elapsedMs: 0, label: exercise.name };
-}
-
-function createStripCells(exercise) {
-  const figure = getFigure(exercise.id);
-  return Array.from({ length: STRIP_FRAME_COUNT }, (_, index) => {
-    const elapsedMs = Math.round((figure.cycleMs * index) / STRIP_FRAME_COUNT);
-    return { figure, elapsedMs, label: index === 0 ? exercise.name : `${elapsedMs} ms` };
+function createStripCells(figureId) {
+  const figure = getFigure(figureId);
+  return Array.from({ length: STRIP_GRID.columnCount }, (_, index) => {
+    const elapsedMs = Math.round((figure.cycleMs * index) / STRIP_GRID.columnCount);
+    const label = index === 0 ? getLabel(figureId) : `${elapsedMs} ms`;
+    return { paths: buildPaths(figure, elapsedMs), bounds: figure.bounds, label };
   });
 }
 
-const outputDirectory = process.argv[2];
+const [outputDirectory, ...selectedIds] = process.argv.slice(2);
 if (!outputDirectory) {
   throw new Error("Missing argument outputDirectory: the directory that receives the PNG files");
 }
+const figureIds = selectedIds.length > 0 ? selectedIds : FIGURE_IDS;
+const stillCells = figureIds.map((id) => ({ ...getStill(id), label: getLabel(id) }));
 
 mkdirSync(outputDirectory, { recursive: true });
-writeGrid(
-  path.join(outputDirectory, "figures.png"),
-  EXERCISES.map(createStillCell),
-  SHEET_COLUMN_COUNT,
-);
-for (const category of CATEGORIES) {
-  const cells = getExercisesInCategory(category).flatMap(createStripCells);
-  writeGrid(path.join(outputDirectory, `strips-${category}.png`), cells, STRIP_FRAME_COUNT);
+writeSheet(path.join(outputDirectory, "figures.png"), stillCells, STILL_GRID);
+writeSheet(path.join(outputDirectory, "figures-small.png"), stillCells, SMALL_STILL_GRID);
+for (let sheetIndex = 0; sheetIndex * STRIPS_PER_SHEET < figureIds.length; sheetIndex += 1) {
+  const startIndex = sheetIndex * STRIPS_PER_SHEET;
+  const cells = figureIds
+    .slice(startIndex, startIndex + STRIPS_PER_SHEET)
+    .flatMap(createStripCells);
+  writeSheet(path.join(outputDirectory, `strips-${sheetIndex + 1}.png`), cells, STRIP_GRID);
 }

@@ -1,10 +1,7 @@
+// Bounds are { left, top, right, bottom } in SVG coordinates, and include the stroke.
 import { BODY, LIMB_NAMES } from "./body";
 import { interpolatePose } from "./interpolation";
 import { projectPoint, solveSkeleton } from "./skeleton";
-
-// Compact poses are not magnified beyond this side length, so all figures look the same size.
-const MIN_SIDE = 88;
-const MARGIN_RATIO = 0.025;
 
 function getBounds(discs) {
   return {
@@ -15,7 +12,7 @@ function getBounds(discs) {
   };
 }
 
-/** Returns the discs, in SVG coordinates, that cover the extremities of `figure` at `elapsedMs`. */
+/** Returns the discs that cover the extremities of `figure` at `elapsedMs`. */
 function getCoveringDiscs(figure, elapsedMs) {
   const pose = interpolatePose(figure, elapsedMs);
   const skeleton = solveSkeleton(pose);
@@ -31,7 +28,7 @@ function getCoveringDiscs(figure, elapsedMs) {
 }
 
 /** Returns the time of each keyframe and of the midpoint after it. */
-function getSampleTimesMs(keyframes) {
+export function getSampleTimesMs(keyframes) {
   const timesMs = [];
   let startMs = 0;
   for (const { durationMs } of keyframes) {
@@ -41,22 +38,10 @@ function getSampleTimesMs(keyframes) {
   return timesMs;
 }
 
-/**
- * Returns the square SVG viewBox that holds the whole cycle of `figure` and its `staticPoints`.
- * The lowest point rests on the bottom margin. The still is centred as far as the cycle allows.
- */
-export function fitViewBox(figure, staticPoints) {
-  const staticDiscs = staticPoints.map((center) => ({ center, radius: BODY.limbWidth / 2 }));
-  const frames = getSampleTimesMs(figure.keyframes).map((ms) => getCoveringDiscs(figure, ms));
-  const still = getBounds([...staticDiscs, ...frames[0]]);
-  const cycle = getBounds([...staticDiscs, ...frames.flat()]);
-
-  const innerSide = Math.max(MIN_SIDE, cycle.right - cycle.left, cycle.bottom - cycle.top);
-  const centeredLeft = (still.left + still.right - innerSide) / 2;
-  const left = Math.min(cycle.left, Math.max(cycle.right - innerSide, centeredLeft));
-  const margin = innerSide * MARGIN_RATIO;
-  const side = innerSide + 2 * margin;
-  return [left - margin, cycle.bottom - innerSide - margin, side, side]
-    .map((value) => value.toFixed(2))
-    .join(" ");
+/** Returns the bounds of `staticPoints` and of `figure` at each of `timesMs`. */
+export function measureBounds(figure, timesMs, staticPoints) {
+  return getBounds([
+    ...staticPoints.map((center) => ({ center, radius: BODY.limbWidth / 2 })),
+    ...timesMs.flatMap((elapsedMs) => getCoveringDiscs(figure, elapsedMs)),
+  ]);
 }
