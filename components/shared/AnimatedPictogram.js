@@ -20,6 +20,9 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 // One linear timing that outlasts any phase; withRepeat would drop part of a frame at each restart.
 const MAX_PLAY_MS = 24 * 60 * 60 * 1000;
 
+// On Android react-native-svg allocates and software-draws a bitmap for every changed path.
+const FRAME_MS = 1000 / 30;
+
 /** Returns a shared value that counts the time spent with `isPlaying` true, on the UI thread. */
 function useElapsedMs(isPlaying) {
   const elapsedMs = useSharedValue(0);
@@ -44,11 +47,14 @@ function AnimatedLayer({ paths, name, attributes }) {
 function AnimatedFigure({ figureId, width, height, color, isMirrored, isPlaying }) {
   const figure = getFigure(figureId);
   const elapsedMs = useElapsedMs(isPlaying);
-  const paths = useDerivedValue(() => buildPaths(figure, elapsedMs.get()));
+  // A shared value does not notify its listeners of an equal value, so the paths are built only
+  // when frameIndex changes.
+  const frameIndex = useDerivedValue(() => Math.floor(elapsedMs.get() / FRAME_MS));
+  const paths = useDerivedValue(() => buildPaths(figure, frameIndex.get() * FRAME_MS));
 
   return (
     <PictogramFrame bounds={figure.bounds} width={width} height={height} isMirrored={isMirrored}>
-      {getLayers(buildPaths(figure, 0), color).map(({ name, attributes }) => (
+      {getLayers(figure.initialPaths, color).map(({ name, attributes }) => (
         <AnimatedLayer key={name} paths={paths} name={name} attributes={attributes} />
       ))}
     </PictogramFrame>

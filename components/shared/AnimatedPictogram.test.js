@@ -8,6 +8,11 @@ import { AnimatedPictogram } from "./AnimatedPictogram";
 
 jest.mock("../../context/LayoutContext", () => ({ useLayout: () => ({ scale: 2 }) }));
 
+jest.mock("../../domain/figures/paths", () => {
+  const paths = jest.requireActual("../../domain/figures/paths");
+  return { ...paths, buildPaths: jest.fn(paths.buildPaths) };
+});
+
 const PROPS = { figureId: "squats", width: 96, color: "white" };
 
 function advanceTime(durationMs) {
@@ -34,7 +39,7 @@ test("shows the still until it plays", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).toBe(getStill("squats").paths.head);
+  expect(getHeadPath()).toBe(getStill("squats").paths.filled);
 });
 
 test("moves without a React render while it plays", () => {
@@ -48,7 +53,7 @@ test("moves without a React render while it plays", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).not.toBe(getStill("squats").paths.head);
+  expect(getHeadPath()).not.toBe(getStill("squats").paths.filled);
   expect(onRender).not.toHaveBeenCalled();
 });
 
@@ -61,8 +66,31 @@ test("keeps its pose while paused", () => {
 
   advanceTime(500);
 
-  expect(pausedPath).not.toBe(getStill("squats").paths.head);
+  expect(pausedPath).not.toBe(getStill("squats").paths.filled);
   expect(getHeadPath()).toBe(pausedPath);
+});
+
+test("builds its paths at most 30 times a second while it plays", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(100);
+  buildPaths.mockClear();
+
+  advanceTime(2000);
+
+  expect(buildPaths.mock.calls.length).toBeGreaterThan(55);
+  expect(buildPaths.mock.calls.length).toBeLessThanOrEqual(60);
+});
+
+test("builds no paths while paused", () => {
+  render(<AnimatedPictogram {...PROPS} isPlaying />);
+  advanceTime(500);
+  screen.rerender(<AnimatedPictogram {...PROPS} isPlaying={false} />);
+  advanceTime(50);
+  buildPaths.mockClear();
+
+  advanceTime(2000);
+
+  expect(buildPaths).not.toHaveBeenCalled();
 });
 
 test("continues from the paused pose", () => {
@@ -75,7 +103,7 @@ test("continues from the paused pose", () => {
   advanceTime(550);
 
   // The squat holds its standing pose from 1000 ms to 1200 ms of playing time.
-  expect(getHeadPath()).toBe(buildPaths(getFigure("squats"), 1100).head);
+  expect(getHeadPath()).toBe(buildPaths(getFigure("squats"), 1100).filled);
 });
 
 test("returns to the still when figureId changes", () => {
@@ -84,7 +112,7 @@ test("returns to the still when figureId changes", () => {
 
   screen.rerender(<AnimatedPictogram {...PROPS} figureId="jab" isPlaying={false} />);
 
-  expect(getHeadPath()).toBe(getStill("jab").paths.head);
+  expect(getHeadPath()).toBe(getStill("jab").paths.filled);
 });
 
 test("shows the still under reduced motion", () => {
@@ -93,7 +121,7 @@ test("shows the still under reduced motion", () => {
 
   advanceTime(500);
 
-  expect(getHeadPath()).toBe(getStill("squats").paths.head);
+  expect(getHeadPath()).toBe(getStill("squats").paths.filled);
 });
 
 test("fits the whole cycle, whose standing pose fills the height", () => {

@@ -1,12 +1,10 @@
 import { interpolatePose } from "./interpolation";
+import { createKeyframes } from "./keyframes";
+import { aimLimb, placeToe } from "./poses";
 
 function createFigure(heights, stepHeights = {}) {
-  const keyframes = heights.map((y) => ({
-    pose: { nearLeg: { y } },
-    durationMs: 100,
-    stepHeights,
-  }));
-  return { keyframes, cycleMs: 100 * keyframes.length };
+  const poses = heights.map((y) => ({ arms: aimLimb(0), legs: placeToe(0, y), stepHeights }));
+  return { keyframes: createKeyframes(poses, 100), cycleMs: 100 * poses.length };
 }
 
 function getHeight(figure, elapsedMs) {

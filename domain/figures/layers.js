@@ -3,16 +3,27 @@ import { BODY } from "./body";
 const DIMMED_OPACITY = 0.45;
 
 /**
- * Returns the layers that `paths` uses, from back to front, with their SVG attributes in `color`.
- * All dimmed parts share one path, because a path's opacity applies once where it overlaps itself.
+ * The layers from back to front. All shapes of a layer share one path, because a path's opacity
+ * applies once where it overlaps itself. A layer without a stroke is filled.
  */
+export const LAYERS = {
+  lines: { strokeWidth: BODY.lineWidth, opacity: DIMMED_OPACITY },
+  dimmed: { strokeWidth: BODY.limbWidth, opacity: DIMMED_OPACITY },
+  solid: { strokeWidth: BODY.limbWidth, opacity: 1 },
+  filled: { strokeWidth: 0, opacity: 1 },
+};
+
+function getAttributes({ strokeWidth, opacity }, color) {
+  if (strokeWidth === 0) {
+    return { fill: color, fillOpacity: opacity };
+  }
+  const stroke = { stroke: color, strokeLinecap: "round", strokeLinejoin: "round" };
+  return { fill: "none", ...stroke, strokeWidth, strokeOpacity: opacity };
+}
+
+/** Returns the layers that have data in `paths`, with their SVG attributes in `color`. */
 export function getLayers(paths, color) {
-  const stroke = { fill: "none", stroke: color, strokeLinecap: "round", strokeLinejoin: "round" };
-  const dimmedStroke = { ...stroke, strokeOpacity: DIMMED_OPACITY };
-  return [
-    { name: "lines", attributes: { ...dimmedStroke, strokeWidth: BODY.lineWidth } },
-    { name: "dimmed", attributes: { ...dimmedStroke, strokeWidth: BODY.limbWidth } },
-    { name: "solid", attributes: { ...stroke, strokeWidth: BODY.limbWidth } },
-    { name: "head", attributes: { fill: color } },
-  ].filter(({ name }) => paths[name] !== "");
+  return Object.entries(LAYERS)
+    .filter(([name]) => paths[name] !== "")
+    .map(([name, layer]) => ({ name, attributes: getAttributes(layer, color) }));
 }

@@ -1,49 +1,83 @@
-// Props and arrows are polylines of [x, y] points in the picture plane, with y up from the floor.
+// A shape is a part of one layer's path: { layerName, command, points, radius }. `command` is the
+// SVG command that follows the first point. Points are [x, y] in the picture plane, with y up.
+import { BODY } from "./body";
+import { RADIANS_PER_DEGREE } from "./vector";
 
 const ARROWHEAD_LENGTH = 4.5;
-const ARROWHEAD_ANGLE_RAD = 0.7;
-const ARC_SEGMENT_COUNT = 16;
+const ARROWHEAD_ANGLE_DEG = 40;
+const ARC_SEGMENT_COUNT = 12;
 
-/** Returns the two legs and the top of a bench, as one polyline. */
-export function createBench(leftX, rightX, height) {
-  return [
-    [leftX, 0],
-    [leftX, height],
-    [rightX, height],
-    [rightX, 0],
-  ];
+export function createPolyline(layerName, points) {
+  "worklet";
+  return { layerName, command: "L", points, radius: 0 };
 }
 
-export function createWall(x, height) {
-  return [
-    [x, 0],
-    [x, height],
-  ];
+/** Returns quadratic curves. After the first of `points`, control and end points alternate. */
+export function createCurve(layerName, points) {
+  "worklet";
+  return { layerName, command: "Q", points, radius: 0 };
 }
 
-/** Returns the polyline `points`, extended with an arrowhead at its last point. */
+export function createCircle(layerName, center, radius) {
+  "worklet";
+  return { layerName, command: "A", points: [center], radius };
+}
+
+/** Returns concentric dimmed circles whose strokes overlap into a disc of `radius`. */
+export function createDisc(center, radius) {
+  const circleCount = Math.ceil(radius / BODY.limbWidth);
+  const spacing = (radius - BODY.limbWidth / 2) / circleCount;
+  return Array.from({ length: circleCount }, (_, index) =>
+    createCircle("dimmed", center, spacing * (index + 1)),
+  );
+}
+
+/** Returns the point at `angleDeg` on an ellipse: 0 is right and 90 is up. */
+export function getEllipsePoint([centerX, centerY], [radiusX, radiusY], angleDeg) {
+  const angle = angleDeg * RADIANS_PER_DEGREE;
+  return [centerX + radiusX * Math.cos(angle), centerY + radiusY * Math.sin(angle)];
+}
+
+/** Returns a thin polyline through `points`. */
+export function createLine(...points) {
+  return createPolyline("lines", points);
+}
+
+/** Returns a dimmed polyline through `points`, as thick as a limb. */
+export function createBeam(...points) {
+  return createPolyline("dimmed", points);
+}
+
+/** Returns a line through `points`, with an arrowhead at the last. */
 export function createArrow(...points) {
   const [previous, tip] = points.slice(-2);
-  const backwardRad = Math.atan2(previous[1] - tip[1], previous[0] - tip[0]);
-  const createBarb = (angleRad) => [
-    tip[0] + ARROWHEAD_LENGTH * Math.cos(angleRad),
-    tip[1] + ARROWHEAD_LENGTH * Math.sin(angleRad),
-  ];
-  const firstBarb = createBarb(backwardRad - ARROWHEAD_ANGLE_RAD);
-  const secondBarb = createBarb(backwardRad + ARROWHEAD_ANGLE_RAD);
-  return [...points, firstBarb, tip, secondBarb, tip];
+  const backwardDeg = Math.atan2(previous[1] - tip[1], previous[0] - tip[0]) / RADIANS_PER_DEGREE;
+  const [firstBarb, secondBarb] = [-ARROWHEAD_ANGLE_DEG, ARROWHEAD_ANGLE_DEG].map((offsetDeg) =>
+    getEllipsePoint(tip, [ARROWHEAD_LENGTH, ARROWHEAD_LENGTH], backwardDeg + offsetDeg),
+  );
+  return createLine(...points, firstBarb, tip, secondBarb);
 }
 
-/** Returns a straight line from `start` to `end` with an arrowhead at each end. */
 export function createDoubleArrow(start, end) {
-  return [...createArrow(start, end), ...createArrow(end, start)];
+  return [createArrow(start, end), createArrow(end, start)];
 }
 
-/** Returns an arrow along an ellipse, from `fromDeg` to `toDeg`: 0 is right and 90 is up. */
-export function createArcArrow([centerX, centerY], [radiusX, radiusY], fromDeg, toDeg) {
-  const points = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
-    const angleRad = ((fromDeg + ((toDeg - fromDeg) * index) / ARC_SEGMENT_COUNT) * Math.PI) / 180;
-    return [centerX + radiusX * Math.cos(angleRad), centerY + radiusY * Math.sin(angleRad)];
-  });
+/** Returns an arrow along an ellipse, from `fromDeg` to `toDeg`. */
+export function createArcArrow(center, radii, fromDeg, toDeg) {
+  const points = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) =>
+    getEllipsePoint(center, radii, fromDeg + ((toDeg - fromDeg) * index) / ARC_SEGMENT_COUNT),
+  );
   return createArrow(...points);
+}
+
+/** Returns `shape` rotated counterclockwise by `angleDeg` about [0, 0], then moved to `origin`. */
+export function transformShape({ layerName, command, points, radius }, origin, angleDeg) {
+  "worklet";
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const transformedPoints = points.map((point) => [
+    origin[0] + point[0] * cosine - point[1] * sine,
+    origin[1] + point[0] * sine + point[1] * cosine,
+  ]);
+  return { layerName, command, points: transformedPoints, radius };
 }

@@ -1,14 +1,5 @@
 import { BODY } from "./body";
-import {
-  addScaled,
-  getDistance,
-  getDotProduct,
-  normalize,
-  rotate,
-  X_AXIS,
-  Y_AXIS,
-  Z_AXIS,
-} from "./vector";
+import { addScaled, getDotProduct, getLength, RADIANS_PER_DEGREE } from "./vector";
 
 // The sign of z on each side of the body.
 const NEAR_SIDE = 1;
@@ -18,16 +9,32 @@ const FAR_SIDE = -1;
 const ARM = { boneLength: BODY.armBoneLength, bendSign: -1 };
 const LEG = { boneLength: BODY.legBoneLength, bendSign: 1 };
 
-/** Returns `vector` tilted to the near side by `tiltDeg`, then leant forward by `leanDeg`. */
-function orientToTorso(vector, leanDeg, tiltDeg) {
+/** Returns the up vector, tilted to the near side by `tiltDeg`, then leant forward by `leanDeg`. */
+function getSpineDirection(leanDeg, tiltDeg) {
   "worklet";
-  return rotate(rotate(vector, Y_AXIS, Z_AXIS, tiltDeg), Y_AXIS, X_AXIS, leanDeg);
+  const lean = leanDeg * RADIANS_PER_DEGREE;
+  const tilt = tiltDeg * RADIANS_PER_DEGREE;
+  const tiltCosine = Math.cos(tilt);
+  return [Math.sin(lean) * tiltCosine, Math.cos(lean) * tiltCosine, Math.sin(tilt)];
+}
+
+/** Returns the unit vector toward the near hip or shoulder, turned forward by `twistDeg`. */
+function getLateralDirection(leanDeg, tiltDeg, twistDeg) {
+  "worklet";
+  const lean = leanDeg * RADIANS_PER_DEGREE;
+  const twist = twistDeg * RADIANS_PER_DEGREE;
+  const forward = [Math.cos(lean), -Math.sin(lean), 0];
+  const sideways = getSpineDirection(leanDeg, tiltDeg + 90);
+  return addScaled(addScaled([0, 0, 0], sideways, Math.cos(twist)), forward, Math.sin(twist));
 }
 
 /** Returns a unit vector. `angleDeg` is 0 down and 90 forward; `spreadDeg` is 90 outward. */
 function getBoneDirection(angleDeg, spreadDeg, side) {
   "worklet";
-  return rotate(rotate([0, -1, 0], Z_AXIS, Y_AXIS, spreadDeg * side), X_AXIS, Y_AXIS, angleDeg);
+  const angle = angleDeg * RADIANS_PER_DEGREE;
+  const spread = spreadDeg * RADIANS_PER_DEGREE;
+  const spreadCosine = Math.cos(spread);
+  return [Math.sin(angle) * spreadCosine, -Math.cos(angle) * spreadCosine, Math.sin(spread) * side];
 }
 
 function solveForwardKinematics(root, limb, { boneLength }, side) {
@@ -41,16 +48,18 @@ function solveForwardKinematics(root, limb, { boneLength }, side) {
 /** Two-bone inverse kinematics. A `target` out of reach leaves the limb straight and short of it. */
 function solveInverseKinematics(root, target, limb, { boneLength, bendSign }, side) {
   "worklet";
-  const axis = normalize(addScaled(target, root, -1));
-  const halfSpan = Math.min(getDistance(root, target) / 2, boneLength);
+  const offset = addScaled(target, root, -1);
+  const distance = getLength(offset);
+  const axis = [offset[0] / distance, offset[1] / distance, offset[2] / distance];
+  const halfSpan = Math.min(distance / 2, boneLength);
   const pole = [
     limb.poleX - axis[1] * bendSign,
     limb.poleY + axis[0] * bendSign,
     limb.poleZ * side,
   ];
-  const bendDirection = normalize(addScaled(pole, axis, -getDotProduct(pole, axis)));
+  const bend = addScaled(pole, axis, -getDotProduct(pole, axis));
   const bendDepth = Math.sqrt(boneLength * boneLength - halfSpan * halfSpan);
-  const middle = addScaled(addScaled(root, axis, halfSpan), bendDirection, bendDepth);
+  const middle = addScaled(addScaled(root, axis, halfSpan), bend, bendDepth / getLength(bend));
   return [root, middle, addScaled(root, axis, halfSpan * 2)];
 }
 
@@ -82,42 +91,24 @@ export function solveSkeleton(pose) {
   const { torso } = pose;
   const chestLeanDeg = torso.leanDeg + torso.curlDeg;
   const chestTiltDeg = torso.tiltDeg + torso.sideCurlDeg;
-  const lowerSpine = orientToTorso([0, 1, 0], torso.leanDeg, torso.tiltDeg);
-  const upperSpine = orientToTorso([0, 1, 0], chestLeanDeg, chestTiltDeg);
-  const neckDirection = orientToTorso(
-    [0, 1, 0],
-    chestLeanDeg + torso.nodDeg,
-    chestTiltDeg + torso.headTiltDeg,
-  );
+  const lowerSpine = getSpineDirection(torso.leanDeg, torso.tiltDeg);
+  const upperSpine = getSpineDirection(chestLeanDeg, chestTiltDeg);
+  const headAxis = getSpineDirection(chestLeanDeg + torso.nodDeg, chestTiltDeg + torso.headTiltDeg);
+  const hipAxis = getLateralDirection(torso.leanDeg, torso.tiltDeg, torso.hipTwistDeg);
+  const shoulderAxis = getLateralDirection(chestLeanDeg, chestTiltDeg, torso.twistDeg);
 
   const pelvis = addScaled([torso.x, torso.y, torso.z], lowerSpine, torso.pivotOffset);
   const waist = addScaled(pelvis, lowerSpine, BODY.spineLength / 2);
   const neck = addScaled(waist, upperSpine, BODY.spineLength / 2);
-
-  const hipAxis = orientToTorso(
-    rotate([0, 0, BODY.hipHalfWidth], Z_AXIS, X_AXIS, torso.hipTwistDeg),
-    torso.leanDeg,
-    torso.tiltDeg,
-  );
-  const shoulderAxis = orientToTorso(
-    rotate([0, 0, BODY.shoulderHalfWidth], Z_AXIS, X_AXIS, torso.twistDeg),
-    chestLeanDeg,
-    chestTiltDeg,
-  );
+  const { hipHalfWidth, shoulderHalfWidth } = BODY;
 
   return {
-    head: addScaled(neck, neckDirection, BODY.neckLength),
+    head: addScaled(neck, headAxis, BODY.neckLength),
     spine: [pelvis, waist, neck],
-    nearArm: solveArm(addScaled(neck, shoulderAxis, NEAR_SIDE), pose.nearArm, NEAR_SIDE),
-    farArm: solveArm(addScaled(neck, shoulderAxis, FAR_SIDE), pose.farArm, FAR_SIDE),
-    nearLeg: solveLeg(addScaled(pelvis, hipAxis, NEAR_SIDE), pose.nearLeg, NEAR_SIDE),
-    farLeg: solveLeg(addScaled(pelvis, hipAxis, FAR_SIDE), pose.farLeg, FAR_SIDE),
+    flanks: [addScaled(waist, hipAxis, hipHalfWidth), addScaled(waist, hipAxis, -hipHalfWidth)],
+    nearArm: solveArm(addScaled(neck, shoulderAxis, shoulderHalfWidth), pose.nearArm, NEAR_SIDE),
+    farArm: solveArm(addScaled(neck, shoulderAxis, -shoulderHalfWidth), pose.farArm, FAR_SIDE),
+    nearLeg: solveLeg(addScaled(pelvis, hipAxis, hipHalfWidth), pose.nearLeg, NEAR_SIDE),
+    farLeg: solveLeg(addScaled(pelvis, hipAxis, -hipHalfWidth), pose.farLeg, FAR_SIDE),
   };
-}
-
-/** Returns the SVG coordinates [x, y] of `point`. A camera yaw of 90 is the front view. */
-export function projectPoint(point, { yawDeg, pitchDeg }) {
-  "worklet";
-  const viewPoint = rotate(rotate(point, X_AXIS, Z_AXIS, yawDeg), Y_AXIS, Z_AXIS, pitchDeg);
-  return [viewPoint[0], -viewPoint[1]];
 }

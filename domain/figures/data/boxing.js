@@ -72,7 +72,7 @@ const KICK_CHAMBER = {
 export const BOXING_FIGURES = {
   "boxer-bounce": {
     hasFists: true,
-    arrows: [createDoubleArrow([-24, 18], [-24, 42])],
+    annotations: [createDoubleArrow([-24, 18], [-24, 42])],
     moveMs: 230,
     poses: [
       varyPose(GUARD, {
@@ -109,12 +109,12 @@ export const BOXING_FIGURES = {
   hooks: {
     ...FRONT_VIEW,
     hasFists: true,
-    arrows: [createArcArrow([2, 70], [24, 17], -10, 100)],
+    annotations: [createArcArrow([2, 70], [24, 17], -10, 100)],
     poses: [HOOK, HOOK_IMPACT, ...[HOOK_WINDUP, HOOK, HOOK_IMPACT].map(swapSides), HOOK_WINDUP],
   },
   uppercuts: {
     hasFists: true,
-    arrows: [createArcArrow([14, 66], [19, 24], -60, 25)],
+    annotations: [createArcArrow([14, 66], [19, 24], -60, 25)],
     poses: [
       UPPERCUT,
       { ...UPPERCUT_DIP, nearArm: GUARD.nearArm, farArm: UPPERCUT_DIP.nearArm },
@@ -124,14 +124,14 @@ export const BOXING_FIGURES = {
   },
   slips: {
     ...FRONT_VIEW,
-    arrows: [createDoubleArrow([-14, 82], [18, 82])],
+    annotations: [createDoubleArrow([-14, 82], [18, 82])],
     hasFists: true,
     moveMs: 280,
     poses: [SLIP, FRONT_GUARD, swapSides(SLIP), FRONT_GUARD],
   },
   "bob-and-weave": {
     hasFists: true,
-    arrows: [createArcArrow([12, 80], [18, 13], 190, 350)],
+    annotations: [createArcArrow([12, 80], [18, 13], 190, 350)],
     moveMs: 420,
     poses: [
       DUCK,

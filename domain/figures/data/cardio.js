@@ -126,7 +126,7 @@ export const CARDIO_FIGURES = {
     poses: [HIGH_KNEE, RUN_AIRBORNE, swapSides(HIGH_KNEE), RUN_AIRBORNE],
   },
   burpees: {
-    arrows: [createArrow([24, 3], [6, 3]), createArrow([44, 48], [44, 72])],
+    annotations: [createArrow([24, 3], [6, 3]), createArrow([44, 48], [44, 72])],
     moveMs: 360,
     poses: [
       { ...BURPEE_KICK, moveMs: 260 },
@@ -167,7 +167,7 @@ export const CARDIO_FIGURES = {
     ],
   },
   "jump-squats": {
-    arrows: [createArrow([32, 30], [32, 74])],
+    annotations: [createArrow([32, 30], [32, 74])],
     moveMs: 240,
     poses: [
       { ...JUMP_CROUCH, moveMs: 380, holdMs: 120 },
@@ -189,7 +189,7 @@ export const CARDIO_FIGURES = {
     ],
   },
   "tuck-jumps": {
-    arrows: [createArrow([-4, 2], [-4, 18]), createArrow([10, 2], [10, 18])],
+    annotations: [createArrow([-4, 2], [-4, 18]), createArrow([10, 2], [10, 18])],
     moveMs: 280,
     poses: [
       { torso: { x: -6, y: 46, leanDeg: 12 }, arms: aimLimb(65, 95), legs: placeToe(9, 28, 45) },

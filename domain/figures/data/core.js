@@ -88,13 +88,13 @@ export const CORE_FIGURES = {
     ),
   },
   "bicycle-crunches": {
-    arrows: [createArcArrow([24, 34], [9, 9], 200, -60)],
+    annotations: [createArcArrow([24, 34], [9, 9], 200, -60)],
     dimmedLimbs: ["nearArm", "farArm", "farLeg"],
     moveMs: 750,
     poses: [BICYCLE, swapSides(BICYCLE)],
   },
   "leg-raises": {
-    arrows: [createArcArrow([0, 0], [36, 36], 8, 55)],
+    annotations: [createArcArrow([0, 0], [36, 36], 8, 55)],
     moveMs: 1300,
     poses: [165, 98].map((angleDeg) => ({
       torso: SUPINE_TORSO,
@@ -105,7 +105,7 @@ export const CORE_FIGURES = {
   "russian-twists": {
     yawDeg: 38,
     hasFists: true,
-    arrows: [createArcArrow([-8, 44], [18, 7], 160, 20)],
+    annotations: [createArcArrow([-8, 44], [18, 7], 160, 20)],
     moveMs: 420,
     poses: [RUSSIAN_CENTER, RUSSIAN_TWIST, RUSSIAN_CENTER, swapSides(RUSSIAN_TWIST)],
   },
@@ -138,7 +138,7 @@ export const CORE_FIGURES = {
     ],
   },
   "flutter-kicks": {
-    arrows: [createDoubleArrow([50, 4], [50, 28])],
+    annotations: [createDoubleArrow([50, 4], [50, 28])],
     moveMs: 320,
     poses: [FLUTTER, swapSides(FLUTTER)],
   },

@@ -11,7 +11,8 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
-import { createArrow, createBench, createWall } from "../shapes";
+import { createBench, createWall } from "../props";
+import { createArrow, createLine } from "../shapes";
 
 const SIDE_HAND_ON_HIP = aimLimb(-48, 32);
 const CLASPED_HAND = spreadLimb(58, -52);
@@ -126,22 +127,12 @@ export const LOWER_FIGURES = {
     poses: [{ ...createBridge(-123), holdMs: 450 }, createBridge(-92)],
   },
   "calf-raises": {
-    props: [
-      [
-        [7, 0],
-        [22, 0],
-      ],
-    ],
-    arrows: [createArrow([-9, 8], [-9, 28])],
+    props: [createLine([-8, -4.4], [18, -4.4])],
+    annotations: [createArrow([-9, 6], [-9, 26])],
     moveMs: 750,
     poses: [
-      {
-        torso: { x: 5.5, y: 48.8 },
-        arms: SIDE_HAND_ON_HIP,
-        legs: placeToe(9, 6.2, 40),
-        holdMs: 300,
-      },
-      { torso: { x: 4, y: 42.6 }, arms: SIDE_HAND_ON_HIP, legs: placeToe(9, 6.2, 105) },
+      { torso: { x: 3.5, y: 43.2 }, arms: SIDE_HAND_ON_HIP, legs: placeToe(6, 0, 28), holdMs: 300 },
+      { torso: { x: 1, y: 37.9 }, arms: SIDE_HAND_ON_HIP, legs: plantFoot(0) },
     ],
   },
   "donkey-kicks": {

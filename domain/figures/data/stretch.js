@@ -8,7 +8,8 @@ import {
   plantFootOutward,
   spreadLimb,
 } from "../poses";
-import { createArcArrow, createWall } from "../shapes";
+import { createWall } from "../props";
+import { createArcArrow } from "../shapes";
 
 const STANCE = { torso: { y: 37.6 }, legs: plantFootOutward(7.5) };
 
@@ -46,7 +47,7 @@ export const STRETCH_FIGURES = {
   ),
   "chest-opener": {
     hasFists: true,
-    arrows: [createArcArrow([0, 60], [20, 20], -25, 35)],
+    annotations: [createArcArrow([0, 60], [20, 20], -25, 35)],
     ...createHold(
       {
         torso: { x: 2, leanDeg: 12, curlDeg: -26, nodDeg: 4 },

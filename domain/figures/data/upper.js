@@ -10,8 +10,8 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
-import { createArcArrow, createArrow, createBench } from "../shapes";
-import { rotate, X_AXIS, Y_AXIS } from "../vector";
+import { createBench } from "../props";
+import { createArcArrow, createArrow, getEllipsePoint } from "../shapes";
 
 function createPushUp(leanDeg, arms = placeHand(58, 0)) {
   return { torso: createPlankTorso(leanDeg), arms, legs: PLANK_LEG };
@@ -26,8 +26,8 @@ function createKneePushUp(leanDeg) {
 }
 
 function createArmCircle(angleDeg) {
-  const [x, y] = rotate([7.5, 0, 0], X_AXIS, Y_AXIS, angleDeg);
-  return { torso: { y: 37.7 }, arms: placeHand(x, 62.7 + y, 31.5), legs: plantFootOutward(7) };
+  const [x, y] = getEllipsePoint([0, 62.7], [7.5, 7.5], angleDeg);
+  return { torso: { y: 37.7 }, arms: placeHand(x, y, 31.5), legs: plantFootOutward(7) };
 }
 
 const HIGH_PLANK = createPushUp(69.2);
@@ -101,7 +101,7 @@ export const UPPER_FIGURES = {
   },
   "push-up-and-rotation": {
     dimmedLimbs: [],
-    arrows: [createArcArrow([58, 36], [24, 24], 22, 72)],
+    annotations: [createArcArrow([58, 36], [24, 24], 22, 72)],
     moveMs: 400,
     poses: [
       ROTATION_TOP,
@@ -122,14 +122,14 @@ export const UPPER_FIGURES = {
   },
   "shoulder-taps": {
     yawDeg: 32,
-    arrows: [createArcArrow([57, 14], [12, 12], -70, 35)],
+    annotations: [createArcArrow([57, 14], [12, 12], -70, 35)],
     moveMs: 350,
     poses: [SHOULDER_TAP, WIDE_STANCE_PLANK, swapSides(SHOULDER_TAP), WIDE_STANCE_PLANK],
   },
   "arm-circles": {
     ...FRONT_VIEW,
     yawDeg: 58,
-    arrows: [
+    annotations: [
       createArcArrow([-25, 63], [9, 13], 55, 305),
       createArcArrow([32, 63], [9, 13], 125, -125),
     ],
@@ -137,7 +137,7 @@ export const UPPER_FIGURES = {
     poses: [0, 45, 90, 135, 180, 225, 270, 315].map(createArmCircle),
   },
   inchworms: {
-    arrows: [createArrow([53, 2], [67, 2])],
+    annotations: [createArrow([53, 2], [67, 2])],
     moveMs: 550,
     poses: [
       { ...INCHWORM_PIKE, stepHeights: { farArm: 5 } },
