@@ -8,8 +8,8 @@ import { buildPaths, formatPaths } from "./paths";
 import { createPoseShapes } from "./scene";
 import { createDisc } from "./shapes";
 
-// The points of each move at which the bounds of a cycle are measured.
-const SAMPLED_PROGRESS = [0, 1 / 3, 2 / 3];
+// The bounds of a cycle are measured at its keyframes and at this many evenly spaced times.
+const BOUNDS_SAMPLE_COUNT = 20;
 
 function createAppearance({
   yawDeg = 18,
@@ -42,13 +42,14 @@ export function createStill(definition) {
   return { paths: formatPaths(shapes), bounds: measureBounds(shapes) };
 }
 
-function getSampleTimesMs(keyframes) {
-  const timesMs = [];
+function getSampleTimesMs(keyframes, cycleMs) {
+  const timesMs = Array.from(
+    { length: BOUNDS_SAMPLE_COUNT },
+    (_, index) => ((index + 0.5) * cycleMs) / BOUNDS_SAMPLE_COUNT,
+  );
   let startMs = 0;
   for (const { durationMs } of keyframes) {
-    for (const progress of SAMPLED_PROGRESS) {
-      timesMs.push(startMs + progress * durationMs);
-    }
+    timesMs.push(startMs);
     startMs += durationMs;
   }
   return timesMs;
@@ -60,7 +61,7 @@ export function createFigure(definition) {
   const appearance = createAppearance(definition);
   const keyframes = createKeyframes(poses, moveMs);
   const cycleMs = keyframes.reduce((totalMs, keyframe) => totalMs + keyframe.durationMs, 0);
-  const cycleShapes = getSampleTimesMs(keyframes).flatMap((elapsedMs) =>
+  const cycleShapes = getSampleTimesMs(keyframes, cycleMs).flatMap((elapsedMs) =>
     createPoseShapes(interpolatePose({ keyframes, cycleMs }, elapsedMs), appearance),
   );
   const figure = { appearance, keyframes, cycleMs, propPaths: formatPaths(props.flat()) };

@@ -1,8 +1,15 @@
 import { getExercise } from "../exercises";
 import { BOXING_FIGURES } from "./data/boxing";
 import { CARDIO_FIGURES } from "./data/cardio";
+import { CELEBRATION_FIGURES } from "./data/celebration";
 import { CORE_FIGURES } from "./data/core";
+import { DUMBBELL_FIGURES } from "./data/dumbbells";
+import { EQUIPMENT_FIGURES } from "./data/equipment";
+import { GAIT_FIGURES } from "./data/gaits";
+import { INTERVAL_FIGURES } from "./data/intervals";
 import { LOWER_FIGURES } from "./data/lower";
+import { MACHINE_FIGURES } from "./data/machines";
+import { SEATED_FIGURES } from "./data/seated";
 import { STRETCH_FIGURES } from "./data/stretch";
 import { UPPER_FIGURES } from "./data/upper";
 import { createFigure, createStill } from "./figure";
@@ -14,6 +21,13 @@ const DEFINITIONS = {
   ...CARDIO_FIGURES,
   ...STRETCH_FIGURES,
   ...BOXING_FIGURES,
+  ...DUMBBELL_FIGURES,
+  ...EQUIPMENT_FIGURES,
+  ...MACHINE_FIGURES,
+  ...SEATED_FIGURES,
+  ...GAIT_FIGURES,
+  ...INTERVAL_FIGURES,
+  ...CELEBRATION_FIGURES,
 };
 
 export const FIGURE_IDS = Object.keys(DEFINITIONS);

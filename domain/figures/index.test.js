@@ -1,5 +1,6 @@
+import { EXERCISES } from "../exercises";
 import { createFigure, createStill } from "./figure";
-import { getFigure, getStill } from ".";
+import { FIGURE_IDS, getFigure, getStill } from ".";
 
 jest.mock("./figure", () => {
   const figure = jest.requireActual("./figure");
@@ -10,6 +11,12 @@ const callsDuringImport = [...createFigure.mock.calls, ...createStill.mock.calls
 
 beforeEach(() => {
   jest.clearAllMocks();
+});
+
+test("has a figure for each exercise, for the celebration and for shadow boxing", () => {
+  const expectedIds = [...EXERCISES.map(({ id }) => id), "celebrate", "shadow-boxing"];
+
+  expect([...FIGURE_IDS].sort()).toEqual(expectedIds.sort());
 });
 
 test("prepares nothing during import", () => {

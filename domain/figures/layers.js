@@ -10,6 +10,7 @@ export const LAYERS = {
   lines: { strokeWidth: BODY.lineWidth, opacity: DIMMED_OPACITY },
   dimmed: { strokeWidth: BODY.limbWidth, opacity: DIMMED_OPACITY },
   solid: { strokeWidth: BODY.limbWidth, opacity: 1 },
+  solidLines: { strokeWidth: BODY.lineWidth, opacity: 1 },
   filled: { strokeWidth: 0, opacity: 1 },
 };
 

@@ -1,7 +1,7 @@
 import { interpolatePose } from "./interpolation";
 import { createPoseShapes } from "./scene";
 
-const EMPTY_PATHS = { lines: "", dimmed: "", solid: "", filled: "" };
+const EMPTY_PATHS = { lines: "", dimmed: "", solid: "", solidLines: "", filled: "" };
 
 /** Returns the SVG coordinates of `point`, where y points down. */
 function formatPoint(point) {

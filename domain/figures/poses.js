@@ -72,3 +72,8 @@ export const ALL_FOURS = {
 };
 
 export const HAND_ON_HIP = spreadLimb(50, -42);
+
+/** Returns `poses`, followed by the same poses on the other side. */
+export function alternateSides(poses) {
+  return [...poses, ...poses.map(swapSides)];
+}

@@ -30,7 +30,17 @@ function createBodyShapes(joints, { dimmedLimbs, hasFists }) {
   "worklet";
   const { spine, flanks, nearArm, farArm, nearLeg, farLeg } = joints;
   // The strokes of the spine and of the outline overlap into a solid torso.
-  const outline = [nearLeg[0], flanks[0], nearArm[0], spine[2], farArm[0], flanks[1], farLeg[0]];
+  const outline = [
+    nearLeg[0],
+    flanks[0],
+    nearArm[0],
+    spine[2],
+    farArm[0],
+    flanks[1],
+    farLeg[0],
+    spine[0],
+    nearLeg[0],
+  ];
   const shapes = [
     createCircle("filled", joints.head, BODY.headRadius),
     createCurve("solid", spine),

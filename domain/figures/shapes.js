@@ -6,6 +6,8 @@ import { RADIANS_PER_DEGREE } from "./vector";
 const ARROWHEAD_LENGTH = 4.5;
 const ARROWHEAD_ANGLE_DEG = 40;
 const ARC_SEGMENT_COUNT = 12;
+// Renderers differ on whether a line of length 0 has caps.
+const DOT_LENGTH = 0.1;
 
 export function createPolyline(layerName, points) {
   "worklet";
@@ -23,13 +25,14 @@ export function createCircle(layerName, center, radius) {
   return { layerName, command: "A", points: [center], radius };
 }
 
-/** Returns concentric dimmed circles whose strokes overlap into a disc of `radius`. */
+/** Returns a dot and concentric circles whose dimmed strokes overlap into a disc of `radius`. */
 export function createDisc(center, radius) {
   const circleCount = Math.ceil(radius / BODY.limbWidth);
   const spacing = (radius - BODY.limbWidth / 2) / circleCount;
-  return Array.from({ length: circleCount }, (_, index) =>
+  const circles = Array.from({ length: circleCount }, (_, index) =>
     createCircle("dimmed", center, spacing * (index + 1)),
   );
+  return [createPolyline("dimmed", [center, [center[0] + DOT_LENGTH, center[1]]]), ...circles];
 }
 
 /** Returns the point at `angleDeg` on an ellipse: 0 is right and 90 is up. */

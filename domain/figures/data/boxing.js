@@ -8,7 +8,8 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
-import { createArcArrow, createDoubleArrow } from "../shapes";
+import { attachShapes } from "../props";
+import { createArcArrow, createBeam, createDoubleArrow, createLine } from "../shapes";
 
 const GUARD = {
   torso: { y: 34.5, leanDeg: 8 },
@@ -18,6 +19,14 @@ const GUARD = {
   farLeg: placeToe(-14, 0, 50),
 };
 const RESTING_GUARD = { ...GUARD, holdMs: 400 };
+
+const JAB = varyPose(GUARD, { torso: { x: 2, twistDeg: 50 }, nearArm: aimLimb(95) });
+const CROSS = varyPose(GUARD, {
+  torso: { x: 7, y: 32, leanDeg: 26, twistDeg: -60, nodDeg: -12 },
+  nearArm: aimLimb(-25, 100),
+  farArm: aimLimb(92),
+  farLeg: placeToe(-14, 0, 15),
+});
 
 const FRONT_GUARD_ARM = spreadLimb(30, 170);
 const FRONT_GUARD = { torso: { y: 34.5 }, arms: FRONT_GUARD_ARM, legs: plantFootOutward(13) };
@@ -69,6 +78,27 @@ const KICK_CHAMBER = {
   farLeg: plantFoot(-12),
 };
 
+// The bag hangs from [0, 0].
+const HEAVY_BAG = [
+  createLine([0, 0], [0, -7.5]),
+  ...[-5.5, -2, 2, 5.5].map((x) => createBeam([x, -12], [x, -52])),
+  createBeam([-5.5, -12], [5.5, -12]),
+  createBeam([-5.5, -52], [5.5, -52]),
+];
+
+function swingBag(pose, angleDeg, moveMs) {
+  return { ...pose, prop: { x: 44.5, y: 88, angleDeg }, moveMs };
+}
+
+const BODY_JAB = varyPose(GUARD, {
+  torso: { x: 3, y: 27, leanDeg: 20, twistDeg: 50, nodDeg: -10 },
+  nearArm: aimLimb(97),
+  farArm: aimLimb(-50, 70),
+  nearLeg: plantFoot(17),
+  farLeg: placeToe(-21, 0, 40),
+});
+const WIDE_STANCE = { nearLeg: BODY_JAB.nearLeg, farLeg: BODY_JAB.farLeg };
+
 export const BOXING_FIGURES = {
   "boxer-bounce": {
     hasFists: true,
@@ -83,28 +113,12 @@ export const BOXING_FIGURES = {
       varyPose(GUARD, { nearLeg: placeToe(14, 0, 70), farLeg: placeToe(-10, 0, 55) }),
     ],
   },
-  jab: {
-    hasFists: true,
-    moveMs: 200,
-    poses: [
-      varyPose(GUARD, { torso: { x: 2, twistDeg: 50 }, nearArm: aimLimb(95), holdMs: 80 }),
-      RESTING_GUARD,
-    ],
-  },
+  jab: { hasFists: true, moveMs: 200, poses: [{ ...JAB, holdMs: 80 }, RESTING_GUARD] },
   cross: {
     hasFists: true,
     dimmedLimbs: ["nearArm", "nearLeg"],
     moveMs: 260,
-    poses: [
-      varyPose(GUARD, {
-        torso: { x: 7, y: 32, leanDeg: 26, twistDeg: -60, nodDeg: -12 },
-        nearArm: aimLimb(-25, 100),
-        farArm: aimLimb(92),
-        farLeg: placeToe(-14, 0, 15),
-        holdMs: 100,
-      }),
-      RESTING_GUARD,
-    ],
+    poses: [{ ...CROSS, holdMs: 100 }, RESTING_GUARD],
   },
   hooks: {
     ...FRONT_VIEW,
@@ -153,5 +167,37 @@ export const BOXING_FIGURES = {
       { ...GUARD, farLeg: plantFoot(-12), moveMs: 320, holdMs: 350 },
       KICK_CHAMBER,
     ],
+  },
+  "heavy-bag": {
+    hasFists: true,
+    attachments: [attachShapes("prop", HEAVY_BAG, { isRotating: true })],
+    poses: [
+      swingBag(
+        varyPose(JAB, { torso: { x: -1, y: 33, leanDeg: 14 }, nearArm: aimLimb(90) }),
+        3,
+        200,
+      ),
+      swingBag(GUARD, 5, 220),
+      swingBag(varyPose(CROSS, { torso: { x: 1, leanDeg: 18 } }), 5, 300),
+      swingBag(GUARD, 12, 450),
+      swingBag(varyPose(GUARD, { torso: { y: 32.5 } }), -2, 220),
+    ],
+  },
+  "shadow-boxing": {
+    hasFists: true,
+    annotations: [createLine([22, 62], [34, 63.5]), createLine([22, 43], [32, 44])],
+    moveMs: 200,
+    poses: [
+      BODY_JAB,
+      varyPose(GUARD, { torso: { y: 31 } }),
+      varyPose(CROSS, { torso: { x: 3, y: 30 }, moveMs: 260 }),
+      varyPose(UPPERCUT_DIP, { torso: { y: 28 } }),
+      varyPose(UPPERCUT, { torso: { x: -1, y: 33 } }),
+      varyPose(GUARD, { torso: { y: 31 }, moveMs: 380 }),
+      varyPose(DUCK, { torso: { y: 27 }, moveMs: 380 }),
+      varyPose(GUARD, { torso: { x: -3, y: 32.5 }, moveMs: 260 }),
+      varyPose(GUARD, { torso: { y: 29.5 }, moveMs: 260 }),
+      varyPose(GUARD, { torso: { x: -2, y: 32.5 } }),
+    ].map((pose) => ({ ...pose, ...WIDE_STANCE })),
   },
 };

@@ -10,10 +10,16 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
-import { createArcArrow, createDoubleArrow } from "../shapes";
+import { createArcArrow, createArrow, createDoubleArrow } from "../shapes";
 
 const SUPINE_TORSO = { y: 0, leanDeg: -90, nodDeg: 18 };
 const ARM_ON_FLOOR = aimLimb(90);
+
+const CURL_UP = {
+  arms: placeHand(-6, 0, 3, [0, 3, 9]),
+  nearLeg: plantFoot(22),
+  farLeg: aimLimb(90, 90, { footDeg: 170 }),
+};
 
 const BICYCLE = {
   torso: { y: 0, leanDeg: -75, curlDeg: 25, nodDeg: 0, twistDeg: 25 },
@@ -63,6 +69,15 @@ export const CORE_FIGURES = {
         holdMs: 200,
       },
       { torso: SUPINE_TORSO, arms: aimLimb(132), legs: plantFoot(27) },
+    ],
+  },
+  "curl-ups": {
+    annotations: [createArrow([-41, 2], [-41, 18])],
+    dimmedLimbs: ["nearArm", "farArm", "farLeg"],
+    moveMs: 900,
+    poses: [
+      { ...CURL_UP, torso: { y: 0, leanDeg: -86, curlDeg: 32, nodDeg: 6 }, holdMs: 1800 },
+      { ...CURL_UP, torso: SUPINE_TORSO, holdMs: 500 },
     ],
   },
   plank: createHold(
