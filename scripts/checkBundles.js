@@ -7,7 +7,7 @@ const PROJECT_ROOT = path.resolve(__dirname, "..");
 const EXPO_CLI_PATH = require.resolve("expo/bin/cli");
 const BYTES_PER_MB = 1_000_000;
 const MAX_ANDROID_BYTECODE_BYTES = 6.5 * BYTES_PER_MB;
-const MAX_AUDIO_BYTES = 8 * BYTES_PER_MB;
+const MAX_AUDIO_BYTES = 10 * BYTES_PER_MB;
 // Source maps list each module by its path from the project root, with a leading slash.
 const ENTRY_MODULE_PATH = "/index.js";
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e)\//;

@@ -1,6 +1,8 @@
 const exercises = require("../../assets/data/exercises.json");
+const { exercises: exerciseNames } = require("../../i18n/locales/en.json");
 
 const ROUND_COUNT = 50;
+const MAX_NUMBER = 100;
 
 // Speech rates relative to the voice's own. The cues that share a 5 s phase with the countdown are
 // the fastest, and the lines for stretches are the slowest.
@@ -10,6 +12,10 @@ const FAST_RATE = 1.05;
 const FASTEST_RATE = 1.3;
 
 const LONG_NAME_LENGTH = 16;
+
+const UNIT_WORDS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
+  fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS_WORDS = ["twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety"];
 
 const ENCOURAGEMENT_TEXTS = [
   "Keep it going.",
@@ -48,17 +54,22 @@ function createLine(clipId, text, rate = NORMAL_RATE) {
   return { clipId, text, rate };
 }
 
+/** Returns `number`, from 1 to 100, in the words that the recogniser's dictionary has. */
 function spellNumber(number) {
-  const units = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-    fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
-  if (number < 20) return units[number - 1];
-  const tens = ["twenty", "thirty", "forty", "fifty"][Math.floor(number / 10) - 2];
-  return number % 10 === 0 ? tens : `${tens} ${units[(number % 10) - 1]}`;
+  if (number === 100) return "one hundred";
+  if (number < 20) return UNIT_WORDS[number - 1];
+  const tensWord = TENS_WORDS[Math.floor(number / 10) - 2];
+  return number % 10 === 0 ? tensWord : `${tensWord} ${UNIT_WORDS[(number % 10) - 1]}`;
 }
 
-function createExerciseLine({ voiceClip, name }) {
+function createExerciseLine({ id, voiceClip }) {
+  const name = exerciseNames[id];
   const rate = name.length >= LONG_NAME_LENGTH ? FAST_RATE : NORMAL_RATE;
   return createLine(voiceClip, `${name.replaceAll("-", " ")}.`, rate);
+}
+
+function createNumberLine(number) {
+  return createLine(`number-${number}`, `${spellNumber(number)},`);
 }
 
 function createRoundLine(round) {
@@ -78,6 +89,22 @@ const LINES = [
   createLine("recovery", "Recovery."),
   createLine("switch-sides", "Switch sides."),
   createLine("switch", "Switch.", FASTEST_RATE),
+  createLine("left-side", "Left side."),
+  createLine("right-side", "Right side."),
+  createLine("set", "Set,"),
+  createLine("last-set", "Last set."),
+  createLine("seconds", "Seconds."),
+  createLine("minute", "Minute."),
+  createLine("minutes", "Minutes."),
+  createLine("halfway", "Halfway."),
+  createLine("press-done", "Press done when you finish."),
+  createLine("press-round-done", "Press done after each round."),
+  createLine("block-circuit", "Circuit."),
+  createLine("block-sets", "Sets."),
+  createLine("block-emom", "Every minute on the minute."),
+  createLine("block-interval", "Start on each tone."),
+  createLine("block-amrap", "As many rounds as you can."),
+  createLine("block-for-time", "For time. As fast as you can."),
   createLine("last-round", "Last round."),
   createLine("one-minute-left", "One minute left."),
   createLine("ten-seconds", "Ten seconds."),
@@ -86,6 +113,7 @@ const LINES = [
   ...ENCOURAGEMENT_TEXTS.map((text, index) => createLine(`encouragement-${index + 1}`, text)),
   ...CALM_TEXTS.map((text, index) => createLine(`calm-${index + 1}`, text, CALM_RATE)),
   ...Array.from({ length: ROUND_COUNT }, (_, index) => createRoundLine(index + 1)),
+  ...Array.from({ length: MAX_NUMBER }, (_, index) => createNumberLine(index + 1)),
   ...exercises.map(createExerciseLine),
 ];
 

@@ -13,9 +13,11 @@ const MODEL_DIRECTORY = process.env.POCKETSPHINX_MODEL ?? "/usr/share/pocketsphi
 
 // Dictionary pronunciations of the words that the recogniser's own dictionary lacks.
 const EXTRA_DICTIONARY_ENTRIES = [
+  "deadlifts D EH D L IH F T S",
   "flexor F L EH K S ER",
   "glute G L UW T",
   "inchworms IH N CH W ER M Z",
+  "kettlebell K EH T AH L B EH L",
   "uppercuts AH P ER K AH T S",
 ];
 
@@ -33,7 +35,7 @@ function writeInputs(directory) {
     runSox([clipPath, "-r", "16000", "-b", "16", "-e", "signed", rawPath, "pad", "0.1"]);
   }
   const dictionary = fs.readFileSync(path.join(MODEL_DIRECTORY, "cmudict-en-us.dict"), "utf8");
-  const phrases = LINES.map(({ text }) => normalizeText(text));
+  const phrases = [...new Set(LINES.map(({ text }) => normalizeText(text)))];
   writeLines(
     "clips.ctl",
     LINES.map(({ clipId }) => clipId),
@@ -63,6 +65,12 @@ function recognizeClips(directory, searchArguments) {
   return hypotheses.split("\n").map((hypothesis) => hypothesis.split("(")[0].trim());
 }
 
+/** Returns "matches/total" for the `results` whose clip id starts with `clipIdPrefix`. */
+function formatScore(results, clipIdPrefix) {
+  const subset = results.filter(({ clipId }) => clipId.startsWith(clipIdPrefix));
+  return `${subset.filter(({ isMatch }) => isMatch).length}/${subset.length}`;
+}
+
 /** Prints the score of `recognizedTexts` and each mismatch, and returns the count of mismatches. */
 function reportResults(title, recognizedTexts) {
   const results = LINES.map(({ clipId, text }, index) => ({
@@ -70,11 +78,10 @@ function reportResults(title, recognizedTexts) {
     recognizedText: recognizedTexts[index],
     isMatch: recognizedTexts[index] === normalizeText(text),
   }));
-  const nameResults = results.filter(({ clipId }) => clipId.startsWith("exercise-"));
-  const formatScore = (subset) =>
-    `${subset.filter(({ isMatch }) => isMatch).length}/${subset.length}`;
   console.log(
-    `${title}: ${formatScore(results)} clips, ${formatScore(nameResults)} exercise names`,
+    `${title}: ${formatScore(results, "")} clips,`,
+    `${formatScore(results, "exercise-")} exercise names,`,
+    `${formatScore(results, "number-")} numbers`,
   );
 
   const mismatches = results.filter(({ isMatch }) => !isMatch);

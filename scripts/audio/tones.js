@@ -11,6 +11,8 @@ const NOTE_HZ = {
   G5: 783.99,
   C6: 1046.5,
   E6: 1318.51,
+  A6: 1760,
+  D7: 2349.32,
 };
 
 /*
@@ -33,6 +35,8 @@ const TONES = {
   },
   // One soft tick.
   limit: { rmsDb: -24, score: "G4 0 0.11" },
+  // Two very short notes above the register of every other tone.
+  done: { rmsDb: -23, score: "A6 0 0.06, D7 0.05 0.11" },
 };
 
 function parseNote(text) {
