@@ -1,6 +1,6 @@
 import { createPlan } from "../test/helpers/createPlan";
 import { buildPhases } from "./phases";
-import { getNamedPhases, getTotalRemainingSec, isOnSecondSide } from "./progress";
+import { getNamedPhases, getTimeLeft, isOnSecondSide } from "./progress";
 
 const phases = buildPhases(
   createPlan({ exerciseIds: ["side-plank", "squats", "cobra"], rounds: 1 }),
@@ -9,8 +9,8 @@ const phases = buildPhases(
 
 test("features the next exercise during rest", () => {
   expect(getNamedPhases(phases, 2)).toMatchObject({
-    featuredPhase: { exerciseId: "squats" },
-    followingPhase: { exerciseId: "cobra" },
+    featuredPhase: { items: [{ exerciseId: "squats" }] },
+    followingPhase: { items: [{ exerciseId: "cobra" }] },
   });
 });
 
@@ -21,7 +21,7 @@ test("follows work with rest in a workout without exercises", () => {
 });
 
 test("counts the rest of the phase into the time left", () => {
-  expect(getTotalRemainingSec(phases, { phaseIndex: 2, remainingSec: 4 })).toBe(54);
+  expect(getTimeLeft(phases, { phaseIndex: 2, remainingSec: 4 }).totalSec).toBe(54);
 });
 
 test.each([
@@ -31,6 +31,6 @@ test.each([
 ])(
   "%s (phase %i) with %i of 20 s left is on its second side: %s",
   (_, phaseIndex, remainingSec, expected) => {
-    expect(isOnSecondSide(phases, { phaseIndex, remainingSec })).toBe(expected);
+    expect(isOnSecondSide(phases[phaseIndex], { remainingSec, limitMs: 20_000 })).toBe(expected);
   },
 );

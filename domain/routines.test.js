@@ -26,6 +26,17 @@ test("appends the first free suffix to a used name", () => {
   expect(getUniqueName("Legs", routines, "new")).toBe("Legs 3");
 });
 
+test.each([
+  ["Routine 1", ["Routine 1"], "Routine 1 2"],
+  ["Routine 1 2", ["Routine 1", "Routine 1 2"], "Routine 1 3"],
+  ["Routine 1 2", ["Routine 1 2"], "Routine 1 3"],
+  ["EMOM 10", ["EMOM 10"], "EMOM 10 2"],
+])("names a copy of %j among %j as %j", (name, usedNames, expectedName) => {
+  const routines = usedNames.map((usedName, index) => createRoutine(index, { name: usedName }));
+
+  expect(getUniqueName(name, routines, "copy")).toBe(expectedName);
+});
+
 test("does not let a routine collide with itself", () => {
   expect(getUniqueName("Routine 1", [createRoutine(0)], "routine-0")).toBe("Routine 1");
 });

@@ -22,16 +22,16 @@ test("a card's menu button leaves the menu open", async ({ app }) => {
   await expect(app.page.getByRole("dialog")).toBeVisible();
 });
 
-test("a row's bin removes one exercise", async ({ app }) => {
-  await app.tap("Quick Core Circuit");
+test("Remove in an item's menu does not also leave the block", async ({ app }) => {
+  await app.tap("Quick Core Circuit", "Circuit", "More options for Side plank");
 
-  await app.tapRepeatedly("Remove Side plank", 2);
+  await app.tapRepeatedly("Remove", 2);
 
-  await expect(app.getControl("Remove Crunches")).toBeVisible();
+  await expect(app.getByTestId("item-row")).toHaveCount(2);
 });
 
-test("the picker's Done does not also save", async ({ app }) => {
-  await app.tap("Quick Core Circuit", "Add exercises");
+test("the picker's Done does not also leave the step", async ({ app }) => {
+  await app.tap("Quick Core Circuit", "Circuit", "Add exercises");
 
   await app.tapRepeatedly("Done", 2);
 

@@ -55,7 +55,7 @@ for (const stateName of Object.keys(STATES)) {
   test(`${stateName}: the D-pad reaches every control`, async ({ app }) => {
     await openState(app, stateName);
     // The exercise list opens in move mode, where Up and Down would reorder it.
-    if (stateName === "builder-largest") await app.press("ok");
+    if (stateName === "builder-item-pressed") await app.press("ok");
 
     const { seenNames, reachedNames } = await exploreDirections(app);
 

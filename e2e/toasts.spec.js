@@ -36,7 +36,7 @@ for (const deviceName of ["tv720", "smallPortrait", "landscape"]) {
     test("a toast in the picker covers no control", async ({ app, page }) => {
       await app.open({ data: { routines: [LARGEST_ROUTINE] } });
 
-      await app.activate(LARGEST_ROUTINE.name, "Add exercises", "Push-ups");
+      await app.activate(LARGEST_ROUTINE.name, "Circuit, block 1", "Add exercises", "Push-ups");
 
       await page.getByRole("alert").waitFor();
       expect(await page.evaluate(findCoveredControls)).toEqual([]);

@@ -84,19 +84,18 @@ for (const orientation of ["portrait", "landscape"]) {
       await expect(app.getText("My routines")).toBeVisible();
     });
 
-    test("builds, reorders, times and names a routine", async ({ app, page }) => {
+    test("builds, reorders, times and names a routine", async ({ app }) => {
       await app.open();
 
       await app.tap("New routine", "Push-ups", "Boxing", "Jab", "Hooks", "Done");
-      await app.tap("Move Hooks up", "Remove Push-ups", "Increase Jab");
-      await app.tap("Next", "Next", "Next", "Decrease Rounds", "Next", "Next", "Steady", "Save");
+      await app.tap("More options for Hooks", "Move up", "More options for Push-ups", "Remove");
+      await app.tap("Jab", "Increase Jab", "Close");
+      await app.tap("Next", "Next", "Next", "Decrease Rounds", "Next", "Next", "Quick", "Save");
 
-      await expect(app.getControl("Steady Core Circuit, 2:50, 2 exercises")).toBeVisible();
-      const routines = await page.evaluate(() =>
-        window.roundcallServices.userData.routines.getValue(),
-      );
-      expect(routines).toMatchObject([
-        { exerciseIds: ["hooks", "jab"], workSecByExerciseId: { jab: 35 } },
+      await expect(app.getControl("Quick, 2:50, 2 exercises")).toBeVisible();
+      expect((await app.getRoutines())[0].blocks[0].items).toEqual([
+        { exerciseId: "hooks" },
+        { exerciseId: "jab", workSec: 35 },
       ]);
     });
 
@@ -104,9 +103,9 @@ for (const orientation of ["portrait", "landscape"]) {
       await app.open({ data: { routines: SAMPLE_ROUTINES } });
       await app.tap("Quick Core Circuit", "Name");
 
-      await dragBy(app.getControl("Core, second word"), 0, -110);
+      await dragBy(app.getControl("No word, second word"), 0, -110);
 
-      await expect(app.getText("Quick Legs Circuit")).toBeVisible();
+      await expect(app.page.getByRole("heading", { name: "Full Body" })).toBeVisible();
     });
 
     test("deletes a routine from its menu", async ({ app }) => {

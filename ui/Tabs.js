@@ -64,7 +64,7 @@ const useStyles = createStyles((layout) => ({
     minWidth: SIZES.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: layout.select({ tv: SPACING.md, phone: SPACING.lg }),
+    paddingHorizontal: SPACING.md,
   },
   selectedTab: { backgroundColor: COLORS.controlStrong },
 }));

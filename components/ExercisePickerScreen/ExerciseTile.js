@@ -93,7 +93,7 @@ const useStyles = createStyles((layout) => ({
     flexGrow: 1,
     minHeight: layout.select(SIZES.exerciseTileHeight),
     padding: SPACING.xs,
-    paddingTop: SPACING.md,
+    paddingTop: layout.select({ tv: SPACING.md, phone: SPACING.xl + SPACING.xs }),
     alignItems: "center",
     backgroundColor: COLORS.surface,
   },
@@ -111,5 +111,12 @@ const useStyles = createStyles((layout) => ({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.accent,
   },
-  addButton: { position: "absolute", top: 0, right: 0 },
+  addButton: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    justifyContent: "flex-start",
+    alignItems: "flex-end",
+    padding: SPACING.sm,
+  },
 }));

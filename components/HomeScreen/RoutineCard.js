@@ -16,7 +16,7 @@ import { formatTotal } from "../../utils/formatDuration";
 import { PictogramStrip } from "../shared/PictogramStrip";
 import { WorkoutCard } from "./WorkoutCard";
 
-const SLOT_COUNTS = { tv: 4, phone: 3 };
+const SLOT_COUNTS = { tv: 3, phone: 2 };
 const MAX_SINGLE_LINE_NAME_LENGTH = 20;
 // A longer total, such as "15485:10", leaves no room for the exercise count.
 const MAX_TOTAL_LENGTH_WITH_COUNT = 6;

@@ -19,7 +19,7 @@ const FOOTNOTE = { bottom: 0.1, fontSize: 0.085 };
 const PAUSED_LABEL = { bottom: 0.085, fontSize: 0.05, padding: 0.035 };
 const TIMES_SIGN_RATIO = 0.5;
 // By the length of the text: "5", "60", "100", "3:00", "10:00" and "100:00".
-const NUMERAL_SIZES = [0.72, 0.72, 0.52, 0.46, 0.38, 0.31];
+const NUMERAL_SIZES = [0.72, 0.72, 0.52, 0.44, 0.36, 0.3];
 const REP_NUMERAL_SIZES = [0.58, 0.58, 0.44];
 
 function formatClock(phase, { elapsedSec, remainingSec, limitMs }) {

@@ -10,16 +10,19 @@ import { getItemName } from "../../i18n/describeWorkout";
 import { AppText, getFontSize } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
+import { clamp } from "../../utils/clamp";
 import { fitFontSize } from "../../utils/fitFontSize";
 import { formatDuration } from "../../utils/formatDuration";
 import { Pictogram } from "../shared/Pictogram";
 
-const GAP = SPACING.xs + SPACING.xxs;
-const ROW_HEIGHT = { min: 38, max: 88 };
+// A row below `minWithFigure` has only its text.
+const ROW_HEIGHT = { min: 24, minWithFigure: 36, max: 88 };
+const MAX_SPACED_ITEM_COUNT = 6;
+const MAX_AMOUNT_SIZE = 56;
 /* These are fractions of a row's height. */
-const COUNT_SIZE_RATIO = 0.66;
-const NAME_SIZE_RATIO = 0.4;
-const FIGURE_RATIO = { width: 1.05, height: 0.76 };
+const AMOUNT_SIZE_RATIO = 0.8;
+const NAME_SIZE_RATIOS = { oneLine: 0.72, twoLines: 0.4 };
+const FIGURE_HEIGHT_RATIO = 0.78;
 // The advance of a digit of Barlow Condensed Bold, as a fraction of the font size.
 const DIGIT_WIDTH_RATIO = 0.5;
 
@@ -29,43 +32,29 @@ function formatAmount(block, item) {
 }
 
 /** Returns the sizes of the rows that show `amounts` and `names` in a box of `width` and `height`. */
-function fitRows({ width, height, amounts, names }, layout) {
-  const getRowHeight = (columnCount) =>
-    (height + GAP) / Math.ceil(names.length / columnCount) - GAP;
-  const columnCount = names.length > 3 && getRowHeight(1) < ROW_HEIGHT.min ? 2 : 1;
+function fitRows({ width, height, amounts, names }, maxNameSize) {
+  const gap = names.length > MAX_SPACED_ITEM_COUNT ? SPACING.xxs : SPACING.xs + SPACING.xxs;
   const rowHeight = Math.floor(
-    Math.min(ROW_HEIGHT.max, Math.max(ROW_HEIGHT.min, getRowHeight(columnCount))),
+    clamp((height + gap) / names.length - gap, ROW_HEIGHT.min, ROW_HEIGHT.max),
   );
-  const rowWidth = Math.floor((width + GAP) / columnCount - GAP);
-  const hasFigures = columnCount === 1;
-  const amountSize = Math.min(rowHeight * COUNT_SIZE_RATIO, rowWidth / 7);
+  const amountSize = Math.min(rowHeight * AMOUNT_SIZE_RATIO, MAX_AMOUNT_SIZE, width / 7);
   const amountWidth =
     amountSize * DIGIT_WIDTH_RATIO * Math.max(...amounts.map(({ length }) => length));
-  const figureWidth = hasFigures ? Math.min(rowHeight * FIGURE_RATIO.width, rowWidth / 5) : 0;
-  const nameWidth =
-    rowWidth - amountWidth - figureWidth - 4 * SPACING.sm - (hasFigures ? SPACING.lg : 0);
-  const maxSize = getFontSize("title", layout);
-  // A name takes the larger of its sizes on one line and on two.
-  const getNameSize = (name) =>
+  const figureWidth = rowHeight < ROW_HEIGHT.minWithFigure ? 0 : Math.min(rowHeight, width / 5);
+  const nameWidth = width - amountWidth - figureWidth - 2 * SPACING.lg - 2 * SPACING.md;
+  const fitName = (name, ratio, lineCount) =>
+    fitFontSize(name, {
+      width: nameWidth,
+      maxSize: Math.min(maxNameSize, rowHeight * ratio),
+      lineCount,
+    });
+  const nameSizes = names.map((name) =>
     Math.max(
-      fitFontSize(name, {
-        width: nameWidth,
-        maxSize: Math.min(maxSize, rowHeight * COUNT_SIZE_RATIO * 0.85),
-      }),
-      fitFontSize(name, {
-        width: nameWidth,
-        maxSize: Math.min(maxSize, rowHeight * NAME_SIZE_RATIO),
-        lineCount: 2,
-      }),
-    );
-  return {
-    rowWidth,
-    rowHeight,
-    amountSize,
-    amountWidth,
-    figureWidth,
-    nameSize: Math.min(...names.map(getNameSize)),
-  };
+      fitName(name, NAME_SIZE_RATIOS.oneLine, 1),
+      fitName(name, NAME_SIZE_RATIOS.twoLines, 2),
+    ),
+  );
+  return { gap, rowHeight, amountSize, amountWidth, figureWidth, nameSize: Math.min(...nameSizes) };
 }
 
 /** All items of `listPhase` at once, as large as the box allows. A small phone scrolls them. */
@@ -78,25 +67,14 @@ export const ItemList = memo(function ItemList({ width, height, phase, listPhase
   const color = PHASE_COLORS[phase.kind].text;
   const amounts = items.map((item) => formatAmount(block, item));
   const names = items.map((item) => getItemName(t, item));
-  const sizes = fitRows({ width, height, amounts, names }, layout);
-  const isTwoColumns = sizes.figureWidth === 0;
+  const sizes = fitRows({ width, height, amounts, names }, getFontSize("title", layout));
 
-  // The items run down the first column and then down the second.
-  const rowCount = isTwoColumns ? Math.ceil(items.length / 2) : items.length;
-  const indexes = [...items.keys()];
-  const columns = isTwoColumns ? [indexes.slice(0, rowCount), indexes.slice(rowCount)] : [indexes];
-
-  const renderRow = (index) => (
+  const rows = items.map(({ exerciseId }, index) => (
     <Row
       key={index}
       accessible
       testID="list-item"
-      gap={SPACING.sm}
-      style={[
-        styles.row,
-        !isTwoColumns && styles.wideRow,
-        { width: sizes.rowWidth * scale, height: sizes.rowHeight * scale },
-      ]}
+      style={[styles.row, { height: sizes.rowHeight * scale }]}
     >
       <AppText
         variant="numeralXl"
@@ -109,44 +87,33 @@ export const ItemList = memo(function ItemList({ width, height, phase, listPhase
       <AppText variant="exerciseName" color={color} fontSize={sizes.nameSize} style={styles.name}>
         {names[index]}
       </AppText>
-      {!isTwoColumns && (
+      {sizes.figureWidth > 0 && (
         <Pictogram
-          figureId={items[index].exerciseId}
+          figureId={exerciseId}
           width={sizes.figureWidth}
-          height={sizes.rowHeight * FIGURE_RATIO.height}
+          height={sizes.rowHeight * FIGURE_HEIGHT_RATIO}
           color={color}
         />
       )}
     </Row>
-  );
+  ));
 
-  const Frame = layout.isTV ? View : ScrollView;
+  const contentStyle = [styles.content, { gap: sizes.gap * scale }];
+  if (layout.isTV) return <View style={contentStyle}>{rows}</View>;
   return (
-    <Frame
-      style={styles.frame}
-      {...(!layout.isTV && { contentContainerStyle: styles.scrollContent })}
-    >
-      <View style={styles.columns}>
-        {columns.map((columnIndexes, columnIndex) => (
-          <View key={columnIndex} style={styles.column}>
-            {columnIndexes.map(renderRow)}
-          </View>
-        ))}
-      </View>
-    </Frame>
+    <ScrollView style={styles.scrollView} contentContainerStyle={contentStyle}>
+      {rows}
+    </ScrollView>
   );
 });
 
-const useStyles = createStyles((layout) => ({
-  frame: { flex: 1, ...(layout.isTV && { justifyContent: "center" }) },
-  scrollContent: { flexGrow: 1, justifyContent: "center" },
-  columns: { flexDirection: "row", gap: GAP },
-  column: { gap: GAP },
+const useStyles = createStyles(() => ({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: "center" },
   row: {
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.md,
     backgroundColor: COLORS.playerInset,
   },
-  wideRow: { paddingHorizontal: SPACING.lg },
   name: { flex: 1 },
 }));

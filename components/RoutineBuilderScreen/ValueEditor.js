@@ -16,7 +16,7 @@ const CHIPS_PER_ROW = 5;
 
 // Each list is in order of preference; the first ten that the limits allow are offered.
 const COMMON_VALUES = {
-  seconds: [0, 20, 30, 45, 60, 90, 120, 180, 240, 300, 10, 600, 900, 1200, 1800, 720, 15],
+  seconds: [0, 10, 20, 30, 45, 60, 120, 180, 240, 300, 600, 900, 1200, 1800, 720],
   reps: [5, 6, 8, 10, 12, 15, 20, 25, 30, 50],
   count: [1, 2, 3, 4, 5, 6, 8, 10, 12, 20],
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
+import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { listExerciseIds } from "../../domain/blocks";
@@ -59,5 +60,5 @@ export function BlockHeading({ block, isFocused = false, hasPictograms = true })
 const useStyles = createStyles((layout) => ({
   heading: { flexGrow: 1, flexShrink: 1 },
   text: { flex: 1 },
-  total: { minWidth: layout.isTV ? SPACING.xxl * 2 : 0 },
+  total: { minWidth: layout.select(SIZES.blockTotalWidth) },
 }));

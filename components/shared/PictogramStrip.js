@@ -12,7 +12,7 @@ export function PictogramStrip({ exerciseIds, slotCount, color = COLORS.accent }
   const remainingCount = exerciseIds.length - visibleCount;
 
   return (
-    <Row gap={SPACING.xs} aria-hidden>
+    <Row gap={SPACING.sm} aria-hidden>
       {exerciseIds.slice(0, visibleCount).map((exerciseId, slotIndex) => (
         <Pictogram key={slotIndex} figureId={exerciseId} {...SIZES.rowPictogram} color={color} />
       ))}

@@ -1,51 +1,8 @@
 import * as fc from "fast-check";
 import { createPlan } from "../../test/helpers/createPlan";
+import { createManualClock, startSession } from "../../test/helpers/startSession";
 import { buildPhases } from "../phases";
 import { createSession } from "./createSession";
-
-/** A clock whose timeouts run `getJitterMs()` after they are due. */
-function createManualClock(getJitterMs = () => 0) {
-  const timeouts = new Set();
-  let nowMs = 1000.25;
-
-  return {
-    timeouts,
-    now: () => nowMs,
-    clearTimeout: (timeout) => timeouts.delete(timeout),
-
-    setTimeout(callback, delayMs) {
-      const timeout = { callback, dueAtMs: nowMs + Math.max(1, delayMs + getJitterMs()) };
-      timeouts.add(timeout);
-      return timeout;
-    },
-
-    /** Moves time without running timeouts, as a blocked thread does. */
-    stall(durationMs) {
-      nowMs += durationMs;
-    },
-
-    advance(durationMs) {
-      const endMs = nowMs + durationMs;
-      for (const timeout of timeouts) {
-        if (timeout.dueAtMs > endMs) continue;
-        timeouts.delete(timeout);
-        nowMs = Math.max(nowMs, timeout.dueAtMs);
-        timeout.callback();
-      }
-      nowMs = endMs;
-    },
-  };
-}
-
-/** Starts a session of 10 s get-ready and, by default, 8 rounds of 20 s work and 10 s rest. */
-function startSession(values, getJitterMs) {
-  const clock = createManualClock(getJitterMs);
-  const session = createSession({ phases: buildPhases(createPlan(values), 10), clock });
-  const events = [];
-  session.events.on("*", (name, snapshot) => events.push({ name, ...snapshot }));
-  session.start();
-  return { session, clock, events };
-}
 
 describe("timing", () => {
   test("opens a phase on its full length", () => {
@@ -177,6 +134,7 @@ describe("skip", () => {
       doneRoundCount: 1,
       roundCount: 2,
       skippedCount: 2,
+      scores: [],
     });
   });
 

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { createHistory, createRoutine, createRoutines } from "../../dev/sampleData";
+import { blocksArbitrary } from "../../test/helpers/arbitraries";
 import { decodeRecords, encodeRecords } from "./format";
 
 const routines = createRoutines(10);
@@ -10,8 +11,13 @@ test("writes a header line and one line per record", () => {
   expect(encodeRecords([{ id: "a" }, { id: "b" }])).toBe('{"version":2}\n{"id":"a"}\n{"id":"b"}\n');
 });
 
-test("reads back what it wrote", () => {
-  expect(decodeRecords("routines", text)).toEqual({ records: routines, status: "intact" });
+test("reads back any routine unchanged", () => {
+  const property = fc.property(blocksArbitrary, (blocks) => {
+    const records = [createRoutine(0, { blocks })];
+
+    expect(decode("routines", records)).toEqual({ records, status: "intact" });
+  });
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });
 
 test.each([

@@ -40,10 +40,16 @@ test("keeps only what differed from a preset's defaults", () => {
   expect(decodeRecords("presets", text).records).toEqual([{ id: "tabata", rounds: 10 }]);
 });
 
-test("migrates a routine", () => {
-  expect(decodeRecords("routines", getText("routines")).records).toEqual(
-    storedValues.routines.data,
-  );
+test("migrates a routine to one circuit block", () => {
+  const { id, name, createdAt, updatedAt, lastUsedAt } = storedValues.routines.data[0];
+  const block = {
+    values: { workSec: 30, restSec: 10, rounds: 3, recoverySec: 15 },
+    items: [{ exerciseId: "plank", workSec: 60 }, { exerciseId: "crunches" }],
+  };
+
+  expect(decodeRecords("routines", getText("routines")).records).toEqual([
+    { id, name, blocks: [block], createdAt, updatedAt, lastUsedAt },
+  ]);
 });
 
 test("ends a history entry after its elapsed time", () => {

@@ -263,6 +263,10 @@ export class AppDriver {
     );
   }
 
+  async getRoutines() {
+    return this.page.evaluate(() => window.roundcallServices.userData.routines.getValue());
+  }
+
   async getPlays(channel) {
     const plays = await this.page.evaluate(() => window.audioPlays);
     return plays.filter((play) => play.channel === channel && play.volume > 0);

@@ -8,6 +8,8 @@ import { renderApp } from "./renderApp";
 const ROUTINE = "Quick Core Circuit";
 const ROUTINE_LABEL = "Quick Core Circuit, 6:00, 3 exercises";
 
+const BLOCK_LABEL = "Circuit, block 1, 3 rounds · 0:30 on, 0:10 off, 5:50";
+
 let app;
 let isMenuKeyEnabled;
 
@@ -41,10 +43,25 @@ test.each([
   ["an empty picker", () => app.select("New routine"), "New routine"],
   ["a picker with a selection", () => app.select("New routine", "Push-ups"), "Next"],
   ["an unchanged builder", () => app.select(ROUTINE), ROUTINE_LABEL],
-  ["a later builder step", () => app.select(ROUTINE, "Rounds"), "Rest"],
-  ["move mode", () => app.select(ROUTINE, "Crunches"), "Crunches"],
-  ["an exercise's menu", () => app.select(ROUTINE).then(() => openMenu("Crunches")), "Crunches"],
-  ["a changed builder", () => app.select(ROUTINE).then(() => app.press("right")), "Keep editing"],
+  ["a block's later step", () => app.select(ROUTINE, "Circuit", "Rounds"), BLOCK_LABEL],
+  [
+    "the format chooser",
+    () => app.select(ROUTINE, "Circuit", "Format: Circuit"),
+    "Format: Circuit",
+  ],
+  ["move mode", () => app.select(ROUTINE, "Circuit", "Crunches"), "Crunches"],
+  [
+    "an item's menu",
+    () => app.select(ROUTINE, "Circuit").then(() => openMenu("Crunches")),
+    "Crunches",
+  ],
+  ["a block's menu", () => app.select(ROUTINE).then(() => openMenu("Circuit")), BLOCK_LABEL],
+  ["Add a block", () => app.select(ROUTINE, "Add a block"), "Add a block"],
+  [
+    "a changed builder",
+    () => app.select(ROUTINE, "Add a block", "Warm-up: timer only"),
+    "Keep editing",
+  ],
   ["Discard?", () => app.select("New routine", "Push-ups", "Done", "Back"), "Back"],
   ["the Player", () => app.startWorkout("Tabata"), "Keep going"],
   ["End workout?", () => app.startWorkout("Tabata").then(app.pressBack), "Pause"],

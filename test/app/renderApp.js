@@ -1,6 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform, Settings } from "react-native";
 import { App } from "../../App";
+import { getTotalSec } from "../../domain/phases";
 import { systemClock } from "../../services/clock";
 import { createDeviceServices } from "../../services/createDeviceServices";
 import { createFakeAudio } from "../helpers/createFakeAudio";
@@ -133,6 +134,25 @@ export async function renderApp({ data = {}, storage = createStorage(data) } = {
     emitAppState(eventName, state) {
       const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === eventName);
       return dispatch(() => listeners.forEach(([, listener]) => listener(state)));
+    },
+
+    /** Lets every timed phase run out, and presses Done after the estimated time of any other. */
+    async runToComplete() {
+      const { session } = services.workoutRunner.getWorkout();
+      while (!session.isOver()) {
+        const { phaseIndex, startMs, lapsMs } = session.getSnapshot();
+        const phase = session.phases[phaseIndex];
+        const nextPhase = session.phases.find(
+          (other) => other.index >= phaseIndex && other.isUntimed,
+        );
+        const lapSec = ((lapsMs.length + 1) * phase.durationSec) / (phase.lapTarget ?? 1);
+        const untilSec = phase.isUntimed
+          ? lapSec
+          : (nextPhase?.startSec ?? getTotalSec(session.phases)) - phase.startSec;
+        await skipTime(Math.max(0, startMs + untilSec * 1000 - systemClock.now()));
+        if (phase.isUntimed) await app.pressOk();
+        else if (session.getSnapshot().phaseIndex === phaseIndex) await advance(TICK_MS);
+      }
     },
 
     /** Starts the workout of the card `name`, and returns once the audio is warm and the clock runs. */

@@ -62,7 +62,6 @@ const useStyles = createStyles(() => ({
   content: { gap: 0 },
   belowHeader: { marginTop: SPACING.md },
   addButton: {
-    minHeight: SIZES.touchTarget,
     marginTop: SPACING.md,
     borderWidth: SIZES.border,
     borderStyle: "dashed",

@@ -87,7 +87,7 @@ const useStyles = createStyles((layout) => ({
     alignItems: "center",
     gap: SPACING.sm,
     minHeight: layout.select({ tv: SIZES.hintRow, phone: SIZES.touchTarget }),
-    marginVertical: layout.select({ tv: SPACING.xs + SPACING.xxs, phone: 0 }),
+    marginVertical: layout.select({ tv: SPACING.xs + 1, phone: 0 }),
     paddingHorizontal: SPACING.lg,
   },
 }));

@@ -15,7 +15,7 @@ import { Row } from "../../../ui/Row";
 import { formatTotal } from "../../../utils/formatDuration";
 import { Timeline } from "../../shared/Timeline";
 
-/** Returns the buttons of the current step, the primary one last. */
+/** Returns the buttons of the current step, the primary one first. */
 function listActions(t, { isWizard, isLastStep, ...builder }) {
   const next = { focusId: FOCUS_IDS.next, label: t("common.next"), onPress: builder.advance };
   const finish = {
@@ -23,13 +23,13 @@ function listActions(t, { isWizard, isLastStep, ...builder }) {
     label: t(isWizard ? "common.save" : "common.done"),
     onPress: builder.finish,
   };
-  if (!isWizard) return isLastStep ? [finish] : [finish, next];
+  if (!isWizard) return isLastStep ? [finish] : [next, finish];
   if (!isLastStep) {
-    return [{ focusId: "previous", label: t("common.back"), onPress: builder.goBack }, next];
+    return [next, { focusId: "previous", label: t("common.back"), onPress: builder.goBack }];
   }
   return [
-    { focusId: "leave-wizard", label: t("builder.addBlock"), onPress: builder.leaveWizard },
     finish,
+    { focusId: "leave-wizard", label: t("builder.addBlock"), onPress: builder.leaveWizard },
   ];
 }
 
@@ -52,12 +52,12 @@ export function BuilderFooter({ builder, traps = HORIZONTAL_DIRECTIONS, onKey })
         </AppText>
         <Timeline segments={segments} height={TIMELINE_HEIGHTS.lg} style={styles.fill} />
       </Row>
-      <Row gap={isPortrait ? SPACING.sm : SPACING.md}>
+      <Row gap={isPortrait ? SPACING.sm : SPACING.md} style={styles.actions}>
         {actions.map((action) => (
           <Button
             key={action.focusId}
-            variant={action === actions.at(-1) ? "primary" : "secondary"}
-            isSequence={action === actions.at(-1)}
+            variant={action === actions[0] ? "primary" : "secondary"}
+            isSequence={action === actions[0]}
             style={isPortrait && styles.portraitButton}
             onKey={onKey}
             {...action}
@@ -78,5 +78,7 @@ const useStyles = createStyles((layout) => ({
     backgroundColor: COLORS.surfaceInset,
   },
   fill: { flex: 1 },
+  // Focus enters a group at its first control, which is therefore the primary one, on the right.
+  actions: { flexDirection: "row-reverse" },
   portraitButton: { flexGrow: 1, flexShrink: 1 },
 }));
