@@ -5,8 +5,9 @@ const ROUND_COUNT = 50;
 const MAX_NUMBER = 100;
 
 // Speech rates relative to the voice's own. The cues that share a 5 s phase with the countdown are
-// the fastest, and the lines for stretches are the slowest.
-const CALM_RATE = 0.85;
+// the fastest. The lines for stretches are slow, and so is a word that is unclear at NORMAL_RATE.
+const SLOWEST_RATE = 0.78;
+const SLOW_RATE = 0.85;
 const NORMAL_RATE = 0.92;
 const FAST_RATE = 1.05;
 const FASTEST_RATE = 1.3;
@@ -50,8 +51,22 @@ const PRONUNCIATIONS = {
   superman: "((s uw) 1) ((p er) 0) ((m ae n) 0)",
 };
 
+/**
+ * Pronunciations for one clip only. The lexicon's are clear within a sentence, but the recogniser
+ * mistakes them in these short clips.
+ */
+const PRONUNCIATIONS_BY_CLIP_ID = {
+  // A doubled final "t" is released audibly.
+  set: { set: "((s eh t t) 1)" },
+  minute: { minute: "((m ih) 1) ((n ih t t) 0)" },
+  "number-6": { six: "((s ih k) 1) ((s) 0)" },
+  "number-86": { eighty: "((ey) 1) ((t iy) 1)" },
+  "number-88": { eighty: "((ey) 1) ((t iy) 1)" },
+};
+
 function createLine(clipId, text, rate = NORMAL_RATE) {
-  return { clipId, text, rate };
+  const pronunciations = { ...PRONUNCIATIONS, ...PRONUNCIATIONS_BY_CLIP_ID[clipId] };
+  return { clipId, text, rate, pronunciations };
 }
 
 /** Returns `number`, from 1 to 100, in the words that the recogniser's dictionary has. */
@@ -69,7 +84,8 @@ function createExerciseLine({ id, voiceClip }) {
 }
 
 function createNumberLine(number) {
-  return createLine(`number-${number}`, `${spellNumber(number)},`);
+  const rate = number === 6 ? SLOW_RATE : NORMAL_RATE;
+  return createLine(`number-${number}`, `${spellNumber(number)},`, rate);
 }
 
 function createRoundLine(round) {
@@ -77,7 +93,7 @@ function createRoundLine(round) {
   return createLine(`round-${round}`, `Round ${spellNumber(round)}.`, rate);
 }
 
-/** Every voice clip, as { clipId, text, rate }. */
+/** Every voice clip, as { clipId, text, rate, pronunciations }. */
 const LINES = [
   createLine("count-3", "Three."),
   createLine("count-2", "Two."),
@@ -100,7 +116,7 @@ const LINES = [
   createLine("press-done", "Press done when you finish."),
   createLine("press-round-done", "Press done after each round."),
   createLine("block-circuit", "Circuit."),
-  createLine("block-sets", "Sets."),
+  createLine("block-sets", "Sets.", SLOWEST_RATE),
   createLine("block-emom", "Every minute on the minute."),
   createLine("block-interval", "Start on each tone."),
   createLine("block-amrap", "As many rounds as you can."),
@@ -111,10 +127,10 @@ const LINES = [
   createLine("finish", "Workout complete. Well done."),
   createLine("sample", "This is your coach."),
   ...ENCOURAGEMENT_TEXTS.map((text, index) => createLine(`encouragement-${index + 1}`, text)),
-  ...CALM_TEXTS.map((text, index) => createLine(`calm-${index + 1}`, text, CALM_RATE)),
+  ...CALM_TEXTS.map((text, index) => createLine(`calm-${index + 1}`, text, SLOW_RATE)),
   ...Array.from({ length: ROUND_COUNT }, (_, index) => createRoundLine(index + 1)),
   ...Array.from({ length: MAX_NUMBER }, (_, index) => createNumberLine(index + 1)),
   ...exercises.map(createExerciseLine),
 ];
 
-module.exports = { LINES, PRONUNCIATIONS };
+module.exports = { LINES };

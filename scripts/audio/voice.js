@@ -3,7 +3,7 @@ const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
 const { encodeMp3, readSamples, writeWav } = require("./audioFiles");
-const { LINES, PRONUNCIATIONS } = require("./lines");
+const { LINES } = require("./lines");
 const { fadeEdges, normalizeLevel, padOneShot } = require("./signal");
 
 const VOICE_RMS_DB = -18;
@@ -17,23 +17,23 @@ const SOX_EFFECTS = [
   "compand 0.002,0.05 6:-80,-80,-50,-43,-24,-21,0,-11 0 -30 0.004",
 ].flatMap((effects) => effects.split(" "));
 
-/** Writes the audio (`.wav`) and the phone end times (`.lab`) of every line to `outputDirectory`. */
-function synthesizeLines(outputDirectory) {
+/**
+ * Writes the audio (`.wav`) and the phone end times (`.lab`) of a line to `outputDirectory`. Each
+ * line has its own Festival process, because a lexicon entry lasts until the process exits.
+ */
+function synthesizeLine({ clipId, text, rate, pronunciations }, outputDirectory) {
   const script = [
     "(voice_cmu_us_slt_arctic_hts)",
-    "(set! base_params hts_engine_params)",
-    ...Object.entries(PRONUNCIATIONS).map(
+    ...Object.entries(pronunciations).map(
       ([word, syllables]) => `(lex.add.entry '("${word}" nil (${syllables})))`,
     ),
-    ...LINES.flatMap(({ clipId, text, rate }) => [
-      `(set! hts_engine_params (append base_params '(("-r" ${rate}))))`,
-      `(set! utterance (utt.synth (Utterance Text "${text}")))`,
-      `(utt.save.wave utterance "${clipId}.wav" 'riff)`,
-      `(utt.save.segs utterance "${clipId}.lab")`,
-    ]),
+    `(set! hts_engine_params (append hts_engine_params '(("-r" ${rate}))))`,
+    `(set! utterance (utt.synth (Utterance Text "${text}")))`,
+    `(utt.save.wave utterance "${clipId}.wav" 'riff)`,
+    `(utt.save.segs utterance "${clipId}.lab")`,
   ];
-  fs.writeFileSync(path.join(outputDirectory, "lines.scm"), script.join("\n"));
-  execFileSync("festival", ["--batch", "lines.scm"], { cwd: outputDirectory });
+  fs.writeFileSync(path.join(outputDirectory, "line.scm"), script.join("\n"));
+  execFileSync("festival", ["--batch", "line.scm"], { cwd: outputDirectory });
 }
 
 /**
@@ -53,8 +53,9 @@ function generateVoice(outputDirectory) {
   const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "roundcall-voice-"));
   const speechEndMsByClipId = {};
   try {
-    synthesizeLines(temporaryDirectory);
-    for (const { clipId } of LINES) {
+    for (const line of LINES) {
+      const { clipId } = line;
+      synthesizeLine(line, temporaryDirectory);
       const wavPath = path.join(temporaryDirectory, `${clipId}.wav`);
       const speech = readSpeech(wavPath, path.join(temporaryDirectory, `${clipId}.lab`));
       const { samples, endMs } = padOneShot(normalizeLevel(speech, VOICE_RMS_DB));
