@@ -35,7 +35,6 @@ export function usePlayerControls(workout) {
 
   const commandsByKey = {
     playPause: togglePause,
-    pressPrimary,
 
     play: session.resume,
     pause: session.pause,
@@ -46,6 +45,7 @@ export function usePlayerControls(workout) {
   return {
     prompt: endPrompt ? "end" : isInterrupted && "resume",
     togglePause,
+    pressPrimary,
 
     // A repeat or a swipe event must not skip through the workout.
     handleKey({ key, gesture }) {

@@ -86,7 +86,7 @@ test("disconnecting headphones pauses and asks to resume", async () => {
 });
 
 test("after a crash, resumes at the start of the phase", async () => {
-  await app.skipTime(100_000);
+  await app.advance(30_000);
 
   app = await app.restart();
   await app.pressOk();
