@@ -3,7 +3,7 @@ import { BODY } from "./body";
 import { createBeam, createLine, createPolyline } from "./shapes";
 
 /** The distance between the centre lines of a limb and of a thin line that it rests on. */
-export const CONTACT_OFFSET = (BODY.limbWidth + BODY.lineWidth) / 2;
+const CONTACT_OFFSET = (BODY.limbWidth + BODY.lineWidth) / 2;
 
 const LEG_BOTTOM_Y = (BODY.lineWidth - BODY.limbWidth) / 2;
 const BACKREST_HEIGHT = 26;
@@ -14,10 +14,6 @@ export function createFloor(leftX, rightX) {
 
 export function createWall(x, height) {
   return createBeam([x, 0], [x, height]);
-}
-
-export function createBench(leftX, rightX, height) {
-  return createBeam([leftX, 0], [leftX, height], [rightX, height], [rightX, 0]);
 }
 
 /** Returns the seat and two legs of a chair, on which a joint at `jointY` rests. */

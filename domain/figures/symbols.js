@@ -1,4 +1,4 @@
-// Symbols that name an interval, which has no movement of its own. Each is drawn around [0, 0].
+// Symbols that accompany a figure whose pose alone does not name it. Each is drawn around [0, 0].
 import { createCurve, createLine, createPolyline, getEllipsePoint, transformShape } from "./shapes";
 
 const METER_BAR_HEIGHTS = [10, 26, 42];
@@ -46,6 +46,20 @@ export const SNOWFLAKE = [30, 90, 150, 210, 270, 330].map((angleDeg) =>
   transformShape(SNOWFLAKE_ARM, [0, 0], angleDeg),
 );
 
+export const WATER_DROP = [
+  createCurve("filled", [
+    [0, 14],
+    [8.5, 2],
+    [8.5, -3],
+    [8, -11],
+    [0, -11.5],
+    [-8, -11],
+    [-8.5, -3],
+    [-8.5, 2],
+    [0, 14],
+  ]),
+];
+
 /** Returns three rising bars that stand on y = 0, of which the first `level` are solid. */
 export function createEffortMeter(level) {
   return METER_BAR_HEIGHTS.map((height, index) => {
@@ -68,6 +82,6 @@ export function createRays(innerRadius, outerRadius, anglesDeg) {
   );
 }
 
-export function placeSymbol(shapes, x, y) {
+export function translateShapes(shapes, x, y) {
   return shapes.map((shape) => transformShape(shape, [x, y], 0));
 }

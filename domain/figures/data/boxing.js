@@ -31,22 +31,30 @@ const CROSS = varyPose(GUARD, {
 const FRONT_GUARD_ARM = spreadLimb(30, 170);
 const FRONT_GUARD = { torso: { y: 34.5 }, arms: FRONT_GUARD_ARM, legs: plantFootOutward(13) };
 
-const HOOK = varyPose(FRONT_GUARD, {
-  torso: { z: 1, tiltDeg: 10, headTiltDeg: 8 },
-  nearArm: spreadLimb(18, 160),
-  farArm: spreadLimb(92, 205),
-  moveMs: 130,
+const HOOK_GUARD = varyPose(GUARD, {
+  nearArm: aimLimb(15, 135),
+  farArm: aimLimb(45, 140),
+  holdMs: 150,
+  moveMs: 220,
 });
-const HOOK_IMPACT = varyPose(HOOK, {
-  torso: { z: 3, tiltDeg: 14, twistDeg: -35 },
-  farArm: spreadLimb(90, 272),
-  moveMs: 320,
+const HOOK_WINDUP = varyPose(GUARD, {
+  torso: { x: -2, y: 33, leanDeg: 2, twistDeg: 25 },
+  nearArm: HOOK_GUARD.nearArm,
+  farArm: aimLimb(85, 95, { upperSpreadDeg: 72, lowerSpreadDeg: -22 }),
+  moveMs: 150,
 });
-const HOOK_WINDUP = varyPose(FRONT_GUARD, {
-  torso: { z: -2, tiltDeg: -6 },
-  farArm: spreadLimb(55, 135),
-  moveMs: 180,
+const HOOK = varyPose(HOOK_WINDUP, {
+  torso: { x: 2, leanDeg: 10, twistDeg: -35 },
+  farArm: aimLimb(100, 88, { upperSpreadDeg: 38, lowerSpreadDeg: -54 }),
+  holdMs: 150,
+  moveMs: 300,
 });
+
+/** Returns `pose` with the other arm punching, in the same stance. */
+function swapArms(pose) {
+  return { ...swapSides(pose), nearLeg: pose.nearLeg, farLeg: pose.farLeg };
+}
+
 const SLIP = varyPose(FRONT_GUARD, {
   torso: { y: 33, z: 1, tiltDeg: -18, sideCurlDeg: -14 },
   nearArm: spreadLimb(62, 188),
@@ -121,20 +129,17 @@ export const BOXING_FIGURES = {
     poses: [{ ...CROSS, holdMs: 100 }, RESTING_GUARD],
   },
   hooks: {
-    ...FRONT_VIEW,
+    yawDeg: 18,
+    pitchDeg: 28,
     hasFists: true,
-    annotations: [createArcArrow([2, 70], [24, 17], -10, 100)],
-    poses: [HOOK, HOOK_IMPACT, ...[HOOK_WINDUP, HOOK, HOOK_IMPACT].map(swapSides), HOOK_WINDUP],
+    dimmedLimbs: ["nearArm", "farLeg"],
+    annotations: [createArcArrow([24, 54], [17, 16], 85, -80)],
+    poses: [HOOK, HOOK_GUARD, HOOK_WINDUP],
   },
   uppercuts: {
     hasFists: true,
     annotations: [createArcArrow([14, 66], [19, 24], -60, 25)],
-    poses: [
-      UPPERCUT,
-      { ...UPPERCUT_DIP, nearArm: GUARD.nearArm, farArm: UPPERCUT_DIP.nearArm },
-      { ...UPPERCUT, nearArm: GUARD.nearArm, farArm: UPPERCUT.nearArm },
-      UPPERCUT_DIP,
-    ],
+    poses: [UPPERCUT, swapArms(UPPERCUT_DIP), swapArms(UPPERCUT), UPPERCUT_DIP],
   },
   slips: {
     ...FRONT_VIEW,

@@ -1,5 +1,7 @@
 import {
   aimLimb,
+  alternateSides,
+  createPlankTorso,
   FRONT_VIEW,
   placeHand,
   placeToe,
@@ -9,7 +11,8 @@ import {
   spreadLimb,
   swapSides,
 } from "../poses";
-import { createArrow } from "../shapes";
+import { createFloor } from "../props";
+import { createArcArrow, createArrow } from "../shapes";
 
 const JACK_AIRBORNE = {
   torso: { y: 41 },
@@ -68,6 +71,13 @@ const CLIMBER = {
   farLeg: PLANK_LEG,
 };
 
+const CLIMBER_AIRBORNE = {
+  ...CLIMBER,
+  torso: { x: 33.5, y: 28, leanDeg: 91, nodDeg: -12 },
+  nearLeg: placeToe(13, 6, 10, { z: 3 }),
+  farLeg: placeToe(13, 6, 10, { z: 3 }),
+};
+
 const SKATER = {
   torso: { x: -6, y: 28, z: -8, leanDeg: 30, tiltDeg: -22 },
   nearArm: spreadLimb(95, 100),
@@ -123,12 +133,24 @@ export const CARDIO_FIGURES = {
   },
   "high-knees": {
     moveMs: 180,
-    poses: [HIGH_KNEE, RUN_AIRBORNE, swapSides(HIGH_KNEE), RUN_AIRBORNE],
+    poses: alternateSides([HIGH_KNEE, RUN_AIRBORNE]),
   },
   burpees: {
-    annotations: [createArrow([24, 3], [6, 3]), createArrow([44, 48], [44, 72])],
+    dimmedPose: {
+      torso: createPlankTorso(70, { x: -42 }),
+      arms: placeHand(16, 0),
+      legs: { ...PLANK_LEG, x: -40 },
+    },
+    annotations: [createArcArrow([32, 42], [26, 30], 175, 100)],
     moveMs: 360,
     poses: [
+      {
+        torso: { x: 44, y: 45, leanDeg: 2, nodDeg: -12 },
+        arms: placeHand(63, 89),
+        legs: placeToe(37, 6, 10),
+      },
+      BURPEE_RISE,
+      { ...BURPEE_CROUCH, moveMs: 260 },
       { ...BURPEE_KICK, moveMs: 260 },
       {
         torso: { x: 35.5, y: 19.1, leanDeg: 70 },
@@ -140,21 +162,12 @@ export const CARDIO_FIGURES = {
       { ...BURPEE_KICK, moveMs: 260 },
       BURPEE_CROUCH,
       BURPEE_RISE,
-      { torso: { x: 41, y: 46 }, arms: placeHand(61, 90.5), legs: placeToe(44, 3, 30) },
-      BURPEE_RISE,
-      { ...BURPEE_CROUCH, moveMs: 260 },
     ],
   },
-  "mountain-climbers": {
-    moveMs: 380,
-    poses: [CLIMBER, swapSides(CLIMBER)].map((pose) => ({
-      ...pose,
-      stepHeights: { nearLeg: 5, farLeg: 5 },
-    })),
-  },
+  "mountain-climbers": { moveMs: 190, poses: alternateSides([CLIMBER, CLIMBER_AIRBORNE]) },
   "butt-kicks": {
     moveMs: 180,
-    poses: [BUTT_KICK, BUTT_KICK_AIRBORNE, swapSides(BUTT_KICK), BUTT_KICK_AIRBORNE],
+    poses: alternateSides([BUTT_KICK, BUTT_KICK_AIRBORNE]),
   },
   skaters: {
     ...FRONT_VIEW,
@@ -167,7 +180,8 @@ export const CARDIO_FIGURES = {
     ],
   },
   "jump-squats": {
-    annotations: [createArrow([32, 30], [32, 74])],
+    props: [createFloor(-16, 24)],
+    annotations: [createArrow([27, 26], [27, 62])],
     moveMs: 240,
     poses: [
       { ...JUMP_CROUCH, moveMs: 380, holdMs: 120 },
@@ -189,6 +203,7 @@ export const CARDIO_FIGURES = {
     ],
   },
   "tuck-jumps": {
+    props: [createFloor(-16, 22)],
     annotations: [createArrow([-4, 2], [-4, 18]), createArrow([10, 2], [10, 18])],
     moveMs: 280,
     poses: [

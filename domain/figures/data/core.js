@@ -3,6 +3,7 @@ import {
   ALL_FOURS,
   createHold,
   createPlankTorso,
+  FRONT_VIEW,
   placeHand,
   PLANK_LEG,
   plantFoot,
@@ -10,20 +11,22 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
+import { createFloor } from "../props";
 import { createArcArrow, createArrow, createDoubleArrow } from "../shapes";
 
 const SUPINE_TORSO = { y: 0, leanDeg: -90, nodDeg: 18 };
 const ARM_ON_FLOOR = aimLimb(90);
 
 const CURL_UP = {
-  arms: placeHand(-6, 0, 3, [0, 3, 9]),
+  arms: placeHand(-6, 0, 3, [0, 1.2, 9]),
   nearLeg: plantFoot(22),
   farLeg: aimLimb(90, 90, { footDeg: 170 }),
 };
 
 const BICYCLE = {
-  torso: { y: 0, leanDeg: -75, curlDeg: 25, nodDeg: 0, twistDeg: 25 },
-  arms: aimLimb(138, 262),
+  torso: { y: 0, leanDeg: -75, curlDeg: 25, nodDeg: 0, twistDeg: -25 },
+  nearArm: aimLimb(160, 280),
+  farArm: aimLimb(135, 258),
   nearLeg: aimLimb(178, 85, { footDeg: 130 }),
   farLeg: aimLimb(102, 102, { footDeg: 150 }),
 };
@@ -89,17 +92,17 @@ export const CORE_FIGURES = {
     { torso: { leanDeg: 81.5, nodDeg: -15 } },
   ),
   "side-plank": {
-    yawDeg: 90,
-    dimmedLimbs: [],
+    ...FRONT_VIEW,
+    props: [createFloor(-79, 4)],
     ...createHold(
       {
         torso: { y: 0.6, pivotOffset: 38, tiltDeg: 73.9, headTiltDeg: -10 },
         nearArm: spreadLimb(0, 90),
-        farArm: spreadLimb(122, 38),
+        farArm: spreadLimb(180),
         nearLeg: spreadLimb(-76.4, -76.4, { footDeg: 90, footSpreadDeg: 0 }),
-        farLeg: spreadLimb(71.4, 71.4, { footDeg: 90, footSpreadDeg: 0 }),
+        farLeg: spreadLimb(73, 73, { footDeg: 90, footSpreadDeg: 0 }),
       },
-      { torso: { headTiltDeg: -14 }, farArm: spreadLimb(126, 39) },
+      { torso: { headTiltDeg: -14 }, farArm: spreadLimb(174) },
     ),
   },
   "bicycle-crunches": {
@@ -135,12 +138,13 @@ export const CORE_FIGURES = {
     poses: [BIRD_DOG, ALL_FOURS, swapSides(BIRD_DOG), ALL_FOURS],
   },
   superman: {
+    props: [createFloor(-44, 52)],
     moveMs: 900,
     poses: [
       {
         torso: { y: 0, leanDeg: 80, curlDeg: -26, nodDeg: -32 },
-        nearArm: aimLimb(102),
-        farArm: aimLimb(112),
+        nearArm: aimLimb(100, 112),
+        farArm: aimLimb(108, 124),
         nearLeg: aimLimb(-108, -116, { footDeg: -100 }),
         farLeg: aimLimb(-116, -126, { footDeg: -110 }),
         holdMs: 900,

@@ -9,7 +9,6 @@ import {
   plantFootOutward,
   spreadLimb,
   swapSides,
-  varyPose,
 } from "../poses";
 import { attachShapes, createDumbbell } from "../props";
 import { createArrow, transformShape } from "../shapes";
@@ -43,7 +42,7 @@ const LOWERED_CURL = aimLimb(0, 8, { upperSpreadDeg: 30, lowerSpreadDeg: 36 });
 const RAISED_CURL = aimLimb(20, 175, { upperSpreadDeg: 48, lowerSpreadDeg: 24 });
 
 const RENEGADE_PLANK = {
-  torso: createPlankTorso(66.6),
+  torso: createPlankTorso(66.2),
   arms: placeHand(57, 3),
   legs: placeToe(2.5, 0, 20, { z: 7 }),
 };
@@ -90,6 +89,7 @@ export const DUMBBELL_FIGURES = {
     ],
   },
   "dumbbell-rows": {
+    annotations: [createArrow([-1, 57], [-1, 70])],
     attachments: SIDE_DUMBBELLS,
     moveMs: 650,
     poses: alternateSides([{ ...ROW_STANCE, farArm: aimLimb(-118, 2), holdMs: 200 }, ROW_STANCE]),
@@ -129,11 +129,7 @@ export const DUMBBELL_FIGURES = {
     attachments: SIDE_DUMBBELLS,
     moveMs: 650,
     poses: alternateSides([
-      varyPose(RENEGADE_PLANK, {
-        torso: { twistDeg: 8 },
-        farArm: placeHand(42, 18, 6, [0, 1, 0]),
-        holdMs: 200,
-      }),
+      { ...RENEGADE_PLANK, farArm: placeHand(42, 18, 6, [0, 1, 0]), holdMs: 200 },
       RENEGADE_PLANK,
     ]),
   },

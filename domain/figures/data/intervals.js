@@ -16,13 +16,14 @@ import {
   createRays,
   FLAME,
   LIGHTNING_BOLT,
-  placeSymbol,
+  translateShapes,
   SNOWFLAKE,
+  WATER_DROP,
 } from "../symbols";
 
 // The spout points up while the forearm is 45 degrees from the vertical.
 const BOTTLE = [
-  createBeam([-5, -1], [5, -1], [5, 1], [-5, 1], [-5, -1]),
+  createBeam([-8, -1], [5, -1], [5, 1], [-8, 1], [-8, -1]),
   createLine([9.4, 0], [11, 0]),
 ].map((shape) => transformShape(shape, [0, 0], 45));
 
@@ -40,7 +41,7 @@ export const INTERVAL_FIGURES = {
   work: {
     ...FRONT_VIEW,
     hasFists: true,
-    props: [placeSymbol(LIGHTNING_BOLT, 32, 36)],
+    props: [translateShapes(LIGHTNING_BOLT, 32, 36)],
     moveMs: 480,
     poses: [
       { torso: { y: 36 }, arms: spreadLimb(88, 184), legs: plantFootOutward(13), holdMs: 260 },
@@ -49,7 +50,7 @@ export const INTERVAL_FIGURES = {
   },
   easy: {
     ...FRONT_VIEW,
-    props: [placeSymbol(createEffortMeter(1), 31, 0)],
+    props: [translateShapes(createEffortMeter(1), 31, 0)],
     moveMs: 550,
     poses: alternateSides([
       {
@@ -62,7 +63,7 @@ export const INTERVAL_FIGURES = {
     ]),
   },
   moderate: {
-    props: [placeSymbol(createEffortMeter(2), 31, 0)],
+    props: [translateShapes(createEffortMeter(2), 31, 0)],
     hasFists: true,
     moveMs: 280,
     poses: alternateSides([
@@ -79,8 +80,8 @@ export const INTERVAL_FIGURES = {
   hard: {
     ...FRONT_VIEW,
     hasFists: true,
-    props: [placeSymbol(createEffortMeter(3), 33, 0)],
-    annotations: [placeSymbol(createRays(11, 17, [105, 140, 175]), -2, 66)],
+    props: [translateShapes(createEffortMeter(3), 33, 0)],
+    annotations: [translateShapes(createRays(11, 17, [105, 140, 175]), -2, 66)],
     moveMs: 150,
     poses: alternateSides([
       {
@@ -98,6 +99,7 @@ export const INTERVAL_FIGURES = {
     ]),
   },
   rest: {
+    props: [translateShapes(WATER_DROP, 30, 24)],
     dimmedLimbs: ["farLeg"],
     attachments: [attachShapes("farArm", BOTTLE, { isRotating: true })],
     moveMs: 900,
@@ -108,7 +110,7 @@ export const INTERVAL_FIGURES = {
   },
   "warm-up": {
     ...FRONT_VIEW,
-    props: [placeSymbol(FLAME, 33, 22)],
+    props: [translateShapes(FLAME, 33, 22)],
     moveMs: 380,
     poses: alternateSides([
       {
@@ -122,7 +124,7 @@ export const INTERVAL_FIGURES = {
   },
   "cool-down": {
     ...FRONT_VIEW,
-    props: [placeSymbol(SNOWFLAKE, 30, 18)],
+    props: [translateShapes(SNOWFLAKE, 30, 18)],
     moveMs: 800,
     poses: [
       { ...COOL_DOWN_STANCE, arms: spreadLimb(112, 146), moveMs: 1500 },

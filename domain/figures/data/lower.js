@@ -11,8 +11,8 @@ import {
   swapSides,
   varyPose,
 } from "../poses";
-import { createBench, createWall } from "../props";
-import { createArrow, createLine } from "../shapes";
+import { createChair, createFloor, createWall } from "../props";
+import { createArrow } from "../shapes";
 
 const SIDE_HAND_ON_HIP = aimLimb(-48, 32);
 const CLASPED_HAND = spreadLimb(58, -52);
@@ -34,7 +34,7 @@ const SIDE_LUNGE_STAND = varyPose(SIDE_LUNGE, {
   torso: { x: 0, y: 31.8, z: 0, leanDeg: 0, tiltDeg: 0 },
 });
 
-const FOOT_ON_STEP = placeToe(27, 15.2);
+const FOOT_ON_STEP = placeToe(27, 17);
 const STEP_UP = {
   torso: { x: 3, y: 37.5, leanDeg: 10 },
   nearArm: aimLimb(-45, 25),
@@ -101,12 +101,12 @@ export const LOWER_FIGURES = {
     ),
   },
   "step-ups": {
-    props: [createBench(14, 36, 9)],
+    props: [createChair(36, 15, 17)],
     moveMs: 650,
     poses: [
       { ...STEP_UP, stepHeights: { farLeg: 14 } },
       {
-        torso: { x: 20, y: 53.2 },
+        torso: { x: 20, y: 55 },
         arms: aimLimb(-5, 15),
         legs: FOOT_ON_STEP,
         stepHeights: { farLeg: 14 },
@@ -127,7 +127,7 @@ export const LOWER_FIGURES = {
     poses: [{ ...createBridge(-123), holdMs: 450 }, createBridge(-92)],
   },
   "calf-raises": {
-    props: [createLine([-8, -4.4], [18, -4.4])],
+    props: [createFloor(-10, 18)],
     annotations: [createArrow([-9, 6], [-9, 26])],
     moveMs: 750,
     poses: [

@@ -2,34 +2,36 @@ import {
   aimLimb,
   createHold,
   FRONT_VIEW,
+  HAND_ON_HIP,
   placeHand,
   placeToe,
   plantFoot,
   plantFootOutward,
   spreadLimb,
 } from "../poses";
-import { createWall } from "../props";
-import { createArcArrow } from "../shapes";
+import { createFloor, createWall } from "../props";
+import { createArcArrow, createArrow } from "../shapes";
 
 const STANCE = { torso: { y: 37.6 }, legs: plantFootOutward(7.5) };
 
 export const STRETCH_FIGURES = {
   "neck-stretch": {
     ...FRONT_VIEW,
-    dimmedLimbs: ["farArm"],
+    annotations: [createArcArrow([1, 66], [23, 22], 105, 25)],
     ...createHold(
       {
         ...STANCE,
-        torso: { ...STANCE.torso, headTiltDeg: -34 },
-        nearArm: spreadLimb(24),
-        farArm: spreadLimb(122, 212),
+        torso: { ...STANCE.torso, headTiltDeg: -36 },
+        nearArm: spreadLimb(26),
+        farArm: HAND_ON_HIP,
       },
-      { torso: { headTiltDeg: -41 }, nearArm: spreadLimb(28), farArm: spreadLimb(116, 207) },
+      { torso: { headTiltDeg: -45 }, nearArm: spreadLimb(30) },
     ),
   },
   "shoulder-stretch": {
     ...FRONT_VIEW,
     dimmedLimbs: ["farArm"],
+    annotations: [createArrow([14, 44], [30, 44])],
     ...createHold(
       { ...STANCE, nearArm: spreadLimb(-80, -86), farArm: spreadLimb(48, 180) },
       { torso: { twistDeg: 18 }, nearArm: spreadLimb(-83, -89), farArm: spreadLimb(51, 184) },
@@ -81,7 +83,7 @@ export const STRETCH_FIGURES = {
     { torso: { leanDeg: 3 }, farArm: aimLimb(92), nearLeg: aimLimb(-17, -157, { footDeg: -145 }) },
   ),
   "calf-stretch": {
-    props: [createWall(42, 78)],
+    props: [createWall(41.5, 78)],
     ...createHold(
       {
         torso: { x: 0, y: 31, leanDeg: 32, nodDeg: -8 },
@@ -92,14 +94,17 @@ export const STRETCH_FIGURES = {
       { torso: { x: 1.2, y: 30.1, leanDeg: 34 } },
     ),
   },
-  "forward-fold": createHold(
-    {
-      torso: { x: -5, y: 37.7, leanDeg: 100, curlDeg: 36, nodDeg: -14 },
-      arms: placeHand(8, 0),
-      legs: plantFoot(0),
-    },
-    { torso: { leanDeg: 102, curlDeg: 38 } },
-  ),
+  "forward-fold": {
+    props: [createFloor(-12, 30)],
+    ...createHold(
+      {
+        torso: { x: -4, y: 37.8, leanDeg: 98, curlDeg: 26, nodDeg: -4 },
+        arms: placeHand(16, 1.5),
+        legs: plantFoot(0),
+      },
+      { torso: { leanDeg: 100, curlDeg: 29 }, arms: placeHand(15, 0) },
+    ),
+  },
   "hip-flexor-stretch": createHold(
     {
       torso: { y: 16.5, leanDeg: -2, curlDeg: -8, nodDeg: 36 },
@@ -125,14 +130,15 @@ export const STRETCH_FIGURES = {
   },
   cobra: createHold(
     {
-      torso: { y: 3, leanDeg: 56, curlDeg: -34, nodDeg: -8 },
-      arms: placeHand(31, 0),
-      legs: aimLimb(-81, -90, { footDeg: -90 }),
+      torso: { y: 4, leanDeg: 52, curlDeg: -34, nodDeg: -16 },
+      arms: placeHand(27, 0),
+      legs: aimLimb(-78, -90, { footDeg: -90 }),
     },
-    { torso: { leanDeg: 54, curlDeg: -37, nodDeg: -11 } },
+    { torso: { leanDeg: 50, curlDeg: -36, nodDeg: -20 } },
   ),
   "childs-pose": {
     dimmedLimbs: ["nearArm", "farArm", "farLeg"],
+    props: [createFloor(-16, 52)],
     ...createHold(
       {
         torso: { y: 13, leanDeg: 68, curlDeg: 48, nodDeg: -6 },

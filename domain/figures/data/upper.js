@@ -1,5 +1,6 @@
 import {
   aimLimb,
+  alternateSides,
   createPlankTorso,
   FRONT_VIEW,
   placeHand,
@@ -7,11 +8,11 @@ import {
   PLANK_LEG,
   plantFoot,
   plantFootOutward,
-  swapSides,
   varyPose,
 } from "../poses";
-import { createBench } from "../props";
-import { createArcArrow, createArrow, getEllipsePoint } from "../shapes";
+import { createChair } from "../props";
+import { createArcArrow, createArrow, createDoubleArrow, getEllipsePoint } from "../shapes";
+import { createRays, translateShapes } from "../symbols";
 
 function createPushUp(leanDeg, arms = placeHand(58, 0)) {
   return { torso: createPlankTorso(leanDeg), arms, legs: PLANK_LEG };
@@ -31,7 +32,7 @@ function createArmCircle(angleDeg) {
 }
 
 const HIGH_PLANK = createPushUp(69.2);
-const WIDE_HAND = placeHand(60, 0, 22, [0, 3, 6]);
+const WIDE_HAND = placeHand(61, 0, 23, [0, 6, 6]);
 const INCLINE_HAND = placeHand(52, 23.2);
 const PIKE = { arms: placeHand(47, 0), legs: PLANK_LEG };
 const DIP = { arms: placeHand(-9, 23.2), legs: plantFoot(29) };
@@ -48,11 +49,13 @@ const ROTATION_MIDDLE = varyPose(HIGH_PLANK, {
   nearArm: placeHand(57, 32, 30, [-4, 0, 0]),
 });
 
-const WIDE_STANCE_PLANK = { ...HIGH_PLANK, legs: placeToe(4.2, 0, 20, { z: 14 }) };
-const SHOULDER_TAP = varyPose(WIDE_STANCE_PLANK, {
-  nearArm: placeHand(66, 21, -2),
-  holdMs: 150,
+const TAP_POLE = [9, -3, 0];
+const WIDE_STANCE_PLANK = varyPose(HIGH_PLANK, {
+  torso: { nodDeg: -26 },
+  arms: placeHand(58, 0, 6, TAP_POLE),
+  legs: placeToe(3.2, 0, 20, { z: 11 }),
 });
+const SHOULDER_TAP = { ...WIDE_STANCE_PLANK, farArm: placeHand(58, 17, -5, TAP_POLE), holdMs: 200 };
 
 function createInchworm(torso, nearHandX, farHandX, footDeg) {
   return {
@@ -77,16 +80,16 @@ export const UPPER_FIGURES = {
   "push-ups": { moveMs: 950, poses: [HIGH_PLANK, createPushUp(85)] },
   "knee-push-ups": { moveMs: 1000, poses: [createKneePushUp(50.8), createKneePushUp(75)] },
   "wide-push-ups": {
-    yawDeg: 44,
-    pitchDeg: 5,
-    dimmedLimbs: ["farLeg"],
-    moveMs: 500,
-    poses: [78, 83, 78, 75.8].map((leanDeg) =>
-      varyPose(createPushUp(leanDeg, WIDE_HAND), { torso: { nodDeg: -48 } }),
+    ...FRONT_VIEW,
+    dimmedLimbs: ["nearLeg", "farLeg"],
+    annotations: [createDoubleArrow([-24, -10], [24, -10])],
+    moveMs: 950,
+    poses: [83, 76].map((leanDeg) =>
+      varyPose(createPushUp(leanDeg, WIDE_HAND), { torso: { nodDeg: -52 } }),
     ),
   },
   "incline-push-ups": {
-    props: [createBench(44, 66, 17)],
+    props: [createChair(69, 46, 23.2)],
     moveMs: 950,
     poses: [createPushUp(45, INCLINE_HAND), createPushUp(59, INCLINE_HAND)],
   },
@@ -113,7 +116,7 @@ export const UPPER_FIGURES = {
     ],
   },
   "triceps-dips": {
-    props: [createBench(-27, -9, 17)],
+    props: [createChair(-28, -7, 23.2)],
     moveMs: 950,
     poses: [
       { ...DIP, torso: { x: 3, y: 14, leanDeg: 0, nodDeg: 8 } },
@@ -121,10 +124,13 @@ export const UPPER_FIGURES = {
     ],
   },
   "shoulder-taps": {
-    yawDeg: 32,
-    annotations: [createArcArrow([57, 14], [12, 12], -70, 35)],
-    moveMs: 350,
-    poses: [SHOULDER_TAP, WIDE_STANCE_PLANK, swapSides(SHOULDER_TAP), WIDE_STANCE_PLANK],
+    yawDeg: 30,
+    annotations: [
+      translateShapes(createRays(7.5, 13.5, [85, 120, 155]), 47, 29),
+      createArcArrow([57, 12], [13, 12], -80, -10),
+    ],
+    moveMs: 400,
+    poses: alternateSides([SHOULDER_TAP, WIDE_STANCE_PLANK]),
   },
   "arm-circles": {
     ...FRONT_VIEW,
