@@ -99,7 +99,7 @@ export const INTERVAL_FIGURES = {
     ]),
   },
   rest: {
-    props: [translateShapes(WATER_DROP, 30, 24)],
+    props: [translateShapes(WATER_DROP, 31, 16)],
     dimmedLimbs: ["farLeg"],
     attachments: [attachShapes("farArm", BOTTLE, { isRotating: true })],
     moveMs: 900,

@@ -17,7 +17,7 @@ const STANCE = { torso: { y: 37.6 }, legs: plantFootOutward(7.5) };
 export const STRETCH_FIGURES = {
   "neck-stretch": {
     ...FRONT_VIEW,
-    annotations: [createArcArrow([1, 66], [23, 22], 105, 25)],
+    props: [createArcArrow([1, 66], [23, 22], 105, 25)],
     ...createHold(
       {
         ...STANCE,
