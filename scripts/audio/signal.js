@@ -35,14 +35,14 @@ function renderNoise(durationSec, random) {
 }
 
 /** Returns a struck sound: the sum of `partials`, each a decaying [ratio, gain, decaySec] sine. */
-function renderPartials({ frequencyHz, partials, durationSec }) {
+function renderPartials({ frequencyHz, partials, durationSec, attackSec = 0.004 }) {
   const samples = renderSignal(durationSec, (timeSec) =>
     partials.reduce((sum, [ratio, gain, decaySec]) => {
       const amplitude = gain * Math.exp(-timeSec / decaySec);
       return sum + amplitude * Math.sin(2 * Math.PI * frequencyHz * ratio * timeSec);
     }, 0),
   );
-  return fadeEdges(samples, 0.004, durationSec / 3);
+  return fadeEdges(samples, attackSec, durationSec / 3);
 }
 
 function applyEnvelope(samples, getGain) {
@@ -50,7 +50,7 @@ function applyEnvelope(samples, getGain) {
 }
 
 function fadeEdges(samples, fadeInSec, fadeOutSec) {
-  const durationSec = samples.length / SAMPLE_RATE;
+  const durationSec = getDurationSec(samples);
   return applyEnvelope(samples, (timeSec) =>
     Math.min(1, timeSec / fadeInSec, (durationSec - timeSec) / fadeOutSec),
   );
@@ -88,20 +88,34 @@ function filterBand(samples, centerHz, quality) {
   return samples.map(filterSample);
 }
 
-/** Returns `samples` scaled to an RMS of `rmsDb`, or lower where the peak would pass the limit. */
-function normalizeLevel(samples, rmsDb) {
-  const rms = Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
+function getDurationSec(samples) {
+  return samples.length / SAMPLE_RATE;
+}
+
+function measureRms(samples) {
+  return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
+}
+
+/**
+ * Returns `samples` scaled to an RMS of `rmsDb` up to `endSec`, or lower where the peak would pass
+ * the limit.
+ */
+function normalizeLevel(samples, rmsDb, endSec = getDurationSec(samples)) {
+  const rms = measureRms(samples.subarray(0, toSampleCount(endSec)));
   const peak = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
   const gain = Math.min(toGain(rmsDb) / rms, toGain(PEAK_LIMIT_DB) / peak);
   return samples.map((sample) => sample * gain);
 }
 
-/** Returns { samples, endMs }: the sound with its lead-in and padding, and where the sound ends. */
-function padOneShot(sound) {
-  const endSec = LEAD_IN_SEC + sound.length / SAMPLE_RATE;
-  const samples = new Float32Array(toSampleCount(Math.max(MIN_ONE_SHOT_SEC, endSec + 0.1)));
+/**
+ * Returns { samples, endMs }: the sound with its lead-in and padding, and the offset in it of
+ * `endSec`. A sound that decays quietly has an `endSec` before its last sample.
+ */
+function padOneShot(sound, endSec = getDurationSec(sound)) {
+  const paddedSec = Math.max(MIN_ONE_SHOT_SEC, LEAD_IN_SEC + getDurationSec(sound) + 0.1);
+  const samples = new Float32Array(toSampleCount(paddedSec));
   mixInto(samples, sound, LEAD_IN_SEC);
-  return { samples, endMs: Math.ceil(endSec * 1000) };
+  return { samples, endMs: Math.ceil((LEAD_IN_SEC + endSec) * 1000) };
 }
 
 module.exports = {
@@ -110,6 +124,7 @@ module.exports = {
   createRandom,
   fadeEdges,
   filterBand,
+  measureRms,
   mixInto,
   normalizeLevel,
   padOneShot,
