@@ -56,7 +56,7 @@ const PRONUNCIATIONS = {
  * mistakes them in these short clips.
  */
 const PRONUNCIATIONS_BY_CLIP_ID = {
-  // A doubled final "t" is released audibly.
+  // Doubling the final "t" lengthens it.
   set: { set: "((s eh t t) 1)" },
   minute: { minute: "((m ih) 1) ((n ih t t) 0)" },
   "number-6": { six: "((s ih k) 1) ((s) 0)" },
