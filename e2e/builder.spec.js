@@ -197,7 +197,7 @@ test.describe("the name step", () => {
     await expect(app.getText("Routine 1")).toBeVisible();
   });
 
-  test("returns from Save to the wheels without turning one", async ({ app }) => {
+  test("returns from the footer to the wheels without turning one", async ({ app }) => {
     await openNameStep(app);
 
     await app.press("right", "right", "right", "up");

@@ -46,6 +46,16 @@ test("filters by category as a tab takes focus", async ({ app }) => {
   await expect(app.page.getByRole("checkbox")).toHaveCount(8);
 });
 
+test("reopens on its last tab, to which Up returns", async ({ app }) => {
+  await openPicker(app);
+  await app.activate("Boxing", "Jab", "Done", "Add exercises");
+  await app.expectFocus("Boxer bounce");
+
+  await app.press("up");
+
+  await app.expectFocus("Boxing");
+});
+
 test("reaches the shorter last row from a tile with none below it", async ({ app }) => {
   await openPicker(app);
   await app.activate("Boxing");

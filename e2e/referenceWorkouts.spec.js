@@ -27,7 +27,7 @@ async function expectSavedWorkout(app, name) {
 
 test.describe("by remote", () => {
   // The last test reads the counts of the others.
-  test.describe.configure({ mode: "serial" });
+  test.describe.configure({ mode: "default" });
   const pressCounts = [];
 
   for (const [name, { blocks }] of Object.entries(REFERENCE_WORKOUTS)) {
@@ -48,6 +48,7 @@ test.describe("by remote", () => {
   test(`the median is at most ${MAX_MEDIAN_PRESS_COUNT} presses`, () => {
     const sortedCounts = pressCounts.toSorted((first, second) => first - second);
 
+    expect(sortedCounts).toHaveLength(Object.keys(REFERENCE_WORKOUTS).length);
     expect(sortedCounts[Math.floor(sortedCounts.length / 2)]).toBeLessThanOrEqual(
       MAX_MEDIAN_PRESS_COUNT,
     );

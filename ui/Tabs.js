@@ -1,8 +1,10 @@
+import { useRef } from "react";
 import { ScrollView } from "react-native";
 import { COLORS } from "../constants/colors";
 import { RADII } from "../constants/radii";
 import { SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
+import { useFocusScope } from "../context/FocusScopeContext";
 import { useLayout } from "../context/LayoutContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
@@ -14,6 +16,16 @@ export function Tabs({ tabIds, selectedId, getLabel, onSelect }) {
   const styles = useStyles();
   const { isTV } = useLayout();
 
+  const scope = useFocusScope();
+  const hasHadFocusRef = useRef(false);
+
+  // Focus first enters the row at its first tab, which may not be the selected one.
+  function handleFocus(tabId) {
+    if (!hasHadFocusRef.current && tabId === tabIds[0]) scope.moveFocus(`tab:${selectedId}`);
+    else onSelect(tabId);
+    hasHadFocusRef.current = true;
+  }
+
   const tabs = tabIds.map((tabId) => (
     <Focusable
       key={tabId}
@@ -24,7 +36,7 @@ export function Tabs({ tabIds, selectedId, getLabel, onSelect }) {
       radius={RADII.pill}
       style={[styles.tab, tabId === selectedId && styles.selectedTab]}
       onPress={() => onSelect(tabId)}
-      onFocus={isTV ? () => onSelect(tabId) : undefined}
+      onFocus={isTV ? () => handleFocus(tabId) : undefined}
     >
       {() => (
         <AppText variant="label" color={tabId === selectedId ? COLORS.text : COLORS.textSecondary}>

@@ -43,15 +43,22 @@ function SelectionCounter({ selection, maxCount, style }) {
 
 /**
  * Replaces the content of the builder or the editor while exercises are chosen. Done calls
- * `onDone(items)`; so does Back, unless `onBack` takes the selection instead.
+ * `onDone(items, tabId)`; so does Back, unless `onBack` takes them instead.
  */
-export function ExercisePicker({ initialItems, maxCount, findLimit, onDone, onBack = onDone }) {
+export function ExercisePicker({
+  initialItems,
+  initialTabId = "all",
+  maxCount,
+  findLimit,
+  onDone,
+  onBack = onDone,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isPortrait, width, fontScale } = useLayout();
-  const scope = useNewFocusScope(EXERCISES[0].id);
+  const scope = useNewFocusScope(EXERCISES_BY_TAB[initialTabId][0].id);
   const { selection, addExercise, toggleExercise } = useExerciseSelection(initialItems, findLimit);
-  const [tabId, setTabId] = useState("all");
+  const [tabId, setTabId] = useState(initialTabId);
   const columnCount = isTV
     ? TV_COLUMN_COUNT
     : Math.floor(width / (SIZES.exerciseColumnMinWidth * fontScale));
@@ -68,7 +75,7 @@ export function ExercisePicker({ initialItems, maxCount, findLimit, onDone, onBa
     [selection, toggleExercise, addExercise],
   );
 
-  const goBack = () => onBack(selection.getValue());
+  const goBack = () => onBack(selection.getValue(), tabId);
   const counterAndDone = (
     <Row style={styles.counterAndDone}>
       <SelectionCounter selection={selection} maxCount={maxCount} style={styles.counter} />
@@ -77,7 +84,7 @@ export function ExercisePicker({ initialItems, maxCount, findLimit, onDone, onBa
         variant="primary"
         icon="checkmark"
         label={t("common.done")}
-        onPress={() => onDone(selection.getValue())}
+        onPress={() => onDone(selection.getValue(), tabId)}
       />
     </Row>
   );

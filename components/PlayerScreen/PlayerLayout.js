@@ -48,9 +48,9 @@ const useStyles = createStyles((layout) => ({
     gap: layout.select({ tv: SPACING.xxl + SPACING.md, phone: SPACING.lg }),
     marginBottom: SPACING.xs,
   },
-  sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "42%" }) },
+  sideDial: { width: layout.select({ tv: SIZES.playerRing, phone: "43%" }) },
   // Yoga adds a view's flex share to its `minHeight`, so these have shares only.
   portraitDial: { flex: 6 },
-  smallPortraitDial: { flex: 3.4 },
-  portraitContent: { flex: 5 },
+  smallPortraitDial: { flex: 3 },
+  portraitContent: { flex: 4 },
 }));

@@ -18,6 +18,7 @@ function BlockPicker({ builder }) {
   return (
     <ExercisePicker
       initialItems={block.items}
+      initialTabId={builder.pickerTabId}
       maxCount={Math.min(getMaxItemCount(block), MAX_ROUTINE_ITEM_COUNT - otherItemCount)}
       findLimit={findLimit}
       onDone={builder.closePicker}

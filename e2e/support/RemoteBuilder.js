@@ -1,4 +1,5 @@
-import { getFormat, getRole, getWorkSec, FORMATS } from "../../domain/blocks";
+import { REP_COUNT_LIMITS, VALUE_LIMITS, WORK_OVERRIDE_LIMITS } from "../../constants/limits";
+import { getFormat, getRole, FORMATS } from "../../domain/blocks";
 import { getBlockValue, listBlockSteps, VALUE_STEPS } from "../../domain/draft/steps";
 import { RemoteHand } from "./RemoteHand";
 import { RemotePicker } from "./RemotePicker";
@@ -10,6 +11,7 @@ const isSameContent = (first, second) =>
 export class RemoteBuilder {
   constructor(app) {
     this.hand = new RemoteHand(app);
+    this.picker = new RemotePicker(this.hand);
   }
 
   async build(blocks) {
@@ -20,12 +22,12 @@ export class RemoteBuilder {
     if (blocks.length === 1) return hand.press("ok");
 
     // From the name's wheels to the footer's "Add a block", which opens its menu on the overview.
-    await hand.holdUntilFocus("right", "Save");
-    await hand.press("left", "ok");
+    await hand.moveTo("right", "Add a block");
+    await hand.press("ok");
     if (mainBlocks.length === 1) await this.#addEnds(blocks);
     else if (isSameContent(blocks[0], blocks[1])) await this.#duplicateBlock(blocks);
     else await this.#addBlocks(blocks);
-    await hand.moveTo("left", "Start");
+    await hand.moveTo("left", "Save and start");
     await hand.moveTo("down", "Name");
     await hand.press("right", "ok");
   }
@@ -38,7 +40,7 @@ export class RemoteBuilder {
     ]) {
       await hand.moveTo("down", label);
       await hand.press("ok", "ok");
-      await hand.setValue(block.items[0].workSec);
+      await hand.setValue(block.items[0].workSec, WORK_OVERRIDE_LIMITS);
       await hand.press("back");
       if (block === blocks.at(-1)) return;
       await hand.holdUntilFocus("down", "Add a block");
@@ -74,7 +76,7 @@ export class RemoteBuilder {
 
   async #setRecoveryAbove(recoverySec) {
     await this.hand.press("up");
-    await this.hand.setValue(recoverySec);
+    await this.hand.setValue(recoverySec, VALUE_LIMITS.recoverySec);
     await this.hand.press("down");
   }
 
@@ -82,7 +84,7 @@ export class RemoteBuilder {
   async #fillBlock(block, setsValues) {
     const { hand } = this;
     const pickedItems = block.items.filter((item) => item.side !== "right");
-    await new RemotePicker(hand).pick(pickedItems.map((item) => item.exerciseId));
+    await this.picker.pick(pickedItems.map((item) => item.exerciseId));
     await hand.press("back");
     const hasItemChanges = block.items.some((item) => item.workSec || item.repCount || item.side);
     if (hasItemChanges || block.format) await this.#editItems(block, pickedItems);
@@ -90,7 +92,12 @@ export class RemoteBuilder {
 
     await hand.press("ok");
     for (const step of listBlockSteps(block).slice(1)) {
-      if (step in VALUE_STEPS) await hand.setValue(getBlockValue(block, VALUE_STEPS[step].field));
+      if (step in VALUE_STEPS) {
+        await hand.setValue(
+          getBlockValue(block, VALUE_STEPS[step].field),
+          VALUE_STEPS[step].limits,
+        );
+      }
       await hand.press("ok");
     }
   }
@@ -107,8 +114,8 @@ export class RemoteBuilder {
     for (const item of items.slice(0, lastChangedIndex + 1)) {
       await hand.press("down");
       if (item.repCount && !block.format) await hand.chooseFromMenu("Count reps");
-      if (item.repCount || item.workSec)
-        await hand.setValue(item.repCount ?? getWorkSec(block, item));
+      if (item.repCount) await hand.setValue(item.repCount, REP_COUNT_LIMITS);
+      if (item.workSec) await hand.setValue(item.workSec, WORK_OVERRIDE_LIMITS);
       if (item.side) {
         await hand.chooseFromMenu("Split into left and right");
         await hand.press("down");

@@ -1,8 +1,10 @@
+import { stepValue } from "../../domain/values";
+
 const MAX_PRESS_COUNT = 12;
 const MAX_HOLD_POLL_COUNT = 200;
 const POLL_SEC = 0.05;
 // A user presses up to this many times, and holds the key for a value that is further away.
-const MAX_SINGLE_STEP_COUNT = 3;
+const MAX_SINGLE_STEP_COUNT = 2;
 
 /** Runs in the page. */
 function readFocusedControl() {
@@ -65,19 +67,23 @@ export class RemoteHand {
     await this.press("ok");
   }
 
-  /** Sets the focused value: a first press shows the step, and a long way is then held. */
-  async setValue(targetValue) {
-    let { value } = await this.#readFocus();
-    while (value !== targetValue) {
+  /** Sets the focused value, which moves within `limits`. A hold that overshoots is corrected. */
+  async setValue(targetValue, limits) {
+    for (
+      let { value } = await this.#readFocus();
+      value !== targetValue;
+      { value } = await this.#readFocus()
+    ) {
       const direction = Math.sign(targetValue - value);
       const keyName = direction > 0 ? "right" : "left";
-      const previousValue = value;
-      await this.press(keyName);
-      ({ value } = await this.#readFocus());
-      if ((targetValue - value) / (value - previousValue) > MAX_SINGLE_STEP_COUNT - 1) {
-        await this.#holdUntil(keyName, (focus) => direction * (targetValue - focus.value) <= 0);
-        ({ value } = await this.#readFocus());
+      const isReached = (otherValue) => direction * (targetValue - otherValue) <= 0;
+      let nearValue = value;
+      for (let count = 0; count < MAX_SINGLE_STEP_COUNT; count += 1) {
+        nearValue = stepValue(nearValue, direction, limits);
       }
+
+      if (isReached(nearValue)) await this.press(keyName);
+      else await this.#holdUntil(keyName, (focus) => isReached(focus.value));
     }
   }
 }

@@ -7,7 +7,7 @@ const MAX_SCROLLED_ROW_COUNT = 6;
 
 const repeatKey = (keyName, count) => Array(Math.max(0, count)).fill(keyName);
 
-/** Moves through a picker that has just opened, and picks exercises in order. */
+/** Moves through one routine's picker, which reopens on the tab that it was left on. */
 export class RemotePicker {
   #tabId = "all";
   #tileIndex = 0;
@@ -17,6 +17,7 @@ export class RemotePicker {
   }
 
   async pick(exerciseIds) {
+    this.#tileIndex = 0;
     for (const [index, exerciseId] of exerciseIds.entries()) {
       const tileIndex = this.#findTileIndex(exerciseId);
       if (tileIndex < 0 || tileIndex >= MAX_SCROLLED_ROW_COUNT * COLUMN_COUNT) {

@@ -5,6 +5,7 @@ export const FOCUS_IDS = {
   name: "name",
   next: "next",
   finish: "finish",
+  leaveWizard: "leave-wizard",
   value: "value",
   getBlockRow: (index) => `block:${index}`,
   getItemRow: (index) => `item:${index}`,

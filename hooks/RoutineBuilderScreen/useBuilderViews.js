@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useLayout } from "../../context/LayoutContext";
 import { removeBlock, setFormat, setItems } from "../../domain/draft/blocks";
 import { findKeyIndex } from "../../domain/draft/keys";
 import { listBlockSteps } from "../../domain/draft/steps";
@@ -16,6 +17,8 @@ export function useBuilderViews({ scope, draft, isNewRoutine }) {
   const [view, setView] = useState(() =>
     isNewRoutine ? { name: "picker", blockKey: draft.blocks[0].key, isNewBlock: true } : OVERVIEW,
   );
+  const { isTV } = useLayout();
+  const [pickerTabId, setPickerTabId] = useState();
   const blockIndex = findKeyIndex(draft.blocks, view.blockKey);
   const block = draft.blocks[blockIndex];
   const steps = [...(block ? listBlockSteps(block) : []), ...(isWizard || !block ? ["name"] : [])];
@@ -53,6 +56,7 @@ export function useBuilderViews({ scope, draft, isNewRoutine }) {
     block,
     blockIndex,
     steps,
+    pickerTabId,
     openStep,
     openOverview,
     openPicker: () => setView({ ...view, name: "picker" }),
@@ -64,7 +68,9 @@ export function useBuilderViews({ scope, draft, isNewRoutine }) {
       scope.moveFocus(FOCUS_IDS.getItemRow(0));
     },
 
-    closePicker(items) {
+    closePicker(items, tabId) {
+      // The next block's exercises are likely to be of the same kind. A phone's tab may be off screen.
+      if (isTV) setPickerTabId(tabId);
       draft.changeBlock(block.key, (current) => setItems(current, items));
       openStep("exercises", items.length);
     },

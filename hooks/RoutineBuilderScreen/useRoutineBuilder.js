@@ -40,9 +40,9 @@ export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart,
     else onLeave();
   }
 
-  function leavePicker(items) {
+  function leavePicker(items, tabId) {
     const isUntouched = items.length === 0 && view.step === undefined;
-    if (!isUntouched) views.closePicker(items);
+    if (!isUntouched) views.closePicker(items, tabId);
     else if (isWizard) onLeave();
     else views.openOverview();
   }

@@ -29,7 +29,7 @@ function listActions(t, { isWizard, isLastStep, ...builder }) {
   }
   return [
     finish,
-    { focusId: "leave-wizard", label: t("builder.addBlock"), onPress: builder.leaveWizard },
+    { focusId: FOCUS_IDS.leaveWizard, label: t("builder.addBlock"), onPress: builder.leaveWizard },
   ];
 }
 

@@ -47,7 +47,8 @@ export function NameStep({ builder }) {
   }
 
   function focusColumn(columnIndex) {
-    if (columnIndex >= NAME_COLUMNS.length) scope.moveFocus(FOCUS_IDS.finish);
+    const footerFocusId = builder.isWizard ? FOCUS_IDS.leaveWizard : FOCUS_IDS.finish;
+    if (columnIndex >= NAME_COLUMNS.length) scope.moveFocus(footerFocusId);
     else if (columnIndex >= 0) scope.moveFocus(FOCUS_IDS.getWordWheel(columnIndex));
   }
 
