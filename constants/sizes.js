@@ -35,6 +35,7 @@ export const SIZES = {
   sliderTrack: 8,
   sliderThumb: 22,
   stepperValueWidth: { sm: 48, md: 72, lg: { tv: 320, phone: 170 } },
+  narrowLandscapeWidth: 760,
   sheetWidth: 720,
   overviewSideWidth: { tv: 300, landscape: "38%" },
   blockRowHeight: { tv: 58, phone: 68 },

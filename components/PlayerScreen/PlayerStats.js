@@ -95,9 +95,10 @@ function RoundStats({ session, phase, ...statProps }) {
 export function PlayerStats({ workout: { session }, phase, controls }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV } = useLayout();
+  const { isTV, isPhoneLandscape, width } = useLayout();
   const color = PHASE_COLORS[phase.kind].text;
-  const isCompact = getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
+  const isNarrow = isPhoneLandscape && width < SIZES.narrowLandscapeWidth;
+  const isCompact = isNarrow || getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
   const statProps = { session, color, variant: isCompact ? "numeralStatCompact" : "numeralStat" };
 
   return (

@@ -36,9 +36,11 @@ export function readFocus() {
     return isOnScreen(outlines[0] ?? focused) ? null : `"${focused.ariaLabel}" is clipped`;
   }
 
+  // A step's tab has the same label as its value.
+  const getLabel = ({ ariaLabel, role }) => (role === "tab" ? `${ariaLabel} tab` : ariaLabel);
   return {
-    label: focused.ariaLabel,
-    labels: controls.map((control) => control.ariaLabel),
+    label: getLabel(focused),
+    labels: controls.map(getLabel),
     fault: findFault(),
   };
 }
