@@ -20,6 +20,7 @@ export const TEXT_VARIANTS = {
   caption: { font: REGULAR, tv: 15, phone: 14 },
   captionBold: { font: BOLD, tv: 14, phone: 14 },
   tabLabel: { font: BOLD, tv: 14, phone: 12, maxScale: 1 },
+  exerciseList: { font: REGULAR, tv: 14, phone: 14 },
   legend: { font: REGULAR, tv: 15, phone: 14, maxScale: 1 },
   toastTitle: { font: BOLD, tv: 17, phone: 15, maxScale: 1 },
   toastMessage: { font: REGULAR, tv: 17, phone: 13, maxScale: 1 },

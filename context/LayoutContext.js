@@ -18,6 +18,7 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
     ? Math.min(windowWidth / TV_DESIGN_SIZE.width, windowHeight / TV_DESIGN_SIZE.height)
     : clamp(Math.min(windowWidth, windowHeight) / TABLET_SHORT_SIDE, 1, MAX_TABLET_SCALE);
   const isPortrait = !isTV && windowHeight > windowWidth;
+  const textScale = isTV ? 1 : clamp(fontScale, 1, MAX_FONT_SCALE);
   const phoneVariant = isPortrait ? "portrait" : "landscape";
 
   return {
@@ -27,11 +28,14 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
     /** Multiplies design units into pixels. */
     scale,
     /** The factor by which the system's text size enlarges text. */
-    fontScale: isTV ? 1 : clamp(fontScale, 1, MAX_FONT_SCALE),
+    fontScale: textScale,
     /** Text is so large that decoration gives way to it. */
-    hasLargeText: !isTV && fontScale > LARGE_TEXT_SCALE,
+    hasLargeText: textScale > LARGE_TEXT_SCALE,
     width: windowWidth / scale,
     height: windowHeight / scale,
+    /** Returns how many columns of at least `minWidth`, at the current text size, fill the window. */
+    getColumnCount: (minWidth) =>
+      Math.max(1, Math.floor(windowWidth / scale / (minWidth * textScale))),
     /** Picks from { tv, portrait, landscape }; `phone` stands for both orientations. */
     select: (options) => (isTV ? options.tv : (options[phoneVariant] ?? options.phone)),
   };

@@ -198,7 +198,7 @@ test("12. deleting all routines leaves New routine and the presets", async ({ ap
   await app.open({
     data: { routines: SAMPLE_ROUTINES, presets: { tabata: { rounds: 10 } } },
   });
-  await app.press("up", "right", "ok");
+  await app.press("up", "right", "right", "ok");
   await app.pressTimes("down", 7);
 
   await app.press("ok", "right", "ok", "back");

@@ -11,7 +11,7 @@ async function endTabataAfter(app, elapsedSec) {
   await app.press("back", "right", "ok");
   await app.page.clock.resume();
   await app.expectFocus("Tabata");
-  await app.press("up", "ok");
+  await app.activate("History");
 }
 
 test("Complete counts the workout into the week", async ({ app }) => {
@@ -42,7 +42,7 @@ test("a workout whose every phase was skipped is not recorded", async ({ app }) 
 
 test("the list follows a change of the time zone", async ({ app, page }) => {
   await app.open({ hasFakeClock: true, data: { history: createHistory(1, SAMPLE_TIME_MS) } });
-  await app.press("up", "ok");
+  await app.activate("History");
   const cdpSession = await page.context().newCDPSession(page);
 
   await cdpSession.send("Emulation.setTimezoneOverride", { timezoneId: "Asia/Tokyo" });
@@ -59,7 +59,7 @@ test("a workout ended before a minute or a done round is not recorded", async ({
 
 test("clearing asks first, then shows the empty state", async ({ app }) => {
   await app.open({ data: { history: createHistory(3, SAMPLE_TIME_MS) } });
-  await app.press("up", "ok");
+  await app.activate("History");
   await app.expectFocus("Tabata");
 
   await app.press("up", "ok");

@@ -6,7 +6,7 @@ const getReporter = (app) =>
 async function openSettings(app, rowIndex) {
   app.url += "&reportEndpoint";
   await app.open();
-  await app.press("up", "right", "ok");
+  await app.press("up", "right", "right", "ok");
   await app.pressTimes("down", rowIndex);
 }
 

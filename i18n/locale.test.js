@@ -1,6 +1,6 @@
 import { EXERCISES } from "../domain/exercises";
 import en from "./locales/en.json";
 
-test("has form advice for exactly the bundled exercises", () => {
-  expect(Object.keys(en.advice)).toEqual(EXERCISES.map((exercise) => exercise.id));
+test.each(["exercises", "advice"])("has %s for exactly the bundled exercises", (section) => {
+  expect(Object.keys(en[section])).toEqual(EXERCISES.map((exercise) => exercise.id));
 });

@@ -14,6 +14,8 @@ import { PlayerScreen } from "../screens/PlayerScreen";
 import { PresetEditorScreen } from "../screens/PresetEditorScreen";
 import { RoutineBuilderScreen } from "../screens/RoutineBuilderScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
+import { WorkoutOverviewScreen } from "../screens/WorkoutOverviewScreen";
+import { WorkoutsScreen } from "../screens/WorkoutsScreen";
 import { createTVStackNavigator } from "./createTVStackNavigator";
 
 const NativeStack = createNativeStackNavigator();
@@ -59,6 +61,8 @@ export function AppNavigator({ onReady }) {
         />
         <Stack.Screen name="Player" component={PlayerScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Complete" component={CompleteScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Workouts" component={WorkoutsScreen} />
+        <Stack.Screen name="WorkoutOverview" component={WorkoutOverviewScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

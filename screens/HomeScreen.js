@@ -10,6 +10,7 @@ export function HomeScreen({ navigation, route }) {
       onEditPreset={(presetId) => navigation.navigate("PresetEditor", { presetId })}
       onEditRoutine={(routineId) => navigation.navigate("RoutineBuilder", { routineId })}
       onNewRoutine={() => navigation.navigate("RoutineBuilder", { routineId: null })}
+      onOpenWorkouts={() => navigation.navigate("Workouts")}
       onOpenHistory={() => navigation.navigate("History")}
       onOpenSettings={() => navigation.navigate("Settings")}
     />

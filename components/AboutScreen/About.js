@@ -30,6 +30,9 @@ export function About({ onBack }) {
           {t("about.version", { version: APP_VERSION })}
         </AppText>
         <AppText color={COLORS.textSecondary}>{t("about.licence")}</AppText>
+        <AppText variant="caption" style={styles.safety}>
+          {t("about.safety")}
+        </AppText>
       </View>
     </View>
   );
@@ -47,6 +50,7 @@ export function About({ onBack }) {
 }
 
 const useStyles = createStyles((layout) => ({
+  safety: { marginTop: SPACING.md },
   identityText: { flexShrink: 1 },
   identity: {
     flexDirection: layout.isTV ? "column" : "row",

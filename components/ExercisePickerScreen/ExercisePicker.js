@@ -55,13 +55,11 @@ export function ExercisePicker({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, isPortrait, width, fontScale } = useLayout();
+  const { isTV, isPortrait, getColumnCount } = useLayout();
   const scope = useNewFocusScope(EXERCISES_BY_TAB[initialTabId][0].id);
   const { selection, addExercise, toggleExercise } = useExerciseSelection(initialItems, findLimit);
   const [tabId, setTabId] = useState(initialTabId);
-  const columnCount = isTV
-    ? TV_COLUMN_COUNT
-    : Math.floor(width / (SIZES.exerciseColumnMinWidth * fontScale));
+  const columnCount = isTV ? TV_COLUMN_COUNT : getColumnCount(SIZES.exerciseColumnMinWidth);
 
   const renderTile = useCallback(
     ({ id }) => (

@@ -21,6 +21,7 @@ import { PresetMenu } from "./PresetMenu";
 import { ReadErrorDialog } from "./ReadErrorDialog";
 import { RoutineMenu } from "./RoutineMenu";
 import { RoutineRow } from "./RoutineRow";
+import { WorkoutsBanner } from "./WorkoutsBanner";
 
 const BUTTON_HINTS = { ok: "select" };
 
@@ -77,13 +78,22 @@ export function Home(props) {
   return (
     <Screen scope={scope} dialog={renderDialog()} style={styles.screen}>
       <View style={sideMargins}>
-        <HomeHeader onOpenHistory={props.onOpenHistory} onOpenSettings={props.onOpenSettings} />
+        <HomeHeader
+          onOpenWorkouts={props.onOpenWorkouts}
+          onOpenHistory={props.onOpenHistory}
+          onOpenSettings={props.onOpenSettings}
+        />
       </View>
       <Body style={styles.body}>
         {!isPhoneLandscape && renderHeading(t("home.presets"))}
         <View style={[styles.presets, sideMargins]}>
           <PresetGrid onOpen={onEditPreset} onStart={onStart} onOpenMenu={openPresetMenu} />
         </View>
+        {!isTV && (
+          <View style={sideMargins}>
+            <WorkoutsBanner onPress={props.onOpenWorkouts} />
+          </View>
+        )}
         {renderHeading(t("home.routines"))}
         <RoutineRow
           routines={routineList.routines}

@@ -8,10 +8,10 @@ import { createStyles } from "../../ui/createStyles";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Logo } from "../shared/Logo";
 
-export function HomeHeader({ onOpenHistory, onOpenSettings }) {
+export function HomeHeader({ onOpenWorkouts, onOpenHistory, onOpenSettings }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isPortrait } = useLayout();
+  const { isTV, isPortrait } = useLayout();
   const { userData } = useServices();
   const hasSaveError = useObservable(userData.saveError, Boolean);
 
@@ -30,6 +30,15 @@ export function HomeHeader({ onOpenHistory, onOpenSettings }) {
     <>
       <ScreenHeader title={t("common.appName")} leading={<Logo />} hasControls>
         {!isPortrait && retryButton}
+        {isTV && (
+          <Button
+            focusId="workouts"
+            variant="primary"
+            icon="albums"
+            label={t("workouts.title")}
+            onPress={onOpenWorkouts}
+          />
+        )}
         <Button
           isIconOnly
           focusId="history"

@@ -42,7 +42,7 @@ export const RoutineCard = memo(function RoutineCard({ routine, onOpen, onStart,
         <>
           <PictogramStrip
             exerciseIds={listFeaturedExerciseIds(routine.blocks)}
-            slotCount={layout.select(SLOT_COUNTS)}
+            maxCount={layout.select(SLOT_COUNTS)}
             color={isFocused ? COLORS.text : COLORS.accent}
           />
           <AppText variant={nameVariant} numberOfLines={2}>

@@ -21,6 +21,7 @@ import { ScrollArea } from "../../ui/ScrollArea";
 import { isPlayKey } from "../../utils/isPlayKey";
 import { ExercisePicker } from "../ExercisePickerScreen/ExercisePicker";
 import { Dot } from "../shared/Dot";
+import { PresetExercises } from "./PresetExercises";
 import { PresetRows } from "./PresetRows";
 import { PresetSummary } from "./PresetSummary";
 
@@ -120,6 +121,7 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
               {saveButton}
             </View>
           )}
+          {!isTV && <PresetExercises plan={plan} />}
         </ScrollArea>
         {!isPortrait && (
           <View style={styles.summaryColumn}>

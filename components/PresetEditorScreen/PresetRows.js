@@ -72,7 +72,7 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
   return (
     <Focusable
       focusId="exercises"
-      label={`${label}, ${names}`}
+      label={`${label}, ${names || t("common.none")}`}
       style={[styles.row, styles.slot]}
       {...focusableProps}
     >
@@ -81,12 +81,13 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
           <RowTitle label={label} markerColor={COLORS.accent} />
           <AppText
             variant="caption"
-            numberOfLines={1}
             align="right"
             color={isFocused ? COLORS.text : COLORS.textSecondary}
             style={styles.names}
           >
-            {names}
+            {exerciseIds.length === 0
+              ? t("common.none")
+              : t("editor.chosen", { count: exerciseIds.length })}
           </AppText>
           <Icon name="chevron-forward" />
         </>
@@ -131,7 +132,12 @@ export function PresetRows({ editor }) {
 }
 
 const useStyles = createStyles((layout) => ({
-  slot: { flexGrow: 1, minHeight: SIZES.rowHeight.min, maxHeight: SIZES.rowHeight.max },
+  // On a phone the list of exercises below the rows follows their values, and must not resize them.
+  slot: {
+    flexGrow: layout.isTV ? 1 : 0,
+    minHeight: layout.isPortrait ? SIZES.rowHeight.portrait : SIZES.rowHeight.min,
+    maxHeight: SIZES.rowHeight.max,
+  },
   row: {
     flexGrow: 1,
     flexDirection: "row",

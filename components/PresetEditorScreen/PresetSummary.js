@@ -11,10 +11,11 @@ import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
 import { formatDuration } from "../../utils/formatDuration";
 import { Dot } from "../shared/Dot";
-import { PictogramStrip } from "../shared/PictogramStrip";
 import { PlanSummary } from "../shared/PlanSummary";
+import { PresetExercises } from "./PresetExercises";
 
-const PICTOGRAM_SLOT_COUNT = 7;
+// A longer list of exercises needs some of the total's space on a TV.
+const MAX_EXERCISE_COUNT_WITH_LARGE_TOTAL = 6;
 
 /** The total, timeline and time per phase kind of a preset's `plan`. */
 export function PresetSummary({ plan }) {
@@ -27,7 +28,15 @@ export function PresetSummary({ plan }) {
   const legendKinds = Object.keys(isPortrait ? PHASE_COLORS : totalSecByKind);
 
   return (
-    <PlanSummary segments={segments} style={styles.panel}>
+    <PlanSummary
+      segments={segments}
+      totalVariant={
+        isTV && listExerciseIds(plan.blocks).length > MAX_EXERCISE_COUNT_WITH_LARGE_TOTAL
+          ? "numeralLg"
+          : undefined
+      }
+      style={styles.panel}
+    >
       <Row gap={0} style={styles.legend}>
         {legendKinds.map((kind) => (
           <Row key={kind} gap={SPACING.xs} style={styles.legendItem}>
@@ -42,18 +51,13 @@ export function PresetSummary({ plan }) {
           </Row>
         ))}
       </Row>
-      {isTV && (
-        <PictogramStrip
-          exerciseIds={listExerciseIds(plan.blocks)}
-          slotCount={PICTOGRAM_SLOT_COUNT}
-        />
-      )}
+      {isTV && <PresetExercises plan={plan} />}
     </PlanSummary>
   );
 }
 
 const useStyles = createStyles((layout) => ({
-  panel: { flexGrow: 1, maxHeight: layout.isPortrait ? SIZES.summaryPanelMaxHeight : undefined },
+  panel: { flexGrow: layout.isPortrait ? 0 : 1 },
   legend: {
     flexWrap: "wrap",
     justifyContent: "center",

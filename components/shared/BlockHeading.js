@@ -46,7 +46,7 @@ export function BlockHeading({ block, isFocused = false, hasPictograms = true })
       {hasPictograms && isWide && (
         <PictogramStrip
           exerciseIds={exerciseIds}
-          slotCount={exerciseIds.length}
+
           color={isFocused ? COLORS.text : COLORS.accent}
         />
       )}

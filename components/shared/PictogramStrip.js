@@ -5,10 +5,10 @@ import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/Row";
 import { Pictogram } from "./Pictogram";
 
-/** Pictograms in `slotCount` slots. When exercises remain, the last slot shows how many. */
-export function PictogramStrip({ exerciseIds, slotCount, color = COLORS.accent }) {
+/** Up to `maxCount` pictograms, and then how many exercises remain. */
+export function PictogramStrip({ exerciseIds, maxCount = Infinity, color = COLORS.accent }) {
   if (exerciseIds.length === 0) return null;
-  const visibleCount = exerciseIds.length > slotCount ? slotCount - 1 : exerciseIds.length;
+  const visibleCount = Math.min(maxCount, exerciseIds.length);
   const remainingCount = exerciseIds.length - visibleCount;
 
   return (

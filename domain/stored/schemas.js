@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { MAX_BLOCK_ITEM_COUNT, VALUE_LIMITS, VOLUME_LIMITS } from "../../constants/limits";
+import { WORKOUT_ICONS } from "../../constants/workoutIcons";
 import { mapValues } from "../../utils/mapValues";
 import { PRESETS } from "../presets";
 import { ROUTINE_ICON } from "../routines";
@@ -16,7 +17,10 @@ import {
 
 const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
-const iconSchema = v.fallback(v.picklist(PRESETS.map((preset) => preset.icon)), ROUTINE_ICON);
+const iconSchema = v.fallback(
+  v.picklist([...PRESETS.map((preset) => preset.icon), ...Object.values(WORKOUT_ICONS)]),
+  ROUTINE_ICON,
+);
 
 const settingSchema = v.variant(
   "id",

@@ -71,6 +71,7 @@ test.each([
     "Resume",
   ],
   ["Complete", () => app.startWorkout("Tabata").then(() => app.skipTime(240_000)), "Tabata, 4:00"],
+  ["Workouts", () => app.select("Workouts"), "Workouts"],
   ["History", () => app.select("History"), "History"],
   ["Clear history?", () => app.select("History", "Clear history"), "Clear history"],
   ["Settings", () => app.select("Settings"), "Settings"],

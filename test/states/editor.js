@@ -1,3 +1,5 @@
+import { EXERCISES } from "../../domain/exercises";
+
 export const EDITOR_STATES = {
   editor: {
     async open(app) {
@@ -12,6 +14,14 @@ export const EDITOR_STATES = {
     },
   },
   "editor-hiit": { open: (app) => app.activate("HIIT 30/15") },
+  "editor-most-exercises": {
+    data: {
+      presets: {
+        hiit3015: { recoverySec: 30, exerciseIds: EXERCISES.slice(30, 50).map(({ id }) => id) },
+      },
+    },
+    open: (app) => app.activate("HIIT 30/15"),
+  },
   "editor-emom": { open: (app) => app.activate("EMOM 10") },
   "editor-longest": {
     data: {

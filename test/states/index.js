@@ -9,6 +9,7 @@ import { PICKER_STATES } from "./picker";
 import { PLAYER_STATES } from "./player";
 import { PLAYER_FORMAT_STATES } from "./playerFormats";
 import { SETTINGS_STATES } from "./settings";
+import { WORKOUT_STATES } from "./workouts";
 
 /**
  * Each state is { data, open(app), logsErrors }, all optional. `data` is the stored data at launch,
@@ -22,6 +23,7 @@ export const STATES = {
   ...BUILDER_STATES,
   ...PLAYER_STATES,
   ...PLAYER_FORMAT_STATES,
+  ...WORKOUT_STATES,
   ...COMPLETE_STATES,
   ...HISTORY_STATES,
   ...SETTINGS_STATES,
