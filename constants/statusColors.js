@@ -7,5 +7,6 @@ export const STATUS_COLORS = {
   focused: { color: COLORS.text, backgroundColor: COLORS.surfaceInset },
   success: { color: COLORS.success, backgroundColor: COLORS.successSurface },
   warning: { color: COLORS.warning, backgroundColor: COLORS.warningSurface },
+  solidWarning: { color: COLORS.onAccent, backgroundColor: COLORS.warning },
   danger: { color: COLORS.danger, backgroundColor: COLORS.dangerSurface },
 };

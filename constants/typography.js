@@ -21,6 +21,7 @@ export const TEXT_VARIANTS = {
   captionBold: { font: BOLD, tv: 14, phone: 14 },
   tabLabel: { font: BOLD, tv: 14, phone: 12, maxScale: 1 },
   exerciseList: { font: REGULAR, tv: 14, phone: 14 },
+  calendar: { font: BOLD, tv: 14, phone: 13, maxScale: 1.1 },
   legend: { font: REGULAR, tv: 15, phone: 14, maxScale: 1 },
   toastTitle: { font: BOLD, tv: 17, phone: 15, maxScale: 1 },
   toastMessage: { font: REGULAR, tv: 17, phone: 13, maxScale: 1 },

@@ -25,6 +25,7 @@ export function createPreviewServices() {
     isTV,
     isAppleTV: false,
     createId: randomUUID,
+    getFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
     getFontScale: () => Number(query.get("fontScale") ?? 1),
     appActivity: createAppActivity({ appState: AppState, hasFocusEvents: false }),
     audioModule: { createAudioPlayer, setAudioModeAsync },

@@ -4,7 +4,7 @@ import { getExercise } from "./exercises";
 /*
  * A block is { format?, role?, values, items, timeCapSec?, isCombined?, recoveryAfterSec? }, with a
  * field absent at its default. A preset's block may also have `isRotating`: each round then plays
- * only the next item.
+ * only the next item. With `hasBell` it is rung like a boxing match.
  */
 
 export const FORMATS = ["circuit", "sets", "emom", "amrap", "forTime"];

@@ -17,6 +17,7 @@ export const PRESETS = [
   definePreset({
     id: "tabata",
     icon: "flame",
+    hasEditableExercises: true,
     isRotating: true,
     values: { workSec: 20, restSec: 10, rounds: 8 },
   }),
@@ -30,6 +31,7 @@ export const PRESETS = [
   definePreset({
     id: "emom10",
     icon: "stopwatch",
+    hasEditableExercises: true,
     format: "emom",
     isRotating: true,
     values: { workSec: 60, rounds: 10 },
@@ -37,6 +39,7 @@ export const PRESETS = [
   definePreset({
     id: "boxing",
     icon: "notifications",
+    hasBell: true,
     values: { workSec: 180, rounds: 3, recoverySec: 60 },
   }),
   definePreset({
@@ -106,11 +109,11 @@ export function resolvePreset(preset, changes) {
 
 /** `formatName(values)` returns the preset's name. */
 export function createPresetPlan(preset, changes, formatName) {
-  const { id, icon, format, isRotating = false } = preset;
+  const { id, icon, format, isRotating, hasBell } = preset;
   const { values, exerciseIds } = resolvePreset(preset, changes);
   const playedIds = isRotating ? exerciseIds.slice(0, values.rounds) : exerciseIds;
   const items = (playedIds.length > 0 ? playedIds : [null]).map((exerciseId) => ({ exerciseId }));
-  const blocks = [{ format, values, items, isRotating }];
+  const blocks = [{ format, values, items, isRotating, hasBell }];
   return { sourceId: id, name: formatName(values), icon, blocks };
 }
 

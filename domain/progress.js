@@ -1,4 +1,7 @@
+import { isStretch } from "./exercises";
 import { findItemPhase, getTotalSec, hasItems, hasSideSwitch } from "./phases";
+
+const SWITCH_NOTICE_SEC = 4;
 
 /**
  * Returns the phases that the Player names. `featuredPhase` has the items in progress or being
@@ -53,13 +56,21 @@ export function getTimelineRatio(phases, snapshot) {
   return (phase.startSec + phaseRatio * phase.durationSec) / getTotalSec(phases);
 }
 
-export function isOnSecondSide(phase, { remainingSec, limitMs }) {
-  return hasSideSwitch(phase) && remainingSec <= Math.ceil(limitMs / 2000);
+/**
+ * Returns the side that the item of `phase` is on: its own, or for one that changes sides "left",
+ * "switch" for a few seconds after the midpoint, and then "right". Otherwise it is undefined.
+ */
+export function getSide(phase, { elapsedSec, midpointMs }) {
+  if (!hasSideSwitch(phase)) return phase.items.length === 1 ? phase.items[0].side : undefined;
+  const secondSideSec = elapsedSec - Math.floor(midpointMs / 1000);
+  if (secondSideSec < 0) return "left";
+  return secondSideSec < SWITCH_NOTICE_SEC ? "switch" : "right";
 }
 
-/** Returns { unit, round, roundCount }, where `unit` is "round" or "set". An AMRAP's count is null. */
+/** Returns { unit, round, roundCount }, where `unit` is "round", "set" or "stretch". An AMRAP's count is null. */
 export function getRoundPosition({ block, round, roundCount, hasLaps, lapTarget }, lapsMs) {
-  const unit = block.format === "sets" ? "set" : "round";
+  let unit = block.format === "sets" ? "set" : "round";
+  if (block.isRotating && block.items.every(isStretch)) unit = "stretch";
   if (block.format === "amrap") return { unit, round: lapsMs.length + 1, roundCount: null };
   return { unit, round: hasLaps ? Math.min(lapsMs.length + 1, lapTarget) : round, roundCount };
 }

@@ -6,6 +6,7 @@ export const DEFAULT_SETTINGS = {
   effectsVol: 80,
   bgVol: 40,
   bgTrack: "off",
+  tones: "classic",
   getReadySec: 10,
   encouragement: true,
   telemetry: false,
@@ -16,6 +17,7 @@ export const VOLUME_NAMES = ["voiceVol", "effectsVol", "bgVol"];
 /** The allowed values of each setting that is not a volume, in display order. */
 export const SETTING_OPTIONS = {
   bgTrack: ["off", "gym", "beat"],
+  tones: ["classic", "bell", "beeps"],
   getReadySec: [5, 10],
   encouragement: [false, true],
   telemetry: [false, true],

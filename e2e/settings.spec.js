@@ -26,8 +26,18 @@ for (const [rowIndex, label, channel, expectedVolume] of [
   });
 }
 
-test("a shorter get-ready changes the totals, also after a restart", async ({ app }) => {
+test("Tones plays a sample of each set that is chosen", async ({ app }) => {
   await openSettings(app, 4);
+
+  await app.press("right");
+  await expect.poll(() => app.getPlayedIds("tones")).toEqual(["bell-work"]);
+  await app.press("right");
+
+  await expect.poll(() => app.getPlayedIds("tones")).toEqual(["bell-work", "beeps-work"]);
+});
+
+test("a shorter get-ready changes the totals, also after a restart", async ({ app }) => {
+  await openSettings(app, 5);
 
   await app.press("left");
   await app.restart();
@@ -47,7 +57,7 @@ test("nothing is reported by default", async ({ app }) => {
 });
 
 test("with reporting on, only timings are reported", async ({ app }) => {
-  await openSettings(app, 6);
+  await openSettings(app, 7);
   await app.press("right");
   await app.restart();
 

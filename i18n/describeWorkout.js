@@ -40,7 +40,7 @@ export function getPhaseName(t, { kind, items, block, isUntimed, hasLaps }) {
   if (items.length === 1 && isPlainInterval(items[0])) {
     return getExerciseName(t, items[0].exerciseId);
   }
-  return t(`phases.${kind}`);
+  return t(items.length === 1 && isStretch(items[0]) ? "phases.hold" : `phases.${kind}`);
 }
 
 function describeItemCount(t, items) {
@@ -103,7 +103,11 @@ export function describeEquipment(t, blocks) {
   return t("equipment.andMore", { name: names[0], count: names.length - 1 });
 }
 
-/** Returns "9 rounds" for an AMRAP, or "4:12" for a block for time. */
-export function describeScore(t, { rounds, timeSec }) {
-  return rounds === undefined ? formatDuration(timeSec) : t("block.rounds", { count: rounds });
+/** Returns "9 rounds" for an AMRAP and "4:12" for a block for time, joined if there are several. */
+export function describeScores(t, scores) {
+  return scores
+    .map(({ rounds, timeSec }) =>
+      rounds === undefined ? formatDuration(timeSec) : t("block.rounds", { count: rounds }),
+    )
+    .join(", ");
 }

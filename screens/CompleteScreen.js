@@ -2,12 +2,11 @@ import { Complete } from "../components/CompleteScreen/Complete";
 import { useStartWorkout } from "../hooks/shared/useStartWorkout";
 
 export function CompleteScreen({ navigation, route }) {
-  const { plan, result } = route.params;
+  const { plan } = route.params;
   const startWorkout = useStartWorkout({ replacesScreen: true });
   return (
     <Complete
-      name={plan.name}
-      result={result}
+      {...route.params}
       onRepeat={() => startWorkout(plan)}
       onHome={() => navigation.popTo("Home")}
     />

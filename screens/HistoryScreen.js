@@ -1,5 +1,7 @@
 import { History } from "../components/HistoryScreen/History";
+import { useStartWorkout } from "../hooks/shared/useStartWorkout";
 
 export function HistoryScreen({ navigation }) {
-  return <History onBack={() => navigation.popTo("Home")} />;
+  const startWorkout = useStartWorkout();
+  return <History onStart={startWorkout} onBack={() => navigation.popTo("Home")} />;
 }

@@ -7,7 +7,9 @@ export function PlayerScreen({ navigation }) {
   return (
     <Player
       workout={workout}
-      onComplete={(result) => navigation.replace("Complete", { plan: workout.plan, result })}
+      onComplete={(result) =>
+        navigation.replace("Complete", { plan: workout.plan, result, entryId: workout.id })
+      }
       onEnd={() => navigation.popTo("Home")}
     />
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
 import { getNetworkStateAsync } from "expo-network";
 import {
   AppState,
@@ -33,6 +34,8 @@ export function createDeviceServices({ audioModule, asyncStorage }) {
     isTV,
     isAppleTV,
     createId: randomUUID,
+    // expo-localization counts from 1 for Sunday.
+    getFirstWeekday: () => getCalendars()[0].firstWeekday - 1,
     getFontScale: () => PixelRatio.getFontScale(),
     appActivity: createAppActivity({
       appState: AppState,

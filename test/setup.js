@@ -48,4 +48,6 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("expo-localization", () => ({ getCalendars: () => [{ firstWeekday: 2 }] }));
+
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));

@@ -1,105 +1,113 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
-import { SIZES, TILE_SIZES } from "../../constants/sizes";
+import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
-import { useWeekSummary } from "../../hooks/shared/useWeekSummary";
-import { describeScore } from "../../i18n/describeWorkout";
+import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
+import { useSegments } from "../../hooks/shared/useSegments";
 import { AppText } from "../../ui/AppText";
-import { Badge } from "../../ui/Badge";
 import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
-import { IconTile } from "../../ui/IconTile";
 import { RemoteHints } from "../../ui/RemoteHints";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { ScrollArea } from "../../ui/ScrollArea";
 import { ToastSlot } from "../../ui/ToastSlot";
 import { formatDuration } from "../../utils/formatDuration";
+import { Timeline } from "../shared/Timeline";
+import { CelebrationCard } from "./CelebrationCard";
 import { ResultCard } from "./ResultCard";
+import { WeekCard } from "./WeekCard";
 
-export function Complete({ name, result, onRepeat, onHome }) {
+const HINTS = { ok: "select", back: "home" };
+
+/** `entryId` is the id of the workout's history entry, if it was long enough to have one. */
+export function Complete({ plan, result, entryId, onRepeat, onHome }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, isPhoneLandscape } = useLayout();
+  const { isTV, isPortrait, isPhoneLandscape } = useLayout();
   const scope = useNewFocusScope("home");
-  const { workoutCount } = useWeekSummary();
+  const segments = useSegments(plan.blocks);
+  const { newBestIds } = useScoreRanking();
+  const celebration = (
+    <CelebrationCard
+      scores={result.scores}
+      isNewBest={newBestIds.has(entryId)}
+      style={styles.celebration}
+    />
+  );
 
   return (
-    <Screen scope={scope} onBack={onHome}>
-      <ScrollArea contentStyle={styles.content}>
-        <ToastSlot isEnabled={!isTV}>
-          <View style={styles.heading}>
-            <IconTile
-              name="trophy"
-              tone="success"
-              size={isPhoneLandscape ? TILE_SIZES.lg : TILE_SIZES.xl}
-            />
-            <View style={styles.titles}>
-              <AppText variant="display" role="heading" align="center">
+    <Screen scope={scope} onBack={onHome} style={styles.screen}>
+      <View style={styles.columns}>
+        {!isPortrait && celebration}
+        <View style={styles.column}>
+          <ScrollArea contentStyle={styles.content}>
+            {isPortrait && celebration}
+            <ToastSlot isEnabled={!isTV}>
+              <AppText variant={isPhoneLandscape ? "title" : "display"} role="heading">
                 {t("complete.title")}
               </AppText>
-              <AppText align="center" color={COLORS.textSecondary}>
-                {name}
-              </AppText>
-            </View>
-          </View>
-        </ToastSlot>
-        <View style={styles.results}>
-          <ResultCard label={t("complete.time")} value={formatDuration(result.elapsedSec)} />
-          <ResultCard
-            label={t("complete.roundsDone")}
-            value={`${result.doneRoundCount}/${result.roundCount}`}
-          />
-          <ResultCard label={t("complete.phasesSkipped")} value={result.skippedCount} />
+              <AppText color={COLORS.textSecondary}>{plan.name}</AppText>
+            </ToastSlot>
+            <Timeline segments={segments} height={TIMELINE_HEIGHTS.md} />
+            <Row gap={isTV ? SPACING.md : SPACING.sm} style={styles.results}>
+              <ResultCard label={t("complete.time")} value={formatDuration(result.elapsedSec)} />
+              <ResultCard
+                label={t("complete.roundsDone")}
+                value={`${result.doneRoundCount}/${result.roundCount}`}
+              />
+              <ResultCard label={t("complete.phasesSkipped")} value={String(result.skippedCount)} />
+            </Row>
+            <WeekCard />
+          </ScrollArea>
+          <Row gap={isTV ? SPACING.lg : SPACING.sm}>
+            <Button
+              focusId="repeat"
+              icon="repeat"
+              label={t("complete.repeat")}
+              style={styles.action}
+              onPress={onRepeat}
+            />
+            <Button
+              focusId="home"
+              variant="primary"
+              icon="home"
+              label={t("common.home")}
+              style={styles.action}
+              onPress={onHome}
+            />
+          </Row>
         </View>
-        {result.scores.length > 0 && (
-          <AppText variant="heading">
-            {t("history.score", {
-              score: result.scores.map((score) => describeScore(t, score)).join(", "),
-            })}
-          </AppText>
-        )}
-        <Badge tone="success" label={t("complete.weekCount", { count: workoutCount })} />
-        <Row gap={SPACING.lg} style={styles.actions}>
-          <Button
-            focusId="repeat"
-            icon="repeat"
-            label={t("complete.repeat")}
-            style={styles.action}
-            onPress={onRepeat}
-          />
-          <Button
-            focusId="home"
-            variant="primary"
-            icon="home"
-            label={t("common.home")}
-            style={styles.action}
-            onPress={onHome}
-          />
-        </Row>
-      </ScrollArea>
-      <RemoteHints hints={{ ok: "select", back: "home" }} />
+      </View>
+      <RemoteHints hints={HINTS} />
     </Screen>
   );
 }
 
 const useStyles = createStyles((layout) => ({
-  content: { alignItems: "center", justifyContent: "center", gap: SPACING.lg },
-  heading: {
-    flexDirection: layout.isPhoneLandscape ? "row" : "column",
-    alignItems: "center",
-    gap: SPACING.md,
+  screen: { gap: SPACING.xl },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    gap: layout.select({ tv: SPACING.xxl + SPACING.sm, phone: SPACING.lg }),
+    marginTop: layout.isTV ? SPACING.xl : 0,
   },
-  titles: { alignItems: layout.isPhoneLandscape ? "flex-start" : "center" },
+  column: { flex: 1, gap: SPACING.md },
+  content: {
+    justifyContent: "space-between",
+    gap: layout.isPhoneLandscape ? SPACING.sm : SPACING.md,
+  },
+  celebration: layout.isPortrait
+    ? { flexGrow: 1 }
+    : { width: layout.select(SIZES.celebrationWidth) },
   results: {
-    width: "100%",
-    maxWidth: SIZES.resultsWidth,
-    flexDirection: layout.isPortrait ? "column" : "row",
-    gap: layout.isPortrait ? SPACING.sm : SPACING.lg,
+    flexGrow: layout.isPortrait ? 0 : 1,
+    flexWrap: "wrap",
+    alignItems: "stretch",
+    alignContent: "stretch",
   },
-  actions: { width: "100%", maxWidth: SIZES.resultActionsWidth },
   action: { flex: 1 },
 }));

@@ -5,13 +5,19 @@ import { SPACING } from "../../constants/spacing";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 
+const MAX_LARGE_VALUE_LENGTH = 5;
+
 export function ResultCard({ label, value }) {
   const styles = useStyles();
 
   return (
     <View accessible aria-label={`${label} ${value}`} style={styles.card}>
-      <AppText variant="numeralLg">{value}</AppText>
-      <AppText variant="overline" color={COLORS.textSecondary}>
+      <AppText
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? "numeralStatCompact" : "numeralStat"}
+      >
+        {value}
+      </AppText>
+      <AppText variant="caption" color={COLORS.textSecondary}>
         {label}
       </AppText>
     </View>
@@ -20,12 +26,11 @@ export function ResultCard({ label, value }) {
 
 const useStyles = createStyles((layout) => ({
   card: {
-    ...(layout.isPortrait
-      ? { flexDirection: "row-reverse", justifyContent: "space-between" }
-      : { flex: 1 }),
-    alignItems: "center",
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: layout.select({ tv: SPACING.lg, phone: SPACING.md }),
+    flexGrow: 1,
+    minWidth: "25%",
+    justifyContent: "center",
+    paddingHorizontal: layout.select({ tv: SPACING.lg, phone: SPACING.md }),
+    paddingVertical: layout.isPhoneLandscape ? SPACING.xs + SPACING.xxs : SPACING.sm + SPACING.xxs,
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surface,
   },

@@ -1,22 +1,26 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
 import { useHistory, useReadError } from "../../context/userData";
+import { useCalendar } from "../../hooks/shared/useCalendar";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Button } from "../../ui/Button";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { createStyles } from "../../ui/createStyles";
 import { EmptyState } from "../../ui/EmptyState";
-import { RemoteHints } from "../../ui/RemoteHints";
+import { FocusHints } from "../../ui/FocusHints";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
+import { EntryMenu } from "./EntryMenu";
 import { HistoryList } from "./HistoryList";
 
+const BUTTON_HINTS = { ok: "select" };
+const SCREEN_HINTS = { back: "home" };
 const EMPTY_STATE_FOCUS_ID = "choose-workout";
 
-export function History({ onBack }) {
+export function History({ onStart, onBack }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isPortrait } = useLayout();
@@ -24,7 +28,10 @@ export function History({ onBack }) {
   const history = useHistory();
   const readError = useReadError("history");
   const hasEntries = history.length > 0;
-  const scope = useNewFocusScope(history[0]?.id ?? EMPTY_STATE_FOCUS_ID);
+  const calendar = useCalendar();
+  const weeks = useMemo(() => calendar.listActiveWeeks(), [calendar]);
+  const scope = useNewFocusScope(weeks[0]?.entries[0].id ?? EMPTY_STATE_FOCUS_ID);
+  const [menuEntry, setMenuEntry] = useState(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function clearHistory() {
@@ -32,7 +39,24 @@ export function History({ onBack }) {
     userData.clearHistory();
   }
 
-  const dialog = isConfirmingClear && (
+  function deleteEntry() {
+    const entries = weeks.flatMap((week) => week.entries);
+    const index = entries.indexOf(menuEntry);
+    setMenuEntry(null);
+    userData.deleteHistoryEntry(menuEntry.id);
+    scope.moveFocus((entries[index + 1] ?? entries[index - 1])?.id ?? EMPTY_STATE_FOCUS_ID);
+  }
+
+  const entryMenu = menuEntry && (
+    <EntryMenu
+      entry={menuEntry}
+      today={calendar.today}
+      onStart={onStart}
+      onDelete={deleteEntry}
+      onClose={() => setMenuEntry(null)}
+    />
+  );
+  const clearDialog = isConfirmingClear && (
     <ConfirmDialog
       title={t("history.clearTitle")}
       message={t("history.clearMessage", { count: history.length })}
@@ -43,7 +67,7 @@ export function History({ onBack }) {
   );
 
   return (
-    <Screen scope={scope} dialog={dialog} onBack={onBack} style={styles.screen}>
+    <Screen scope={scope} dialog={entryMenu ?? clearDialog} onBack={onBack} style={styles.screen}>
       <ScreenHeader title={t("history.title")} hasControls={hasEntries} onBack={onBack}>
         {hasEntries && (
           <Button
@@ -56,7 +80,7 @@ export function History({ onBack }) {
         )}
       </ScreenHeader>
       {hasEntries ? (
-        <HistoryList history={history} />
+        <HistoryList calendar={calendar} weeks={weeks} onOpenMenu={setMenuEntry} />
       ) : (
         <EmptyState
           icon={readError ? "warning" : "stats-chart"}
@@ -73,7 +97,7 @@ export function History({ onBack }) {
           />
         </EmptyState>
       )}
-      <RemoteHints hints={hasEntries ? { upDown: "scroll", back: "home" } : { back: "home" }} />
+      <FocusHints defaultHints={BUTTON_HINTS} extraHints={SCREEN_HINTS} />
     </Screen>
   );
 }

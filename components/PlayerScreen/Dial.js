@@ -16,7 +16,7 @@ import { ProgressRing } from "./ProgressRing";
 /* These are fractions of the ring's diameter. */
 const PHASE_NAME = { top: 0.135, fontSize: 0.074 };
 const FOOTNOTE = { bottom: 0.1, fontSize: 0.085 };
-const PAUSED_LABEL = { bottom: 0.085, fontSize: 0.05, padding: 0.035 };
+const NOTICE = { bottom: 0.085, fontSize: 0.056, padding: 0.035 };
 const TIMES_SIGN_RATIO = 0.5;
 // By the length of the text: "5", "60", "100", "3:00", "10:00" and "100:00".
 const NUMERAL_SIZES = [0.72, 0.72, 0.52, 0.44, 0.36, 0.3];
@@ -86,12 +86,18 @@ function ElapsedTime({ session, ...textProps }) {
   );
 }
 
-function DialFace({ size, workout: { session }, phase, isPaused }) {
+function DialFace({ size, workout: { session }, phase, isPaused, controls: { adjustment } }) {
   const { t } = useTranslation();
   const pixelSize = size * useLayout().scale;
   const { text: color, background } = PHASE_COLORS[phase.kind];
   const progress = useRingProgress(session);
   const isRepPhase = phase.isUntimed && !phase.hasLaps;
+  const adjustmentText =
+    adjustment &&
+    t(adjustment.changeSec > 0 ? "player.added" : "player.removed", {
+      count: Math.abs(adjustment.changeSec),
+    });
+  const notice = adjustmentText ?? (isPaused && t("player.paused"));
   const numeralProps = { size, color, isPaused };
   const footnoteProps = { variant: "numeralXl", color, fontSize: size * FOOTNOTE.fontSize };
 
@@ -113,7 +119,7 @@ function DialFace({ size, workout: { session }, phase, isPaused }) {
       ) : (
         <Clock session={session} phase={phase} {...numeralProps} />
       )}
-      {!isPaused && (
+      {!notice && (
         <Line bottom={pixelSize * FOOTNOTE.bottom}>
           {isRepPhase && <ElapsedTime session={session} {...footnoteProps} />}
           {phase.capSec > 0 && (
@@ -123,16 +129,21 @@ function DialFace({ size, workout: { session }, phase, isPaused }) {
           )}
         </Line>
       )}
-      {isPaused && (
-        <Line bottom={pixelSize * PAUSED_LABEL.bottom}>
+      {notice && (
+        <Line bottom={pixelSize * NOTICE.bottom}>
           <View
             style={[
-              styles.pausedLabel,
-              { backgroundColor: color, paddingHorizontal: pixelSize * PAUSED_LABEL.padding },
+              styles.notice,
+              { backgroundColor: color, paddingHorizontal: pixelSize * NOTICE.padding },
             ]}
           >
-            <AppText variant="overline" color={background} fontSize={size * PAUSED_LABEL.fontSize}>
-              {t("player.paused")}
+            <AppText
+              accessibilityLiveRegion="polite"
+              variant="overline"
+              color={background}
+              fontSize={size * NOTICE.fontSize}
+            >
+              {notice}
             </AppText>
           </View>
         </Line>
@@ -157,5 +168,5 @@ export function Dial(faceProps) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   line: { position: "absolute", left: 0, right: 0, alignItems: "center" },
-  pausedLabel: { borderRadius: RADII.pill },
+  notice: { borderRadius: RADII.pill },
 });

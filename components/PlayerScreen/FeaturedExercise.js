@@ -5,8 +5,7 @@ import { PHASE_COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
-import { hasSideSwitch } from "../../domain/phases";
-import { isOnSecondSide } from "../../domain/progress";
+import { getSide } from "../../domain/progress";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { describeItem, getExerciseName } from "../../i18n/describeWorkout";
 import { AppText, getFontSize } from "../../ui/AppText";
@@ -20,6 +19,7 @@ const PRESET_ICON_RATIO = 0.72;
 // A lower box has the figure beside the text, in this share of its width.
 const MIN_STACKED_HEIGHT = 170;
 const SIDE_FIGURE_RATIO = 0.34;
+const STACKED_FIGURE_RATIO = 0.8;
 const MIN_ADVICE_HEIGHT = 110;
 const LABEL_HEIGHT = 30;
 
@@ -43,14 +43,14 @@ function fitContent({ width, height, name, hasLabel, hasAdvice }, layout) {
   );
   const textHeight = otherHeight + nameSize * lineCount * LINE_HEIGHT_RATIO;
   const figureBox = isStacked
-    ? { width, height: height - textHeight - SPACING.md }
+    ? { width: width * STACKED_FIGURE_RATIO, height: height - textHeight - SPACING.md }
     : { width: width * SIDE_FIGURE_RATIO, height };
   return { isStacked, nameSize, figureBox };
 }
 
 /**
  * The exercise in progress, or the next one with its form advice. A preset without exercises shows
- * its own name and icon.
+ * its own name, with a boxer or its icon.
  */
 export const FeaturedExercise = memo(function FeaturedExercise({
   width,
@@ -64,10 +64,11 @@ export const FeaturedExercise = memo(function FeaturedExercise({
   const { t } = useTranslation();
   const layout = useLayout();
   const { plan, session } = workout;
-  const isSecondSide = useSessionValue(session, (snapshot) => isOnSecondSide(phase, snapshot));
+  const side = useSessionValue(session, (snapshot) => getSide(phase, snapshot));
   const color = PHASE_COLORS[phase.kind].text;
   const [item] = featuredPhase.items;
-  const { exerciseId, side } = item;
+  const { exerciseId } = item;
+  const figureId = exerciseId ?? (phase.block.hasBell ? "shadow-boxing" : null);
   const isUpcoming = featuredPhase !== phase && exerciseId !== null;
   const hasAdvice = isUpcoming && height >= MIN_ADVICE_HEIGHT;
 
@@ -80,7 +81,7 @@ export const FeaturedExercise = memo(function FeaturedExercise({
       : describeItem(t, { ...item, side: undefined });
   }
   const name = getName();
-  const hasLabel = isUpcoming || Boolean(side) || hasSideSwitch(phase);
+  const hasLabel = isUpcoming || side !== undefined;
   const { isStacked, nameSize, figureBox } = fitContent(
     { width, height, name, hasLabel, hasAdvice },
     layout,
@@ -89,7 +90,7 @@ export const FeaturedExercise = memo(function FeaturedExercise({
 
   return (
     <View style={isStacked ? styles.stack : styles.row}>
-      {exerciseId === null ? (
+      {figureId === null ? (
         <Icon
           name={plan.icon}
           size={Math.min(figureBox.width, figureBox.height) * PRESET_ICON_RATIO}
@@ -97,10 +98,10 @@ export const FeaturedExercise = memo(function FeaturedExercise({
         />
       ) : (
         <AnimatedPictogram
-          figureId={exerciseId}
+          figureId={figureId}
           {...figureBox}
           color={color}
-          isMirrored={isSecondSide || side === "right"}
+          isMirrored={(side ?? item.side ?? "left") !== "left"}
           isPlaying={isPlaying}
         />
       )}
@@ -112,7 +113,7 @@ export const FeaturedExercise = memo(function FeaturedExercise({
                 {t(phase.kind === "getReady" ? "player.firstUp" : "player.nextUp")}
               </AppText>
             ) : (
-              <SideLabel side={side} isSecondSide={isSecondSide} kind={phase.kind} />
+              <SideLabel side={side} kind={phase.kind} />
             )}
           </View>
         )}

@@ -1,14 +1,15 @@
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { useLayout } from "../../context/LayoutContext";
+import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
 import { Icon } from "../../ui/Icon";
 
 const ICON_RATIO = 0.44;
 
-/** A round translucent touch button in the phase's text colour, `size` design units across. */
-export function PlayerButton({ focusId, icon, label, size, color, onPress }) {
+/** A touch button with an `icon` or a `text` in the phase's colour, `size` design units across. */
+export function PlayerButton({ focusId, icon, text, label, size, color, onPress }) {
   const styles = useStyles();
   const side = size * useLayout().scale;
 
@@ -17,14 +18,23 @@ export function PlayerButton({ focusId, icon, label, size, color, onPress }) {
       focusId={focusId}
       label={label}
       radius={RADII.pill}
-      style={[styles.button, { width: side, height: side }]}
+      style={[styles.button, icon && styles.filled, { width: side, height: side }]}
       onPress={onPress}
     >
-      {() => <Icon name={icon} size={size * ICON_RATIO} color={color} />}
+      {() =>
+        icon ? (
+          <Icon name={icon} size={size * ICON_RATIO} color={color} />
+        ) : (
+          <AppText variant="playerLabel" color={color}>
+            {text}
+          </AppText>
+        )
+      }
     </Focusable>
   );
 }
 
 const useStyles = createStyles(() => ({
-  button: { alignItems: "center", justifyContent: "center", backgroundColor: COLORS.playerControl },
+  button: { alignItems: "center", justifyContent: "center" },
+  filled: { backgroundColor: COLORS.playerControl },
 }));

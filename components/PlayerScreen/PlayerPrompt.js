@@ -3,6 +3,7 @@ import { getRoundPosition } from "../../domain/progress";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
 import { isPlayKey } from "../../utils/isPlayKey";
+import { PromptVolumes } from "./PromptVolumes";
 
 /** "End workout?" after Back, or "Resume?" after an interruption. The session is paused. */
 export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
@@ -41,6 +42,8 @@ export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
       actions={actions}
       onDismiss={controls.dismissPrompt}
       onKey={({ key }) => isPlayKey(key) && controls.resume()}
-    />
+    >
+      {isEndPrompt && <PromptVolumes />}
+    </Dialog>
   );
 }

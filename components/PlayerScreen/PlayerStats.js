@@ -6,8 +6,10 @@ import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { getTotalSec } from "../../domain/phases";
 import { getLastLapSec, getRoundPosition } from "../../domain/progress";
+import { getContentKey } from "../../domain/scores";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
+import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
@@ -39,6 +41,23 @@ function TimeLeftStat({ session, ...statProps }) {
       testID="time-left"
       label={label}
       value={useTimeLeftText(session)}
+      align="right"
+      {...statProps}
+    />
+  );
+}
+
+/** The best score to beat in a scored block, if there is one, and otherwise the time left. */
+function GoalStat({ plan, phase, ...statProps }) {
+  const { t } = useTranslation();
+  const { getBest } = useScoreRanking();
+  const best = phase.hasLaps && getBest(getContentKey(plan.blocks), phase.blockIndex);
+  if (!best) return <TimeLeftStat {...statProps} />;
+  return (
+    <Stat
+      testID="best"
+      label={t("player.best")}
+      value={best.rounds ?? formatDuration(best.timeSec)}
       align="right"
       {...statProps}
     />
@@ -92,7 +111,7 @@ function RoundStats({ session, phase, ...statProps }) {
 }
 
 /** The round, the exercise and the time left, after a phone's button that ends the workout. */
-export function PlayerStats({ workout: { session }, phase, controls }) {
+export function PlayerStats({ workout: { plan, session }, phase, controls }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isPhoneLandscape, width } = useLayout();
@@ -116,7 +135,7 @@ export function PlayerStats({ workout: { session }, phase, controls }) {
       <ToastSlot isEnabled={!isTV} style={styles.slot}>
         <Row gap={SPACING.xs} style={styles.stats}>
           <RoundStats phase={phase} {...statProps} />
-          <TimeLeftStat {...statProps} />
+          <GoalStat plan={plan} phase={phase} {...statProps} />
         </Row>
       </ToastSlot>
     </Row>

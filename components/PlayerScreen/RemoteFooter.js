@@ -15,7 +15,9 @@ const OPENING_HINT_SEC = 5;
 
 function getHints(phase, isPaused) {
   const pauseHint = isPaused ? "resume" : "pause";
-  if (!hasDoneButton(phase)) return { ok: pauseHint, left: "restart", right: "skip", back: "end" };
+  if (!hasDoneButton(phase)) {
+    return { ok: pauseHint, left: "restart", right: "skip", upDown: "adjustTime", back: "end" };
+  }
   return {
     playPause: pauseHint,
     left: phase.hasLaps ? "undoRound" : "goBack",

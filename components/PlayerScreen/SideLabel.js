@@ -8,17 +8,17 @@ import { createStyles } from "../../ui/createStyles";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Row";
 
-/** The item's own `side` or, for an exercise that changes sides halfway, the left and then the right. */
-export function SideLabel({ side, isSecondSide, kind }) {
+/** `side` is "left", "right", or "switch" just after the midpoint. */
+export function SideLabel({ side, kind }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { text, background } = PHASE_COLORS[kind];
 
   return (
     <Row gap={SPACING.sm} style={[styles.pill, { backgroundColor: text }]}>
-      {isSecondSide && <Icon name="swap-horizontal" size={ICON_SIZES.sm} color={background} />}
+      {side === "switch" && <Icon name="swap-horizontal" size={ICON_SIZES.sm} color={background} />}
       <AppText testID="side" variant="playerLabel" color={background}>
-        {t(isSecondSide ? "player.switchSides" : `player.sides.${side ?? "left"}`)}
+        {t(`player.sides.${side}`)}
       </AppText>
     </Row>
   );

@@ -4,6 +4,7 @@ import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { ADJUSTMENT_SEC } from "../../hooks/PlayerScreen/useTimeAdjustment";
 import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -18,6 +19,19 @@ export function TouchControls({ workout: { plan, session }, phase, isPaused, con
   const color = PHASE_COLORS[phase.kind].text;
   const { side, middle } = layout.select(SIZES.playerButton);
 
+  // An untimed phase has no end to move, and the buttons beside these keep their positions.
+  const renderAdjustButton = (name, direction) =>
+    !phase.isUntimed && (
+      <PlayerButton
+        focusId={name}
+        text={t(`player.${name}Short`, { count: ADJUSTMENT_SEC })}
+        label={t(`player.${name}`, { count: ADJUSTMENT_SEC })}
+        size={SIZES.touchTarget}
+        color={color}
+        onPress={() => controls.adjustTime(direction)}
+      />
+    );
+
   return (
     <View style={styles.frame}>
       {plan.blocks.length > 1 && (
@@ -25,7 +39,8 @@ export function TouchControls({ workout: { plan, session }, phase, isPaused, con
           {describeBlockPosition(t, plan, phase)}
         </AppText>
       )}
-      <Row gap={SPACING.md} style={styles.controls}>
+      <Row gap={layout.isPortrait ? SPACING.md : SPACING.sm} style={styles.controls}>
+        {renderAdjustButton("removeTime", -1)}
         <PlayerButton
           focusId="go-back"
           icon={phase.hasLaps ? "arrow-undo" : "play-skip-back"}
@@ -50,6 +65,7 @@ export function TouchControls({ workout: { plan, session }, phase, isPaused, con
           color={color}
           onPress={() => session.skip()}
         />
+        {renderAdjustButton("addTime", 1)}
       </Row>
     </View>
   );

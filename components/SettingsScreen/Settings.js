@@ -13,7 +13,7 @@ import { ChoiceRow } from "./ChoiceRow";
 import { SettingHelp } from "./SettingHelp";
 import { VolumeRow } from "./VolumeRow";
 
-const CHOICE_NAMES = ["bgTrack", "getReadySec", "encouragement", "telemetry"];
+const CHOICE_NAMES = ["bgTrack", "tones", "getReadySec", "encouragement", "telemetry"];
 const HINTS = { leftRight: "change", back: "home" };
 
 export function Settings({ onBack, onOpenAbout }) {

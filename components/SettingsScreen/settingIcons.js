@@ -4,6 +4,7 @@ export const SETTING_ICONS = {
   effectsVol: "notifications",
   bgVol: "musical-notes",
   bgTrack: "headset",
+  tones: "pulse",
   getReadySec: "hourglass",
   encouragement: "megaphone",
   telemetry: "speedometer",

@@ -26,7 +26,3 @@ export function getSpeechEndMs(clipId) {
 export function getToneEndMs(toneId) {
   return timings.toneEndMs[toneId];
 }
-
-export function getPhaseToneId(phase) {
-  return phase.kind === "getReady" ? "get-ready" : phase.kind;
-}

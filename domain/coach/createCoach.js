@@ -12,6 +12,8 @@ export function createCoach({ phases, random }) {
   let recentLineClipIds = [];
   let previewedClipIds = [];
   let cueOptions = null;
+  let cues = [];
+  const passedCueIds = new Set();
 
   function selectEncouragementClipId({ items }) {
     const lineClipIds = items.some(isStretch) ? CALM_CLIP_IDS : ENCOURAGEMENT_CLIP_IDS;
@@ -19,8 +21,19 @@ export function createCoach({ phases, random }) {
     return clipIds[Math.floor(random() * clipIds.length)];
   }
 
-  function buildPhaseCues({ limitMs }) {
-    return buildCues({ ...cueOptions, limitSec: limitMs / 1000 });
+  function buildPhaseCues({ limitMs, midpointMs }) {
+    cues = buildCues({ ...cueOptions, limitSec: limitMs / 1000, midpointMs });
+    return cues;
+  }
+
+  /** Returns the cues after `snapshot`. Only the countdown returns when its time comes again. */
+  function getRemainingCues(snapshot) {
+    for (const { id, atMs, isCountdown } of cues) {
+      if (atMs <= snapshot.elapsedMs && !isCountdown) passedCueIds.add(id);
+    }
+    return buildPhaseCues(snapshot).filter(
+      ({ id, atMs }) => atMs > snapshot.elapsedMs && !passedCueIds.has(id),
+    );
   }
 
   return {
@@ -30,13 +43,18 @@ export function createCoach({ phases, random }) {
       const encouragementClipId = selectEncouragementClipId(phase);
       cueOptions = { phases, phase, toneId, previewedClipIds, encouragementClipId };
       previewedClipIds = [];
+      passedCueIds.clear();
       return buildPhaseCues(snapshot);
     },
 
+    getRemainingCues,
+
     /** Returns the call of the round after the latest lap, and the cues that are still to come. */
     getLapCues(snapshot) {
-      const laterCues = buildPhaseCues(snapshot).filter(({ atMs }) => atMs > snapshot.elapsedMs);
-      return scheduleCues([createLapCue(cueOptions.phase, snapshot.lapsMs), ...laterCues]);
+      return scheduleCues([
+        createLapCue(cueOptions.phase, snapshot.lapsMs),
+        ...getRemainingCues(snapshot),
+      ]);
     },
 
     recordSpokenClip(clipId) {

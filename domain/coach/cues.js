@@ -5,12 +5,15 @@ import { getOpeningWordings, getRoundCalls } from "./wordings";
 /*
  * A cue is one sentence: { id, atMs, endByMs, wordings, fallbackToneId }. `atMs` and `endByMs` are
  * offsets from the start of the phase. `wordings` are alternative lists of clip ids, the preferred
- * one first. `fallbackToneId` sounds if a clip fails.
+ * one first. `fallbackToneId` sounds if a clip fails. A cue may instead have a `toneId`, and a digit of
+ * the countdown has a `mutedToneId` that replaces it while the voice is at 0.
  */
 
 const MIN_SPEECH_PHASE_SEC = 5;
 const COUNTDOWN_DIGITS = [3, 2, 1];
 const MIN_ENCOURAGEMENT_WORK_SEC = 20;
+const CLAPPER_REMAINING_SEC = 10;
+const MIN_CLAPPER_WORK_SEC = 15;
 const MILESTONES = [
   { clipId: "one-minute-left", remainingSec: 60, minWorkSec: 150 },
   { clipId: "ten-seconds", remainingSec: 10, minWorkSec: 45 },
@@ -31,7 +34,7 @@ export function createLapCue(phase, lapsMs) {
   return { id: "lap", atMs, wordings, fallbackToneId: TICK_TONE_ID };
 }
 
-function createMidpointCue(phase, limitSec, encouragementClipId) {
+function createMidpointCue(phase, { limitSec, midpointMs, encouragementClipId }) {
   const lineClipIds = limitSec >= MIN_ENCOURAGEMENT_WORK_SEC ? [encouragementClipId] : [];
   let wordings = [lineClipIds];
   if (phase.hasLaps) wordings = [["halfway", ...lineClipIds], ["halfway"]];
@@ -39,7 +42,7 @@ function createMidpointCue(phase, limitSec, encouragementClipId) {
   else if (hasSideSwitch(phase)) {
     wordings = [["switch-sides", ...lineClipIds], ["switch-sides"], ["switch"]];
   }
-  return { id: "midpoint", atMs: limitSec * 500, wordings, fallbackToneId: TICK_TONE_ID };
+  return { id: "midpoint", atMs: midpointMs, wordings, fallbackToneId: TICK_TONE_ID };
 }
 
 function createRemainingTimeCue(limitSec, remainingSec, clipId) {
@@ -47,26 +50,33 @@ function createRemainingTimeCue(limitSec, remainingSec, clipId) {
   return { id: clipId, atMs, wordings: [[clipId]], fallbackToneId: TICK_TONE_ID };
 }
 
-function createMilestoneCues(limitSec) {
-  return MILESTONES.filter(({ minWorkSec }) => limitSec >= minWorkSec).map(
+function createMilestoneCues(phase, limitSec) {
+  const cues = MILESTONES.filter(({ minWorkSec }) => limitSec >= minWorkSec).map(
     ({ remainingSec, clipId }) => createRemainingTimeCue(limitSec, remainingSec, clipId),
   );
+  if (!phase.block.hasBell || limitSec < MIN_CLAPPER_WORK_SEC) return cues;
+  const atMs = (limitSec - CLAPPER_REMAINING_SEC) * 1000;
+  return [
+    ...cues.filter((cue) => cue.atMs !== atMs),
+    { id: "clapper", atMs, wordings: [], toneId: "clapper" },
+  ];
 }
 
 function createCountdownCues(limitSec) {
   return COUNTDOWN_DIGITS.map((digit) => {
     const cue = createRemainingTimeCue(limitSec, digit, `count-${digit}`);
-    return { ...cue, endByMs: cue.atMs + 1000, isCountdown: true };
+    return { ...cue, endByMs: cue.atMs + 1000, isCountdown: true, mutedToneId: "beep" };
   });
 }
 
 /** Returns the cues that tell the time, which only a phase whose clock will run out has. */
-function createClockCues(phase, limitSec, encouragementClipId) {
+function createClockCues(phase, options) {
+  const { limitSec } = options;
   if (limitSec === Infinity) return [];
   const hasMidpoint = phase.kind === "work" && !phase.isUntimed;
   return [
-    ...(hasMidpoint ? [createMidpointCue(phase, limitSec, encouragementClipId)] : []),
-    ...(hasItems(phase) ? createMilestoneCues(limitSec) : []),
+    ...(hasItems(phase) ? createMilestoneCues(phase, limitSec) : []),
+    ...(hasMidpoint ? [createMidpointCue(phase, options)] : []),
     ...createCountdownCues(limitSec),
   ];
 }
@@ -78,7 +88,7 @@ function createClockCues(phase, limitSec, encouragementClipId) {
 export function scheduleCues(cues) {
   return cues
     .map((cue) => ({ ...cue, wordings: cue.wordings.filter((clipIds) => clipIds.length > 0) }))
-    .filter((cue) => cue.wordings.length > 0)
+    .filter((cue) => cue.wordings.length > 0 || cue.toneId)
     .sort((first, second) => first.atMs - second.atMs)
     .map((cue, index, sortedCues) => ({
       ...cue,
@@ -87,20 +97,13 @@ export function scheduleCues(cues) {
 }
 
 /** Returns the cues of `phase`, which opens with the tone `toneId` and ends after `limitSec`. */
-export function buildCues({
-  phases,
-  phase,
-  toneId,
-  limitSec,
-  previewedClipIds,
-  encouragementClipId,
-}) {
-  if (limitSec < MIN_SPEECH_PHASE_SEC) return [];
+export function buildCues({ phases, phase, toneId, previewedClipIds, ...clockOptions }) {
+  if (clockOptions.limitSec < MIN_SPEECH_PHASE_SEC) return [];
   const openingCue = {
     id: "opening",
     atMs: getToneEndMs(toneId),
     wordings: getOpeningWordings(phases, phase, previewedClipIds),
     fallbackToneId: toneId,
   };
-  return scheduleCues([openingCue, ...createClockCues(phase, limitSec, encouragementClipId)]);
+  return scheduleCues([openingCue, ...createClockCues(phase, clockOptions)]);
 }

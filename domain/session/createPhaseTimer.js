@@ -24,11 +24,12 @@ export function createPhaseTimer({ clock, onDue }) {
 }
 
 /**
- * Returns the snapshot of a `position` at the clock time `atMs`. `elapsedMs`, `limitMs` and the lap
+ * Returns the snapshot of a `position` at the clock time `atMs`. `elapsedMs`, `limitMs`, `midpointMs` and the lap
  * ends in `lapsMs` are offsets in the phase. `startMs` and `deadlineMs` are the clock times of its
  * start, moved by any pause, and of its end; they are null unless `state` is "running".
  */
-export function createSnapshot({ state, phaseIndex, elapsedMs, limitMs, lapsMs }, atMs) {
+export function createSnapshot(position, atMs) {
+  const { state, phaseIndex, elapsedMs, limitMs, midpointMs = limitMs / 2, lapsMs } = position;
   const startMs = state === "running" ? atMs - elapsedMs : null;
   const remainingMs = limitMs - elapsedMs;
   return {
@@ -36,6 +37,7 @@ export function createSnapshot({ state, phaseIndex, elapsedMs, limitMs, lapsMs }
     phaseIndex,
     elapsedMs,
     limitMs,
+    midpointMs,
     lapsMs,
     startMs,
     remainingMs,

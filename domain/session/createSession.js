@@ -1,5 +1,6 @@
 import mitt from "mitt";
 import { getLimitSec, hasDoneButton } from "../phases";
+import { adjustPosition } from "./adjustPosition";
 import { createPhaseTimer, createSnapshot } from "./createPhaseTimer";
 import { findBackTarget } from "./findBackTarget";
 import { summarizeOutcomes } from "./results";
@@ -10,7 +11,7 @@ const NO_LAPS = [];
  * Creates the timer of one workout. `clock` is { now, setTimeout, clearTimeout } on monotonic time.
  * With the `progress` of an earlier session, it opens paused at that position.
  *
- * `events` emits "phase", "tick", "lap", "undo", "pause", "resume", "complete" and "abandon", each
+ * `events` emits "phase", "tick", "lap", "undo", "adjust", "pause", "resume", "complete" and "abandon", each
  * with a snapshot, which `createSnapshot` describes.
  */
 export function createSession({ phases, clock, progress }) {
@@ -177,6 +178,17 @@ export function createSession({ phases, clock, progress }) {
     abandon: createStateCommand("abandon", ["running", "paused"], "abandoned"),
     markDone: createCommand(markDone),
     goBack: createCommand(goBack),
+
+    /** Moves the end of a timed phase, and returns the seconds by which it moved. */
+    adjustTime: createCommand((nowMs, changeSec) => {
+      if (phases[snapshot.phaseIndex].isUntimed) return 0;
+      const position = adjustPosition(snapshot, changeSec);
+      const appliedSec = (position.limitMs - snapshot.limitMs) / 1000;
+      if (appliedSec === 0) return 0;
+      recordLaps(position);
+      transition("adjust", position, nowMs);
+      return appliedSec;
+    }),
 
     skip: createCommand((nowMs) => {
       skippedCount += 1;

@@ -27,8 +27,10 @@ function isRoundDone(round, finishedIndexes, phaseIndex) {
 }
 
 /** Returns an AMRAP's { blockIndex, rounds }, a finished for-time's { blockIndex, timeSec }, or none. */
-function listScores({ blockIndex, lapTarget }, { lapsMs }) {
-  if (!lapTarget) return lapsMs.length > 0 ? [{ blockIndex, rounds: lapsMs.length }] : [];
+function listScores({ blockIndex, lapTarget, durationSec }, { lapsMs, limitMs }) {
+  if (lapsMs.length === 0) return [];
+  const isAdjusted = limitMs > durationSec * 1000;
+  if (!lapTarget) return [{ blockIndex, rounds: lapsMs.length, ...(isAdjusted && { isAdjusted }) }];
   if (lapsMs.length < lapTarget) return [];
   return [{ blockIndex, timeSec: Math.floor(lapsMs.at(-1) / 1000) }];
 }

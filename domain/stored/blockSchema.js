@@ -64,5 +64,6 @@ export const planBlocksSchema = createBlocksSchema({
     v.object({ ...itemEntries, exerciseId: v.nullable(exerciseIdSchema) }),
     MAX_BLOCK_ITEM_COUNT,
   ),
+  hasBell: createOptionalSchema(v.boolean()),
   isRotating: createOptionalSchema(v.boolean()),
 });

@@ -52,7 +52,7 @@ const routineSchema = v.object({
 });
 
 const scoreSchema = v.union([
-  v.object({ blockIndex: countSchema, rounds: v.number() }),
+  v.object({ blockIndex: countSchema, rounds: v.number(), isAdjusted: v.optional(v.boolean()) }),
   v.object({ blockIndex: countSchema, timeSec: v.number() }),
 ]);
 
@@ -66,6 +66,9 @@ const historyEntrySchema = v.object({
   doneRoundCount: countSchema,
   roundCount: countSchema,
   status: v.fallback(v.picklist(["completed", "ended"]), "ended"),
+  sourceId: createOptionalSchema(textSchema),
+  blockCount: createOptionalSchema(v.number()),
+  contentKey: createOptionalSchema(textSchema),
   scores: createOptionalSchema(v.array(scoreSchema)),
 });
 

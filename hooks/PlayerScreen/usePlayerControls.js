@@ -3,6 +3,7 @@ import { DURATIONS_MS } from "../../constants/durations";
 import { useServices } from "../../context/ServicesContext";
 import { useObservable } from "../../context/useObservable";
 import { hasDoneButton } from "../../domain/phases";
+import { useTimeAdjustment } from "./useTimeAdjustment";
 
 /** Maps the remote and the buttons to `workout`. `prompt` names the open dialog: "end" or "resume". */
 export function usePlayerControls(workout) {
@@ -10,6 +11,7 @@ export function usePlayerControls(workout) {
   const { pressGuard } = useServices();
   const isInterrupted = useObservable(workout.isInterrupted);
   const [endPrompt, setEndPrompt] = useState(null);
+  const { adjustment, adjustTime } = useTimeAdjustment(session);
   const isPaused = () => session.getSnapshot().state === "paused";
 
   function togglePause() {
@@ -38,6 +40,8 @@ export function usePlayerControls(workout) {
 
     play: session.resume,
     pause: session.pause,
+    up: () => adjustTime(1),
+    down: () => adjustTime(-1),
     left: session.goBack,
     right: session.skip,
   };
@@ -46,6 +50,8 @@ export function usePlayerControls(workout) {
     prompt: endPrompt ? "end" : isInterrupted && "resume",
     togglePause,
     pressPrimary,
+    adjustment,
+    adjustTime,
 
     // A repeat or a swipe event must not skip through the workout.
     handleKey({ key, gesture }) {

@@ -18,7 +18,8 @@ export function usePresetEditor(presetId, onPickerToggle) {
   function closePicker(items) {
     const exerciseIds = items.map((item) => item.exerciseId);
     togglePicker(false);
-    if (exerciseIds.length > 0) presetProps.changePreset({ exerciseIds });
+    const needsExercises = presetProps.preset.exerciseIds.length > 0;
+    if (exerciseIds.length > 0 || !needsExercises) presetProps.changePreset({ exerciseIds });
     else {
       showToast({ icon: "information-circle", tone: "warning", title: t("editor.exercisesKept") });
     }

@@ -5,6 +5,7 @@ const SAMPLE_CHANNELS = {
   voiceVol: "voice",
   effectsVol: "effects",
   bgVol: "background",
+  tones: "effects",
   bgTrack: "background",
 };
 

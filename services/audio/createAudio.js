@@ -10,7 +10,8 @@ import { createWorkoutAudio } from "./createWorkoutAudio";
 
 // One voice player speaks, one finishes the previous clip, and one loads the next.
 const VOICE_PLAYER_COUNT = 3;
-const EFFECTS_PLAYER_COUNT = 2;
+// One effects player rings out, one holds the next phase's tone, and one plays a beep or a clapper.
+const EFFECTS_PLAYER_COUNT = 3;
 
 const TV_WARM_UP_MS = 450;
 const PHONE_WARM_UP_MS = 150;
@@ -92,6 +93,8 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
       background.setVolume(settings.bgVol / 100);
       workout?.applySettings();
       if (settings.bgTrack !== previousSettings?.bgTrack) samples.applyTrackChange();
+      // The next sample is then of the new set, even if the previous one is still sounding.
+      if (previousSettings && settings.tones !== previousSettings.tones) samples.stop();
     },
 
     /** Opens the audio output. Resolves at once if it is open, else after a fixed warm-up time. */
@@ -118,6 +121,7 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
         clock,
         random,
         getSettings,
+        onResume: samples.stop,
       });
       workout = attachedWorkout;
       return () => {

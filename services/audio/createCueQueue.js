@@ -9,9 +9,18 @@ const DUCK_HOLD_MS = 1000;
  * Creates the queue that speaks the cues of one phase on schedule, one clip at a time. It advances
  * on each clip's generated speechEndMs, because `didJustFinish` can arrive twice or never.
  */
-export function createCueQueue({ clock, voice, effects, background, getSettings, onClipSpoken }) {
+export function createCueQueue({
+  clock,
+  voice,
+  effects,
+  background,
+  getSettings,
+  onClipSpoken,
+  onTonePlayed,
+}) {
   const timer = createTimer(clock);
   let pendingCues = [];
+  let isWaiting = false;
   let phaseStartMs = 0;
   let phaseDurationMs = 0;
 
@@ -30,6 +39,7 @@ export function createCueQueue({ clock, voice, effects, background, getSettings,
   }
 
   function scheduleNextCue(minDelayMs = 0) {
+    isWaiting = true;
     const nextCueAtMs = pendingCues[0]?.atMs;
     const silenceMs = (nextCueAtMs ?? phaseDurationMs) - getOffsetMs();
     if (silenceMs > DUCK_HOLD_MS) background.restore();
@@ -39,6 +49,13 @@ export function createCueQueue({ clock, voice, effects, background, getSettings,
   function speakNextCue() {
     const cue = pendingCues.shift();
     let hasFallenBack = false;
+    isWaiting = false;
+
+    const toneId = cue.toneId ?? (getSettings().voiceVol === 0 && cue.mutedToneId);
+    if (toneId && getOffsetMs() - cue.atMs <= MAX_STALE_MS) {
+      effects.play(toneId);
+      onTonePlayed();
+    }
 
     function playFallbackTone() {
       if (!hasFallenBack) effects.play(cue.fallbackToneId);
@@ -65,6 +82,7 @@ export function createCueQueue({ clock, voice, effects, background, getSettings,
   }
 
   function stopSpeech() {
+    isWaiting = false;
     timer.cancel();
     voice.stop();
   }
@@ -85,7 +103,16 @@ export function createCueQueue({ clock, voice, effects, background, getSettings,
       scheduleNextCue(minDelayMs);
     },
 
-    /** Cuts the current cue for good. The cues that have not started wait for `resume`. */
+    /** Replaces the cues that have not started. A cue that is being spoken continues. */
+    replaceCues(cues, durationMs) {
+      pendingCues = [...cues];
+      phaseDurationMs = durationMs;
+      if (!isWaiting) return;
+      timer.cancel();
+      scheduleNextCue();
+    },
+
+    /** Cuts the current cue permanently. The cues that have not started wait for `resume`. */
     stop() {
       stopSpeech();
       background.restore();

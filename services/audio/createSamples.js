@@ -1,8 +1,9 @@
 import { getSpeechEndMs, getToneEndMs } from "../../domain/coach/clips";
+import { getSetToneId } from "../../domain/coach/tones";
 import { createTimer } from "./createTimer";
 
 const SAMPLE_CLIP_ID = "sample";
-const SAMPLE_TONE_ID = "work";
+
 const BACKGROUND_SAMPLE_MS = 2500;
 
 /**
@@ -42,7 +43,8 @@ export function createSamples({ channels, clock, getSettings }) {
       currentChannel = channel;
       if (channel === "voice") playOneShot(voice, SAMPLE_CLIP_ID, getSpeechEndMs(SAMPLE_CLIP_ID));
       else if (channel === "effects") {
-        playOneShot(effects, SAMPLE_TONE_ID, getToneEndMs(SAMPLE_TONE_ID));
+        const toneId = getSetToneId("work", getSettings().tones);
+        playOneShot(effects, toneId, getToneEndMs(toneId));
       } else playBackground();
     },
 

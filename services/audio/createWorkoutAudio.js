@@ -1,7 +1,8 @@
-import { getPhaseToneId, getToneEndMs } from "../../domain/coach/clips";
+import { getToneEndMs } from "../../domain/coach/clips";
 import { createCoach } from "../../domain/coach/createCoach";
 import { createFinishCue } from "../../domain/coach/cues";
 import { MAX_STALE_MS } from "../../domain/coach/selectWording";
+import { getPhaseToneId } from "../../domain/coach/tones";
 import { createCueQueue } from "./createCueQueue";
 import { createTimer } from "./createTimer";
 
@@ -9,7 +10,15 @@ import { createTimer } from "./createTimer";
 const PRELOAD_DELAY_MS = 50;
 
 /** Subscribes to `session`, and plays its tones, voice and background. */
-export function createWorkoutAudio({ session, channels, keepAlive, clock, random, getSettings }) {
+export function createWorkoutAudio({
+  session,
+  channels,
+  keepAlive,
+  clock,
+  random,
+  getSettings,
+  onResume,
+}) {
   const { phases } = session;
   const { effects, background } = channels;
   const coach = createCoach({ phases, random });
@@ -18,6 +27,7 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     clock,
     getSettings,
     onClipSpoken: coach.recordSpokenClip,
+    onTonePlayed: preloadNextTone,
   });
   const preloadTimer = createTimer(clock);
   let isAttached = true;
@@ -25,7 +35,11 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
   let hasCompleted = false;
 
   function getToneId(phaseIndex) {
-    return phaseIndex < phases.length ? getPhaseToneId(phases[phaseIndex]) : "complete";
+    return getPhaseToneId(phases, phaseIndex, getSettings().tones);
+  }
+
+  function preloadNextTone() {
+    effects.preload(getToneId(session.getSnapshot().phaseIndex + 1));
   }
 
   function playTone(toneId) {
@@ -47,7 +61,7 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     isPhaseAnnounced = true;
     preloadTimer.start(PRELOAD_DELAY_MS, () => {
       queue.preloadNextCue();
-      effects.preload(getToneId(phaseIndex + 1));
+      preloadNextTone();
     });
   }
 
@@ -61,6 +75,7 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
   }
 
   function handleResume(snapshot) {
+    onResume();
     keepAlive.resume();
     playPhase(snapshot);
   }
@@ -78,6 +93,10 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     queue.start({ cues: coach.getLapCues(snapshot), startMs, durationMs: limitMs });
   }
 
+  function handleAdjust(snapshot) {
+    if (isPhaseAnnounced) queue.replaceCues(coach.getRemainingCues(snapshot), snapshot.limitMs);
+  }
+
   function handlePause() {
     queue.stop();
     effects.stop();
@@ -87,9 +106,10 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
   function handleComplete() {
     hasCompleted = true;
     background.stop();
-    playTone("complete");
+    const toneId = getToneId(phases.length);
+    playTone(toneId);
     queue.start({
-      cues: [createFinishCue("complete")],
+      cues: [createFinishCue(toneId)],
       startMs: clock.now(),
       durationMs: Infinity,
     });
@@ -105,6 +125,7 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
 
   const handlerEntries = Object.entries({
     phase: handlePhase,
+    adjust: handleAdjust,
     lap: handleLap,
     undo: () => playTone("limit"),
     resume: handleResume,
@@ -130,8 +151,8 @@ export function createWorkoutAudio({ session, channels, keepAlive, clock, random
     dispose,
     isAttached: () => isAttached,
 
-    /** Returns whether the workout holds the channels: while attached, and through the finish line. */
-    isActive: () => isAttached || queue.isActive(),
+    /** Returns whether the workout holds the channels: unless paused, and through the completion cue. */
+    isActive: () => (isAttached && session.getSnapshot().state !== "paused") || queue.isActive(),
 
     /** Unsubscribes and stops all sound, except the completion tone and the finish line. */
     detach() {

@@ -72,6 +72,7 @@ export function createUserData({ storage, clock }) {
     deleteAllRoutines: () => update("routines", () => []),
 
     addHistoryEntry: (entry) => update("history", (history) => addEntry(history, entry)),
+    deleteHistoryEntry: (entryId) => update("history", (history) => removeRecord(history, entryId)),
     clearHistory: () => update("history", () => []),
 
     // A checkpoint is saved at every phase change, so a failure is reported only when it begins.

@@ -1,4 +1,5 @@
 import { shouldRecordResult } from "../../domain/history";
+import { getContentKey } from "../../domain/scores";
 
 /*
  * A checkpoint is what restores a workout: { id, plan, getReadySec, startedAt, savedAt, progress }.
@@ -15,7 +16,7 @@ export function hasExpired(checkpoint) {
 export function createHistoryEntry({ id, plan, startedAt }, result, { status, endedAt }) {
   if (!shouldRecordResult(result)) return null;
   const { elapsedSec, doneRoundCount, roundCount, scores } = result;
-  const { name, icon } = plan;
+  const { name, icon, sourceId, blocks } = plan;
   return {
     id,
     name,
@@ -26,6 +27,8 @@ export function createHistoryEntry({ id, plan, startedAt }, result, { status, en
     doneRoundCount,
     roundCount,
     status,
-    ...(scores.length > 0 && { scores }),
+    sourceId,
+    ...(blocks.length > 1 && { blockCount: blocks.length }),
+    ...(scores.length > 0 && { contentKey: getContentKey(blocks), scores }),
   };
 }

@@ -5,7 +5,7 @@ import { subscribeTo } from "../../utils/subscribeTo";
 import { createHistoryEntry, hasExpired } from "./checkpoints";
 import { reportTiming } from "./reportTiming";
 
-const CHECKPOINT_EVENTS = ["phase", "lap", "undo", "pause"];
+const CHECKPOINT_EVENTS = ["phase", "lap", "undo", "adjust", "pause"];
 
 /**
  * Creates one workout from `checkpoint`, and owns its session, sound, saved position and history
@@ -62,6 +62,7 @@ export function createWorkout(checkpoint, { appActivity, audio, clock, reporter,
   });
 
   return {
+    id: checkpoint.id,
     plan,
     session,
     isInterrupted,

@@ -10,6 +10,7 @@ export const SETTINGS = {
   effectsVol: 60,
   bgVol: 50,
   bgTrack: "gym",
+  tones: "classic",
   encouragement: true,
 };
 export const COUNTDOWN = ["count-3", "count-2", "count-1"];

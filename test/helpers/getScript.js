@@ -12,6 +12,7 @@ export function buildTestCues(phases, phaseIndex, previewedClipIds = []) {
     phase,
     toneId,
     limitSec,
+    midpointMs: limitSec * 500,
     previewedClipIds,
     encouragementClipId: "encouragement-1",
   });

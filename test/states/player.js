@@ -29,6 +29,12 @@ export const PLAYER_STATES = {
       await app.activate("Pause");
     },
   },
+  "player-adjusted": {
+    async open(app) {
+      await startWorkout(app, "Tabata", { skipCount: 1 });
+      await (app.isTV ? app.press("up") : app.activate("+15"));
+    },
+  },
   "player-end": {
     async open(app) {
       await startWorkout(app, "HIIT 30/15", { skipCount: 9, elapsedSec: 11 });

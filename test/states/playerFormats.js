@@ -1,6 +1,7 @@
-import { createBlock, createRoutine, MIXED_ROUTINE } from "../../dev/sampleData";
+import { createBlock, createHistory, createRoutine, MIXED_ROUTINE } from "../../dev/sampleData";
+import { getContentKey } from "../../domain/scores";
 import { REFERENCE_WORKOUTS } from "../fixtures/referenceWorkouts";
-import { MIXED_DATA } from "./data";
+import { MIXED_DATA, SAMPLE_TIME_MS } from "./data";
 import { startWorkout } from "./steps";
 
 const LONGEST_LIST = [
@@ -25,6 +26,16 @@ function defineRoutineState(blocks, startOptions, finish) {
 }
 
 const getBlocks = (name) => REFERENCE_WORKOUTS[name].blocks;
+
+const FOR_TIME_BLOCKS = getBlocks("21-15-9");
+const BEST_DATA = {
+  routines: [createRoutine(0, { blocks: FOR_TIME_BLOCKS })],
+  history: createHistory(12, SAMPLE_TIME_MS).map((entry) => ({
+    ...entry,
+    contentKey: getContentKey(FOR_TIME_BLOCKS),
+    scores: [{ blockIndex: 0, timeSec: 275 }],
+  })),
+};
 
 export const PLAYER_FORMAT_STATES = {
   "player-reps": {
@@ -57,9 +68,14 @@ export const PLAYER_FORMAT_STATES = {
     ],
     { skipCount: 1, elapsedSec: 700 },
   ),
-  "complete-score": defineRoutineState(
-    getBlocks("21-15-9"),
-    { skipCount: 1, elapsedSec: 252 },
-    (app) => app.activate("Done"),
-  ),
+  "player-best": {
+    ...defineRoutineState(FOR_TIME_BLOCKS, { skipCount: 1, elapsedSec: 31 }),
+    data: BEST_DATA,
+  },
+  "complete-best": {
+    ...defineRoutineState(FOR_TIME_BLOCKS, { skipCount: 1, elapsedSec: 252 }, (app) =>
+      app.activate("Done"),
+    ),
+    data: BEST_DATA,
+  },
 };

@@ -1,0 +1,65 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { COLORS, PHASE_COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radii";
+import { SIZES } from "../../constants/sizes";
+import { SPACING } from "../../constants/spacing";
+import { describeScores } from "../../i18n/describeWorkout";
+import { AppText } from "../../ui/AppText";
+import { Badge } from "../../ui/Badge";
+import { createStyles } from "../../ui/createStyles";
+import { Measured } from "../../ui/Measured";
+import { AnimatedPictogram } from "../shared/AnimatedPictogram";
+
+const GRADIENT = {
+  colors: [PHASE_COLORS.work.background, COLORS.surfaceFocused],
+  start: [0, 0],
+  end: [1, 1],
+};
+const FIGURE_RATIO = 0.92;
+
+/** The celebrating figure, above the workout's `scores` if it has any. */
+export function CelebrationCard({ scores, isNewBest, style }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  return (
+    <View style={[styles.card, style]}>
+      <LinearGradient {...GRADIENT} style={StyleSheet.absoluteFill} />
+      <Measured style={styles.figure}>
+        {({ width, height }) => (
+          <AnimatedPictogram
+            isPlaying
+            figureId="celebrate"
+            width={width * FIGURE_RATIO}
+            height={height * FIGURE_RATIO}
+            color={COLORS.text}
+          />
+        )}
+      </Measured>
+      {scores.length > 0 && (
+        <View accessible style={styles.score}>
+          {isNewBest ? (
+            <Badge icon="trophy" tone="solidWarning" label={t("common.newBest")} />
+          ) : (
+            <AppText variant="statLabel">{t("complete.score")}</AppText>
+          )}
+          <AppText
+            testID="score"
+            variant={scores.length === 1 ? "numeralStat" : "numeralXs"}
+            align="center"
+          >
+            {describeScores(t, scores)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { padding: SPACING.lg, overflow: "hidden", borderRadius: RADII.xl },
+  figure: { flexGrow: 1, height: SIZES.celebrationFigureMinHeight },
+  score: { alignItems: "center", gap: SPACING.xxs },
+}));
