@@ -29,6 +29,7 @@ export const TIME_CAP_LIMITS = { min: 0, max: 3600, step: 60, fastStep: 300 };
 export const AMRAP_TIME_LIMITS = { ...TIME_CAP_LIMITS, min: 60 };
 export const VOLUME_LIMITS = { min: 0, max: 100, step: 5 };
 
+export const MAX_NAME_LENGTH = 40;
 export const MAX_BLOCK_COUNT = 10;
 export const MAX_BLOCK_ITEM_COUNT = 20;
 export const MAX_LIST_ITEM_COUNT = 10;

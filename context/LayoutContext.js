@@ -6,24 +6,29 @@ import { clamp } from "../utils/clamp";
 import { useServices } from "./ServicesContext";
 
 // A tablet shows the phone layout enlarged until its shorter side is this many design units.
-const TABLET_SHORT_SIDE = 560;
-const MAX_TABLET_SCALE = 1.6;
+const TABLET_SHORT_SIDE = { portrait: 620, landscape: 520 };
+const MIN_TABLET_SHORT_SIDE = 600;
+const MAX_TABLET_SCALE = 2;
 
 const LARGE_TEXT_SCALE = 1.25;
 
 const LayoutContext = createContext(null);
 
 function createLayout(isTV, windowWidth, windowHeight, fontScale) {
+  const shortSide = Math.min(windowWidth, windowHeight);
+  const isTablet = !isTV && shortSide >= MIN_TABLET_SHORT_SIDE;
+  const isPortrait = !isTV && windowHeight > windowWidth;
+  const orientation = isPortrait ? "portrait" : "landscape";
   const scale = isTV
     ? Math.min(windowWidth / TV_DESIGN_SIZE.width, windowHeight / TV_DESIGN_SIZE.height)
-    : clamp(Math.min(windowWidth, windowHeight) / TABLET_SHORT_SIDE, 1, MAX_TABLET_SCALE);
-  const isPortrait = !isTV && windowHeight > windowWidth;
+    : clamp(shortSide / TABLET_SHORT_SIDE[orientation], 1, MAX_TABLET_SCALE);
   const textScale = isTV ? 1 : clamp(fontScale, 1, MAX_FONT_SCALE);
-  const phoneVariant = isPortrait ? "portrait" : "landscape";
+  const variantNames = isTV ? ["tv"] : [...(isTablet ? ["tablet"] : []), orientation, "phone"];
 
   return {
     isTV,
     isPortrait,
+    isTablet,
     isPhoneLandscape: !isTV && !isPortrait,
     /** Multiplies design units into pixels. */
     scale,
@@ -36,8 +41,8 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
     /** Returns how many columns of at least `minWidth`, at the current text size, fill the window. */
     getColumnCount: (minWidth) =>
       Math.max(1, Math.floor(windowWidth / scale / (minWidth * textScale))),
-    /** Picks from { tv, portrait, landscape }; `phone` stands for both orientations. */
-    select: (options) => (isTV ? options.tv : (options[phoneVariant] ?? options.phone)),
+    /** Picks the most specific of { tv, tablet, portrait, landscape, phone } that `options` has. */
+    select: (options) => options[variantNames.find((name) => name in options)],
   };
 }
 

@@ -17,3 +17,12 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser's gesture handler blocks touch scrolling in a whole drag list; a device's does not. */
+[style*="touch-action: none"] {
+  touch-action: pan-y !important;
+}
+
+[data-testid="drag-handle"] {
+  touch-action: none;
+}

@@ -1,4 +1,4 @@
-import { MAX_ROUTINE_COUNT } from "../constants/limits";
+import { MAX_NAME_LENGTH, MAX_ROUTINE_COUNT } from "../constants/limits";
 import { normalizeBlock } from "./blocks";
 import { findRecord, putRecord, removeRecord } from "./records";
 
@@ -23,6 +23,11 @@ export function canAddRoutine(routines) {
   return routines.length < MAX_ROUTINE_COUNT;
 }
 
+/** Returns typed `text` on one line and trimmed. It is empty if no character of it is visible. */
+export function normalizeName(text) {
+  return /[^\s\u200b-\u200f\u2060]/.test(text) ? text.replace(/\s+/g, " ").trim() : "";
+}
+
 /** Returns `name` without the number that a collision gave it. "EMOM 10" has no such number. */
 function getBaseName(name, usedNames) {
   const baseName = name.replace(/ \d+$/, "");
@@ -34,9 +39,11 @@ export function getUniqueName(name, routines, routineId) {
   const usedNames = new Set(removeRecord(routines, routineId).map((routine) => routine.name));
   if (!usedNames.has(name)) return name;
   const baseName = getBaseName(name, usedNames);
+  const appendNumber = (number) =>
+    `${baseName.slice(0, MAX_NAME_LENGTH - ` ${number}`.length).trimEnd()} ${number}`;
   let number = 2;
-  while (usedNames.has(`${baseName} ${number}`)) number += 1;
-  return `${baseName} ${number}`;
+  while (usedNames.has(appendNumber(number))) number += 1;
+  return appendNumber(number);
 }
 
 /** Returns the first unused `formatName(number)`, counting from the routine count plus one. */

@@ -30,6 +30,7 @@ test.each([
   ["Routine 1", ["Routine 1"], "Routine 1 2"],
   ["Routine 1 2", ["Routine 1", "Routine 1 2"], "Routine 1 3"],
   ["Routine 1 2", ["Routine 1 2"], "Routine 1 3"],
+  ["x".repeat(40), ["x".repeat(40)], `${"x".repeat(38)} 2`],
   ["EMOM 10", ["EMOM 10"], "EMOM 10 2"],
 ])("names a copy of %j among %j as %j", (name, usedNames, expectedName) => {
   const routines = usedNames.map((usedName, index) => createRoutine(index, { name: usedName }));

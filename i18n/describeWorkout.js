@@ -22,6 +22,12 @@ export function describeItem(t, item) {
   return item.repCount ? t("item.withReps", { reps: item.repCount, name }) : name;
 }
 
+/** Returns "Side plank, left · 0:25" for an item with its own time. */
+export function describeItemWithTime(t, block, item) {
+  const text = describeItem(t, item);
+  return hasWorkOverride(block, item) ? `${text} · ${formatDuration(item.workSec)}` : text;
+}
+
 export function getBlockTitle(t, block) {
   const role = getRole(block);
   return role === "main" ? t(`formats.${getFormat(block)}.name`) : t(`roles.${role}`);

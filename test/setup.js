@@ -11,6 +11,8 @@ jest.mock("react-native-reanimated", () => ({
 }));
 require("react-native-reanimated").setUpTests();
 
+require("react-native-gesture-handler/jestSetup");
+
 // Without a native tag, Reanimated calls findNodeHandle, which StrictMode reports.
 View.prototype.__nativeTag = 1;
 

@@ -39,7 +39,7 @@ const APPEARANCES = {
 
 /**
  * A pill button, a round one with `isIconOnly`, or a left-aligned one with `isMenuRow`. With
- * `isDisabled` it is dimmed and sounds the limit tone. It sets no disabled state, because Android
+ * `isDisabled` it is dimmed and sounds the limit tone or calls `onDisabledPress`. It sets no disabled state, because Android
  * cannot focus a disabled view.
  */
 export function Button({
@@ -53,6 +53,7 @@ export function Button({
   isDisabled = false,
   style,
   onPress,
+  onDisabledPress,
   ...focusableProps
 }) {
   const styles = useStyles();
@@ -67,7 +68,7 @@ export function Button({
     <Focusable
       label={isDisabled ? t("common.unavailable", { label: accessibleLabel }) : accessibleLabel}
       radius={RADII.pill}
-      onPress={isDisabled ? audio.playLimitTone : onPress}
+      onPress={isDisabled ? (onDisabledPress ?? audio.playLimitTone) : onPress}
       style={[
         styles.button,
         !isIconOnly && (isMenuRow ? styles.menuRow : styles.labelled),
@@ -84,7 +85,9 @@ export function Button({
             gap={isMenuRow ? SPACING.xl : SPACING.sm}
             style={[styles.content, isDisabled && styles.disabled]}
           >
-            {icon && <Icon name={icon} size={iconSize} color={color} />}
+            {icon && (isIconOnly || isMenuRow || !layout.hasLargeText) && (
+              <Icon name={icon} size={iconSize} color={color} />
+            )}
             {!isIconOnly && (
               <AppText variant="label" color={color} style={styles.label}>
                 {label}

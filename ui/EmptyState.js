@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { SIZES, TILE_SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
@@ -6,6 +5,7 @@ import { useLayout } from "../context/LayoutContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { IconTile } from "./IconTile";
+import { ScrollArea } from "./ScrollArea";
 
 /** Explains why an area is empty. `children` is the button that leads on. */
 export function EmptyState({ icon, tone, title, message, children }) {
@@ -13,7 +13,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
   const { isPhoneLandscape } = useLayout();
 
   return (
-    <View style={styles.container}>
+    <ScrollArea contentStyle={styles.container}>
       <IconTile name={icon} tone={tone} size={isPhoneLandscape ? TILE_SIZES.md : TILE_SIZES.xl} />
       <AppText variant="heading" role="heading" align="center">
         {title}
@@ -22,7 +22,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
         {message}
       </AppText>
       {children}
-    </View>
+    </ScrollArea>
   );
 }
 

@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { View } from "react-native";
 import { FOCUS_OUTLINE } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
+import { useLayout } from "../context/LayoutContext";
 import { createStyles } from "./createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "./FocusGroup";
 import { RecyclingList } from "./RecyclingList";
@@ -14,7 +15,7 @@ const CELL_PADDING = { tv: FOCUS_OUTLINE.width + FOCUS_OUTLINE.offset, phone: SP
  */
 export function Grid({ items, columnCount, renderCell, style, ...listProps }) {
   const styles = useStyles();
-  const lastItem = items.at(-1);
+  const lastItem = useLayout().isTV ? items.at(-1) : null;
   const lastSpan = columnCount - ((items.length - 1) % columnCount);
 
   const renderItem = useCallback(

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { COLORS } from "../constants/colors";
 import { DURATIONS_MS } from "../constants/durations";
@@ -23,20 +23,34 @@ const SHEET_ENTRY = {
  * The frame of a dialog or, with `isSheet`, of a phone's bottom sheet, for Screen's `dialog`. It is
  * not a Modal, which on tvOS ignores focus requests and closes on Menu before JavaScript is told.
  */
-export function Overlay({ label, defaultFocusId, isSheet = false, onDismiss, onKey, children }) {
+export function Overlay({
+  label,
+  defaultFocusId,
+  isSheet = false,
+  hasTextField = false,
+  onDismiss,
+  onKey,
+  children,
+}) {
   const styles = useStyles();
   const { isTV } = useLayout();
   const isMotionReduced = useReducedMotion();
   const insets = useContentInsets();
   const scope = useNewFocusScope(defaultFocusId);
   const scrimFilter = usePressFilter({ scope, focusId: "scrim" });
+  const Scrim = hasTextField ? KeyboardAvoidingView : View;
   const { paddingTop, ...sheetInsets } = insets;
 
   return (
     <FocusLayer scope={scope} isActive onBack={onDismiss} onKey={onKey}>
-      <View
+      <Scrim
         accessibilityViewIsModal
-        style={[styles.scrim, isSheet ? [styles.sheetScrim, { paddingTop }] : insets]}
+        behavior={hasTextField ? "padding" : undefined}
+        style={[
+          styles.scrim,
+          isSheet ? [styles.sheetScrim, { paddingTop }] : insets,
+          hasTextField && styles.topScrim,
+        ]}
       >
         {!isTV && (
           <Pressable
@@ -66,7 +80,7 @@ export function Overlay({ label, defaultFocusId, isSheet = false, onDismiss, onK
             </ScrollView>
           </FocusGroup>
         </Animated.View>
-      </View>
+      </Scrim>
     </FocusLayer>
   );
 }
@@ -79,6 +93,7 @@ const useStyles = createStyles((layout) => ({
     justifyContent: "center",
     backgroundColor: COLORS.scrim,
   },
+  topScrim: { justifyContent: "flex-start" },
   sheetScrim: { justifyContent: "flex-end", backgroundColor: COLORS.sheetScrim },
   dialog: {
     width: "100%",
@@ -96,6 +111,6 @@ const useStyles = createStyles((layout) => ({
     backgroundColor: COLORS.dialog,
   },
   panel: { flexShrink: 1 },
-  dialogContent: { gap: SPACING.sm, padding: SPACING.xl },
+  dialogContent: { gap: SPACING.sm, padding: layout.hasLargeText ? SPACING.lg : SPACING.xl },
   sheetContent: { gap: layout.isPortrait ? SPACING.md : SPACING.sm, paddingTop: SPACING.md },
 }));

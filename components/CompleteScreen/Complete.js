@@ -105,6 +105,7 @@ const useStyles = createStyles((layout) => ({
     : { width: layout.select(SIZES.celebrationWidth) },
   results: {
     flexGrow: layout.isPortrait ? 0 : 1,
+    maxHeight: layout.isPortrait || layout.hasLargeText ? undefined : SIZES.maxResultsHeight,
     flexWrap: "wrap",
     alignItems: "stretch",
     alignContent: "stretch",

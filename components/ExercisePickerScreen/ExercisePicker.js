@@ -28,6 +28,7 @@ const EXERCISES_BY_TAB = {
 
 function SelectionCounter({ selection, maxCount, style }) {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const count = useObservable(selection, (items) => items.length);
   return (
     <AppText
@@ -36,7 +37,7 @@ function SelectionCounter({ selection, maxCount, style }) {
       accessibilityLiveRegion="polite"
       style={style}
     >
-      {t("picker.counter", { count, max: maxCount })}
+      {t(hasLargeText ? "picker.shortCounter" : "picker.counter", { count, max: maxCount })}
     </AppText>
   );
 }

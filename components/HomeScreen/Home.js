@@ -1,35 +1,24 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { COLORS } from "../../constants/colors";
-import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
 import { useObservable } from "../../context/useObservable";
 import { PRESETS } from "../../domain/presets";
 import { useRoutineList } from "../../hooks/HomeScreen/useRoutineList";
-import { useContentInsets } from "../../hooks/shared/useContentInsets";
 import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
-import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
-import { FocusHints } from "../../ui/FocusHints";
 import { Screen } from "../../ui/Screen";
 import { HomeHeader } from "./HomeHeader";
 import { PresetGrid } from "./PresetGrid";
 import { PresetMenu } from "./PresetMenu";
 import { ReadErrorDialog } from "./ReadErrorDialog";
+import { RemoteHome } from "./RemoteHome";
 import { RoutineMenu } from "./RoutineMenu";
-import { RoutineRow } from "./RoutineRow";
-import { WorkoutsBanner } from "./WorkoutsBanner";
-
-const BUTTON_HINTS = { ok: "select" };
+import { TouchHome } from "./TouchHome";
 
 export function Home(props) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { isTV, isPhoneLandscape } = useLayout();
-  const { paddingLeft, paddingRight } = useContentInsets();
+  const { isTV } = useLayout();
   const scope = useNewFocusScope(PRESETS[0].id);
   const routineList = useRoutineList(scope, props.focusRequest);
   const readErrors = useObservable(useServices().userData.readErrors);
@@ -57,65 +46,31 @@ export function Home(props) {
         />
       );
     }
-    if (Object.keys(readErrors).length > 0) return <ReadErrorDialog readErrors={readErrors} />;
-    return null;
+    return Object.keys(readErrors).length > 0 && <ReadErrorDialog readErrors={readErrors} />;
   }
 
-  // The routine row scrolls under the side margins, so every other part applies them itself.
-  const sideMargins = { paddingLeft, paddingRight };
-  const Body = isTV ? View : ScrollView;
-  const renderHeading = (text) => (
-    <AppText
-      variant="label"
-      role="heading"
-      color={COLORS.textSecondary}
-      style={[styles.heading, sideMargins]}
-    >
-      {text}
-    </AppText>
-  );
-
+  const Body = isTV ? RemoteHome : TouchHome;
   return (
-    <Screen scope={scope} dialog={renderDialog()} style={styles.screen}>
-      <View style={sideMargins}>
-        <HomeHeader
-          onOpenWorkouts={props.onOpenWorkouts}
-          onOpenHistory={props.onOpenHistory}
-          onOpenSettings={props.onOpenSettings}
-        />
-      </View>
-      <Body style={styles.body}>
-        {!isPhoneLandscape && renderHeading(t("home.presets"))}
-        <View style={[styles.presets, sideMargins]}>
-          <PresetGrid onOpen={onEditPreset} onStart={onStart} onOpenMenu={openPresetMenu} />
-        </View>
-        {!isTV && (
-          <View style={sideMargins}>
-            <WorkoutsBanner onPress={props.onOpenWorkouts} />
-          </View>
-        )}
-        {renderHeading(t("home.routines"))}
-        <RoutineRow
-          routines={routineList.routines}
-          canAdd={routineList.canAdd}
-          readError={routineList.readError}
-          onNew={props.onNewRoutine}
-          onOpen={onEditRoutine}
-          onStart={onStart}
-          onOpenMenu={openRoutineMenu}
-        />
-      </Body>
-      <FocusHints defaultHints={BUTTON_HINTS} style={sideMargins} />
+    <Screen scope={scope} dialog={renderDialog()} style={isTV && styles.edgeToEdge}>
+      <Body
+        header={
+          <HomeHeader
+            onOpenWorkouts={props.onOpenWorkouts}
+            onOpenHistory={props.onOpenHistory}
+            onOpenSettings={props.onOpenSettings}
+          />
+        }
+        presets={<PresetGrid onOpen={onEditPreset} onStart={onStart} onOpenMenu={openPresetMenu} />}
+        routineList={routineList}
+        focusRequest={props.focusRequest}
+        onOpenWorkouts={props.onOpenWorkouts}
+        onNew={props.onNewRoutine}
+        onOpen={onEditRoutine}
+        onStart={onStart}
+        onOpenMenu={openRoutineMenu}
+      />
     </Screen>
   );
 }
 
-const useStyles = createStyles((layout) => ({
-  screen: { paddingLeft: 0, paddingRight: 0 },
-  body: { flex: 1, marginTop: SPACING.xs },
-  heading: {
-    marginTop: layout.select({ tv: SPACING.sm, portrait: SPACING.sm, landscape: 0 }),
-    marginBottom: SPACING.xxs,
-  },
-  presets: { paddingVertical: SPACING.sm },
-}));
+const useStyles = createStyles(() => ({ edgeToEdge: { paddingLeft: 0, paddingRight: 0 } }));

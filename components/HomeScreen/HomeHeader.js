@@ -11,7 +11,7 @@ import { Logo } from "../shared/Logo";
 export function HomeHeader({ onOpenWorkouts, onOpenHistory, onOpenSettings }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, isPortrait } = useLayout();
+  const { isTV, isPortrait, hasLargeText } = useLayout();
   const { userData } = useServices();
   const hasSaveError = useObservable(userData.saveError, Boolean);
 
@@ -19,6 +19,7 @@ export function HomeHeader({ onOpenWorkouts, onOpenHistory, onOpenSettings }) {
     <Button
       focusId="retry-save"
       variant="warning"
+      isIconOnly={hasLargeText && !isPortrait}
       icon="warning"
       label={t("storage.retry")}
       onPress={userData.retrySave}

@@ -52,10 +52,10 @@ export function NewRoutineCard({ isDisabled, isFull, onPress }) {
   );
 }
 
-const useStyles = createStyles((layout) => ({
+const useStyles = createStyles(() => ({
   card: {
-    width: layout.select(SIZES.newRoutineCardWidth) * layout.fontScale,
-    height: SIZES.routineCardHeight * layout.fontScale,
+    width: SIZES.newRoutineCardWidth,
+    height: SIZES.routineCardHeight,
     marginVertical: SPACING.sm,
     padding: SPACING.xs,
     alignItems: "center",

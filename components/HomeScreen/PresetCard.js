@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useLayout } from "../../context/LayoutContext";
 import { sumSegments } from "../../domain/segments";
 import { usePreset } from "../../hooks/shared/usePreset";
 import { useSegments } from "../../hooks/shared/useSegments";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
+import { Icon } from "../../ui/Icon";
 import { IconTile } from "../../ui/IconTile";
 import { Row } from "../../ui/Row";
 import { formatTotal } from "../../utils/formatDuration";
@@ -19,14 +21,17 @@ import { WorkoutCard } from "./WorkoutCard";
 export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isTV, isTablet } = useLayout();
   const { plan, isModified } = usePreset(presetId);
   const segments = useSegments(plan.blocks);
   const totalText = formatTotal(sumSegments(segments));
+  const isCompact = !isTV && !isTablet;
 
   return (
     <WorkoutCard
       plan={plan}
       details={isModified ? [totalText, t("editor.modified")] : [totalText]}
+      isCompact={isCompact}
       style={styles.card}
       onOpen={() => onOpen(presetId)}
       onStart={onStart}
@@ -34,15 +39,21 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
     >
       {(isFocused) => (
         <>
-          <Row gap={0} style={styles.iconRow}>
-            <IconTile name={plan.icon} tone={isFocused ? "focused" : "accent"} />
-            {isModified && <Dot color={COLORS.warning} testID="modified-dot" style={styles.dot} />}
+          <Row gap={SPACING.xs + SPACING.xxs} style={styles.iconRow}>
+            {isCompact ? (
+              <Icon name={plan.icon} color={COLORS.accent} />
+            ) : (
+              <IconTile name={plan.icon} tone={isFocused ? "focused" : "accent"} />
+            )}
+            {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
           </Row>
           <View>
-            <AppText variant="label" numberOfLines={2}>
-              {plan.name}
+            <AppText variant={isCompact ? "captionBold" : "label"}>
+              {isCompact
+                ? t(`presets.${presetId}.shortName`, { defaultValue: "" }) || plan.name
+                : plan.name}
             </AppText>
-            <AppText variant="numeralMd">{totalText}</AppText>
+            <AppText variant={isCompact ? "numeralSm" : "numeralMd"}>{totalText}</AppText>
             <Timeline segments={segments} height={TIMELINE_HEIGHTS.sm} style={styles.timeline} />
           </View>
         </>
@@ -52,14 +63,11 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
 });
 
 const useStyles = createStyles((layout) => ({
-  card: { flex: 1, minHeight: layout.select(SIZES.presetCardHeight) },
+  card: { flex: 1, minHeight: layout.isTV ? SIZES.presetCardHeight : 0 },
+  // On a phone the menu button has the corner of the card, so the dot follows the icon.
   iconRow: {
     marginBottom: SPACING.xs,
     justifyContent: layout.select({ tv: "space-between", phone: "flex-start" }),
   },
-  // On a phone the menu button has the corner of the card, so the dot sits on the icon tile.
-  dot: layout.isTV
-    ? {}
-    : { alignSelf: "flex-start", marginLeft: -SPACING.sm, marginTop: -SPACING.xs },
-  timeline: { marginTop: SPACING.xs },
+  timeline: { marginTop: layout.isTV ? SPACING.xs : SPACING.xxs },
 }));

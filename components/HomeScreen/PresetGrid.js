@@ -7,16 +7,14 @@ import { createStyles } from "../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
 import { PresetCard } from "./PresetCard";
 
-// These divide the six presets into full rows.
-const COLUMN_COUNTS = [6, 3];
-const MIN_COLUMN_COUNT = 2;
+const MAX_PHONE_COLUMN_COUNT = 3;
 
 export function PresetGrid(cardProps) {
   const styles = useStyles();
-  const { width, fontScale, select } = useLayout();
-  const minColumnWidth = select(SIZES.presetColumnMinWidth) * fontScale;
-  const columnCount =
-    COLUMN_COUNTS.find((count) => width / count >= minColumnWidth) ?? MIN_COLUMN_COUNT;
+  const { isTV, getColumnCount, select } = useLayout();
+  const columnCount = isTV
+    ? PRESETS.length
+    : Math.min(MAX_PHONE_COLUMN_COUNT, getColumnCount(select(SIZES.presetColumnMinWidth)));
   const rows = Array.from({ length: PRESETS.length / columnCount }, (_, rowIndex) =>
     PRESETS.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
@@ -34,7 +32,8 @@ export function PresetGrid(cardProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
-  grid: { gap: SPACING.md },
-  row: { flexDirection: "row", gap: SPACING.md },
-}));
+const useStyles = createStyles((layout) => {
+  const gap = layout.select({ tv: SPACING.md, phone: SPACING.sm });
+  const flexGrow = layout.isPhoneLandscape ? 1 : 0;
+  return { grid: { flexGrow, gap }, row: { flexGrow, flexDirection: "row", gap } };
+});

@@ -1,14 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MAX_ROUTINE_COUNT } from "../../constants/limits";
+import { useLayout } from "../../context/LayoutContext";
 import { createRoutinePlan } from "../../domain/routines";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Menu } from "../../ui/Menu";
+import { RenameDialog } from "./RenameDialog";
 
 export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) {
   const { t } = useTranslation();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { canAdd, duplicateRoutine, removeRoutine } = routineList;
+  const { isTV } = useLayout();
+  const [dialogName, setDialogName] = useState(null);
+  const { canAdd, duplicateRoutine, renameRoutine, removeRoutine } = routineList;
   const plan = createRoutinePlan(routine);
 
   function confirmDelete() {
@@ -16,7 +19,15 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
     removeRoutine(routine);
   }
 
-  if (isConfirmingDelete) {
+  function confirmRename(name) {
+    onClose();
+    renameRoutine(routine, name);
+  }
+
+  if (dialogName === "rename") {
+    return <RenameDialog routine={routine} onRename={confirmRename} onClose={onClose} />;
+  }
+  if (dialogName === "delete") {
     return (
       <ConfirmDialog
         title={t("home.deleteTitle")}
@@ -42,6 +53,13 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
       icon: "options",
       onPress: () => onEdit(routine.id),
     },
+    !isTV && {
+      focusId: "rename",
+      label: t("rename.action"),
+      icon: "text",
+      keepsMenuOpen: true,
+      onPress: () => setDialogName("rename"),
+    },
     {
       focusId: "duplicate",
       label: t("common.duplicate"),
@@ -55,7 +73,7 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
       icon: "trash",
       variant: "danger",
       keepsMenuOpen: true,
-      onPress: () => setIsConfirmingDelete(true),
+      onPress: () => setDialogName("delete"),
     },
   ];
   const limitHint = canAdd ? undefined : t("home.limitHint", { count: MAX_ROUTINE_COUNT });

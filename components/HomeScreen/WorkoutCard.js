@@ -10,7 +10,16 @@ import { isPlayKey } from "../../utils/isPlayKey";
 const HINTS = { ok: "open", playPause: "startNow", holdOk: "more" };
 
 /** The frame of a preset or routine card. `details` follow the name in the accessible label. */
-export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu, children }) {
+export function WorkoutCard({
+  plan,
+  details,
+  isCompact,
+  style,
+  onOpen,
+  onStart,
+  onOpenMenu,
+  children,
+}) {
   const styles = useStyles();
 
   const { isTV } = useLayout();
@@ -21,7 +30,7 @@ export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu,
         focusId={plan.sourceId}
         label={[plan.name, ...details].join(", ")}
         hints={HINTS}
-        style={styles.card}
+        style={[styles.card, isCompact && styles.compactCard]}
         onPress={onOpen}
         onLongPress={onOpenMenu}
         onKey={({ key }) => isPlayKey(key) && onStart(plan)}
@@ -32,7 +41,7 @@ export function WorkoutCard({ plan, details, style, onOpen, onStart, onOpenMenu,
         <MenuButton
           focusId={`${plan.sourceId}:menu`}
           name={plan.name}
-          style={styles.menuButton}
+          style={[styles.menuButton, isCompact && styles.compactMenuButton]}
           onPress={onOpenMenu}
         />
       )}
@@ -46,6 +55,14 @@ const useStyles = createStyles(() => ({
     justifyContent: "space-between",
     padding: SPACING.md,
     backgroundColor: COLORS.surface,
+  },
+  compactCard: { padding: SPACING.sm + 1 },
+  compactMenuButton: {
+    top: 0,
+    alignItems: "flex-end",
+    justifyContent: "flex-start",
+    padding: SPACING.sm,
+    paddingRight: SPACING.xs,
   },
   menuButton: {
     position: "absolute",

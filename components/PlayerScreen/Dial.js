@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { OPACITIES } from "../../constants/opacities";
 import { RADII } from "../../constants/radii";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
+import { useFocusScope } from "../../context/FocusScopeContext";
 import { useLayout } from "../../context/LayoutContext";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
 import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { usePressFilter } from "../../hooks/shared/usePressFilter";
 import { getPhaseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Measured } from "../../ui/Measured";
@@ -152,16 +154,30 @@ function DialFace({ size, workout: { session }, phase, isPaused, controls: { adj
   );
 }
 
-/** The ring, phase name and numerals, as large as its container allows. */
+/** The ring, phase name and numerals, as large as its container allows. On a phone a tap pauses. */
 export function Dial(faceProps) {
-  const { scale } = useLayout();
+  const { isTV, scale } = useLayout();
+  const { acceptPress } = usePressFilter({ scope: useFocusScope(), focusId: "dial" });
   // An even diameter in pixels puts the joint of the ring's two halves on a pixel boundary.
   const getDiameter = ({ width, height }) =>
     (2 * Math.floor((Math.min(width, height) * scale) / 2)) / scale;
-  return (
+  const face = (
     <Measured style={styles.container}>
       {(box) => <DialFace size={getDiameter(box)} {...faceProps} />}
     </Measured>
+  );
+  if (isTV) return face;
+
+  // A screen reader reads the numerals, and has the Pause button.
+  return (
+    <Pressable
+      accessible={false}
+      focusable={false}
+      style={styles.container}
+      onPress={(event) => acceptPress(event) && faceProps.controls.togglePause()}
+    >
+      {face}
+    </Pressable>
   );
 }
 

@@ -135,12 +135,19 @@ const useStyles = createStyles((layout) => ({
   // On a phone the list of exercises below the rows follows their values, and must not resize them.
   slot: {
     flexGrow: layout.isTV ? 1 : 0,
-    minHeight: layout.isPortrait ? SIZES.rowHeight.portrait : SIZES.rowHeight.min,
-    maxHeight: SIZES.rowHeight.max,
+    minHeight: layout.select(SIZES.rowHeight),
+    maxHeight: layout.isTV ? SIZES.maxRowHeight : undefined,
   },
   row: {
     flexGrow: 1,
     flexDirection: "row",
+    // With large text the stepper may go under the title.
+    ...(layout.hasLargeText && {
+      flexWrap: "wrap",
+      justifyContent: "flex-end",
+      paddingVertical: SPACING.sm,
+      rowGap: 0,
+    }),
     alignItems: "center",
     gap: SPACING.md,
     paddingLeft: SPACING.lg,

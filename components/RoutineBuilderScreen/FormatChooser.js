@@ -50,6 +50,7 @@ const useStyles = createStyles((layout) => ({
   content: { justifyContent: layout.isTV ? "center" : "flex-start" },
   cards: {
     flexDirection: "row",
+    ...(!layout.isTV && { flexGrow: 1, alignContent: "stretch" }),
     flexWrap: layout.isTV ? "nowrap" : "wrap",
     gap: layout.select({ tv: SPACING.md, phone: SPACING.sm }),
   },
@@ -58,7 +59,7 @@ const useStyles = createStyles((layout) => ({
     : {
         flexGrow: 1,
         width: Math.min(
-          SIZES.choiceCardMinWidth * layout.fontScale,
+          layout.isPortrait ? layout.width : SIZES.choiceCardMinWidth * layout.fontScale,
           layout.width - 2 * SPACING.xxl,
         ),
       },

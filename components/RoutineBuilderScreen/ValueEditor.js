@@ -67,23 +67,26 @@ export function ValueEditor(valueProps) {
   );
 }
 
-const useStyles = createStyles((layout) => ({
-  editor: {
-    flexDirection: layout.isPortrait ? "column" : "row",
-    alignItems: "center",
-    gap: layout.isPortrait ? SPACING.md : SPACING.sm,
-  },
-  chips: {
-    ...(layout.isPortrait ? { alignSelf: "stretch" } : { flex: 1 }),
-    flexDirection: "row",
-    flexWrap: "wrap",
-  },
-  chipCell: { width: `${100 / CHIPS_PER_ROW}%`, padding: SPACING.xxs + 1 },
-  chip: {
-    height: SIZES.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: COLORS.control,
-  },
-  selectedChip: { backgroundColor: COLORS.accent },
-}));
+const useStyles = createStyles((layout) => {
+  const isStacked = layout.isPortrait || layout.isTablet;
+  return {
+    editor: {
+      flexDirection: isStacked ? "column" : "row",
+      alignItems: "center",
+      gap: isStacked ? SPACING.md : SPACING.sm,
+    },
+    chips: {
+      ...(isStacked ? { alignSelf: "stretch" } : { flex: 1 }),
+      flexDirection: "row",
+      flexWrap: "wrap",
+    },
+    chipCell: { width: `${100 / CHIPS_PER_ROW}%`, padding: SPACING.xxs + 1 },
+    chip: {
+      height: SIZES.touchTarget,
+      alignItems: "center",
+      justifyContent: "center",
+      backgroundColor: COLORS.control,
+    },
+    selectedChip: { backgroundColor: COLORS.accent },
+  };
+});

@@ -14,7 +14,7 @@ import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { SettingTitle } from "./SettingTitle";
-import { useRowStyles } from "./useRowStyles";
+import { hasStackedRows, useRowStyles } from "./useRowStyles";
 
 // On a TV only the focused row has a solid fill, so that it stays the brightest thing on screen.
 function RemoteOptions({ options, value, getLabel, isFocused }) {
@@ -84,7 +84,7 @@ export function ChoiceRow({ name, onFocus }) {
 }
 
 const useStyles = createStyles((layout) => ({
-  segments: layout.isPortrait ? {} : { width: "48%" },
+  segments: hasStackedRows(layout) ? {} : { width: "48%" },
   option: {
     minWidth: SIZES.touchTarget,
     height: SIZES.tvOptionHeight,

@@ -9,17 +9,19 @@ import { createStyles } from "../../ui/createStyles";
 import { IconTile } from "../../ui/IconTile";
 import { Row } from "../../ui/Row";
 import { SETTING_ICONS } from "./settingIcons";
+import { hasStackedRows } from "./useRowStyles";
 
 /** A row's icon and title. A phone has no help panel, so it shows the description here. */
 export function SettingTitle({ name, isFocused, isDanger = false, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, isPortrait } = useLayout();
+  const layout = useLayout();
+  const { isTV } = layout;
   const description = useSettingDescription(name);
   const tone = isDanger ? "danger" : "accent";
 
   return (
-    <Row style={!isPortrait && styles.fill}>
+    <Row style={!hasStackedRows(layout) && styles.fill}>
       <IconTile
         name={SETTING_ICONS[name]}
         size={TILE_SIZES.sm}

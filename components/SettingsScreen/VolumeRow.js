@@ -2,7 +2,7 @@ import { SPACING } from "../../constants/spacing";
 import { createStyles } from "../../ui/createStyles";
 import { VolumeControl } from "../shared/VolumeControl";
 import { SettingTitle } from "./SettingTitle";
-import { useRowStyles } from "./useRowStyles";
+import { hasStackedRows, useRowStyles } from "./useRowStyles";
 
 export function VolumeRow({ name, onFocus }) {
   return (
@@ -18,7 +18,7 @@ export function VolumeRow({ name, onFocus }) {
 
 const useStyles = createStyles((layout) => ({
   slider: {
-    width: layout.select({ tv: "66%", portrait: "100%", landscape: "48%" }),
+    width: layout.select({ tv: "66%", phone: hasStackedRows(layout) ? "100%" : "48%" }),
     paddingHorizontal: layout.select({ tv: SPACING.sm, phone: SPACING.xs }),
   },
 }));

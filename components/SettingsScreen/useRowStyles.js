@@ -3,12 +3,17 @@ import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { createStyles } from "../../ui/createStyles";
 
-/** The card of a settings row. In portrait its control goes under the title. */
+/** In portrait and with large text, a row's control goes under its title. */
+export function hasStackedRows(layout) {
+  return layout.isPortrait || layout.hasLargeText;
+}
+
+/** The card of a settings row. */
 export const useRowStyles = createStyles((layout) => ({
   row: {
-    flexDirection: layout.isPortrait ? "column" : "row",
-    alignItems: layout.isPortrait ? "stretch" : "center",
-    gap: layout.isPortrait ? SPACING.sm : SPACING.md,
+    flexDirection: hasStackedRows(layout) ? "column" : "row",
+    alignItems: hasStackedRows(layout) ? "stretch" : "center",
+    gap: hasStackedRows(layout) ? SPACING.sm : SPACING.md,
     minHeight: SIZES.settingsRowHeight,
     paddingVertical: layout.select({ tv: 0, portrait: SPACING.md, landscape: SPACING.sm }),
     paddingHorizontal: layout.select({ tv: SPACING.sm, phone: SPACING.md }),

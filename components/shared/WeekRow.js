@@ -10,6 +10,7 @@ import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
 import { formatDateTime } from "../../utils/formatDateTime";
 
+const MAX_SHOWN_MINUTES = 999;
 const MIN_LONG_DAY_MINUTES = 15;
 
 function getDayColor({ minutes, isFuture }) {
@@ -61,7 +62,7 @@ export function WeekRow({ week, style }) {
         >
           {day.minutes > 0 && (
             <AppText variant="calendar" color={COLORS.onAccent}>
-              {day.minutes}
+              {day.minutes > MAX_SHOWN_MINUTES ? `${MAX_SHOWN_MINUTES}+` : day.minutes}
             </AppText>
           )}
         </View>

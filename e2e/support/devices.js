@@ -8,14 +8,15 @@ export const DEVICES = {
   largeTextPortrait: {
     device: "phone",
     hasTouch: true,
-    fontScale: 1.3,
+    fontScale: 2,
     viewport: { width: 360, height: 640 },
   },
   largeTextLandscape: {
     device: "phone",
     hasTouch: true,
-    fontScale: 1.3,
+    fontScale: 2,
     viewport: { width: 640, height: 360 },
   },
+  tabletLandscape: { device: "phone", hasTouch: true, viewport: { width: 1180, height: 820 } },
   tablet: { device: "phone", hasTouch: true, viewport: { width: 820, height: 1180 } },
 };

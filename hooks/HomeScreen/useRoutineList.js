@@ -2,12 +2,14 @@ import { useEffect, useMemo } from "react";
 import { useServices } from "../../context/ServicesContext";
 import { useReadError, useRoutines } from "../../context/userData";
 import { canAddRoutine, sortRoutines } from "../../domain/routines";
+import { useSaveCopy } from "../shared/useSaveCopy";
 
 export const NEW_ROUTINE_FOCUS_ID = "new-routine";
 
 /** Returns the sorted routines and their menu actions. A card's `focusId` is its routine's id. */
 export function useRoutineList(scope, focusRequest) {
-  const { userData, createId } = useServices();
+  const { userData } = useServices();
+  const duplicateRoutine = useSaveCopy();
   const readError = useReadError("routines");
   const storedRoutines = useRoutines();
   const routines = useMemo(() => sortRoutines(storedRoutines), [storedRoutines]);
@@ -15,11 +17,6 @@ export function useRoutineList(scope, focusRequest) {
   useEffect(() => {
     if (focusRequest?.routineId) scope.moveFocus(focusRequest.routineId);
   }, [scope, focusRequest]);
-
-  function duplicateRoutine(routine) {
-    const copy = userData.saveRoutine({ ...routine, id: createId() });
-    scope.moveFocus(copy.id);
-  }
 
   function removeRoutine(routine) {
     const index = routines.findIndex(({ id }) => id === routine.id);
@@ -30,5 +27,12 @@ export function useRoutineList(scope, focusRequest) {
 
   // A routine could never be stored beside those of a newer release.
   const canAdd = canAddRoutine(routines) && readError !== "newer";
-  return { routines, readError, canAdd, duplicateRoutine, removeRoutine };
+  return {
+    routines,
+    readError,
+    canAdd,
+    duplicateRoutine,
+    renameRoutine: (routine, name) => userData.saveRoutine({ ...routine, name }),
+    removeRoutine,
+  };
 }

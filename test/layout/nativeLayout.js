@@ -85,7 +85,7 @@ function emitLayoutEvents(nodes) {
     const layout = getRelativeFrame(frame, parent.frame);
     if (reportedLayouts.get(props.instance) === JSON.stringify(layout)) continue;
     reportedLayouts.set(props.instance, JSON.stringify(layout));
-    props.onLayout({ nativeEvent: { layout } });
+    props.onLayout({ persist() {}, nativeEvent: { layout } });
   }
 }
 

@@ -11,6 +11,13 @@ export const HOME_STATES = {
     data: LARGEST_DATA,
     open: (app) => openCardMenu(app, LARGEST_ROUTINE.name),
   },
+  // A TV has no Rename, and stays in the menu.
+  "home-rename": {
+    async open(app) {
+      await openCardMenu(app, "Quick Core Circuit");
+      if (!app.isTV) await app.activate("Rename");
+    },
+  },
   "home-delete": {
     async open(app) {
       await openCardMenu(app, "Quick Core Circuit");

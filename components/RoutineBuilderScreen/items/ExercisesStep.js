@@ -12,6 +12,7 @@ import { Button } from "../../../ui/Button";
 import { createStyles } from "../../../ui/createStyles";
 import { EmptyState } from "../../../ui/EmptyState";
 import { ALL_DIRECTIONS, FocusGroup, HORIZONTAL_DIRECTIONS } from "../../../ui/FocusGroup";
+import { ReorderList } from "../../../ui/ReorderList";
 import { ScrollArea } from "../../../ui/ScrollArea";
 import { RemoteItemRow } from "./RemoteItemRow";
 import { TouchItemRow } from "./TouchItemRow";
@@ -27,15 +28,13 @@ export function ExercisesStep({ builder }) {
   if (block.items.length === 0) {
     return (
       <FocusGroup key="empty" autoFocus style={styles.list}>
-        <ScrollArea>
-          <EmptyState
-            icon="barbell"
-            title={t("builder.emptyTitle")}
-            message={t("builder.emptyMessage")}
-          >
-            <Button variant="primary" label={t("picker.title")} {...addProps} />
-          </EmptyState>
-        </ScrollArea>
+        <EmptyState
+          icon="barbell"
+          title={t("builder.emptyTitle")}
+          message={t("builder.emptyMessage")}
+        >
+          <Button variant="primary" label={t("picker.title")} {...addProps} />
+        </EmptyState>
       </FocusGroup>
     );
   }
@@ -61,23 +60,27 @@ export function ExercisesStep({ builder }) {
     </FocusGroup>
   );
 
-  // Remote rows are keyed by index: in move mode focus moves natively, and the item follows it.
-  const rows = block.items.map((item, index) => {
-    const rowProps = { builder, itemActions, item, index };
-    return isTV ? (
-      <RemoteItemRow key={index} {...rowProps} />
-    ) : (
-      <TouchItemRow key={item.key} {...rowProps} />
+  const getRowProps = (item, index) => ({ builder, itemActions, item, index });
+  if (!isTV) {
+    return (
+      <ReorderList
+        entries={block.items}
+        header={toolbar}
+        renderEntry={(item, index) => <TouchItemRow {...getRowProps(item, index)} />}
+        onMove={itemActions.moveItem}
+      />
     );
-  });
+  }
 
   return (
     <>
-      {isTV && toolbar}
+      {toolbar}
       <FocusGroup traps={moveMode.movingKey ? ALL_DIRECTIONS : []} style={styles.list}>
         <ScrollArea>
-          {!isTV && toolbar}
-          {rows}
+          {/* Rows are keyed by index: in move mode focus moves natively, and the item follows it. */}
+          {block.items.map((item, index) => (
+            <RemoteItemRow key={index} {...getRowProps(item, index)} />
+          ))}
         </ScrollArea>
       </FocusGroup>
     </>

@@ -13,7 +13,7 @@ import { useItemActions } from "../../../hooks/RoutineBuilderScreen/useItemActio
 import { getItemName } from "../../../i18n/describeWorkout";
 import { Menu } from "../../../ui/Menu";
 import { formatDuration } from "../../../utils/formatDuration";
-import { listMoveActions } from "../listMoveActions";
+import { listMoveActions } from "../moveActions";
 
 export function ItemMenu({ builder }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { AppText } from "../../../ui/AppText";
 import { createStyles } from "../../../ui/createStyles";
 import { Icon } from "../../../ui/Icon";
 import { Stepper } from "../../../ui/Stepper";
-import { MOVE_HINTS } from "../moveHints";
+import { MOVE_HINTS } from "../moveActions";
 import { ItemTitle } from "./ItemTitle";
 
 const HINTS_BY_UNIT = {

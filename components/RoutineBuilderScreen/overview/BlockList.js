@@ -9,6 +9,7 @@ import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { Button } from "../../../ui/Button";
 import { createStyles } from "../../../ui/createStyles";
 import { ALL_DIRECTIONS, FocusGroup } from "../../../ui/FocusGroup";
+import { ReorderList } from "../../../ui/ReorderList";
 import { ScrollArea } from "../../../ui/ScrollArea";
 import { RemoteBlockRow, TouchBlockRow } from "./BlockRow";
 import { RecoveryRow } from "./RecoveryRow";
@@ -22,36 +23,43 @@ export function BlockList({ builder, blockActions, header }) {
   const isMoving = builder.moveMode.movingKey !== null;
   const BlockRow = isTV ? RemoteBlockRow : TouchBlockRow;
 
+  const renderBlock = (block, index) => (
+    <>
+      <BlockRow builder={builder} blockActions={blockActions} block={block} index={index} />
+      {index < blocks.length - 1 && <RecoveryRow builder={builder} block={block} index={index} />}
+    </>
+  );
+  const addButton = (
+    <Button
+      focusId={FOCUS_IDS.addBlock}
+      variant="plain"
+      icon="add"
+      label={t("builder.addBlock")}
+      radius={RADII.lg}
+      style={styles.addButton}
+      onPress={() => builder.openDialog("addBlock")}
+    />
+  );
+
+  if (!isTV) {
+    return (
+      <ReorderList
+        entries={blocks}
+        header={header}
+        footer={addButton}
+        renderEntry={renderBlock}
+        onMove={blockActions.moveBlock}
+      />
+    );
+  }
   return (
     <FocusGroup autoFocus traps={isMoving ? ALL_DIRECTIONS : []} style={styles.list}>
       <ScrollArea contentStyle={styles.content}>
-        {header}
+        {/* Rows are keyed by index: in move mode focus moves natively, and the block follows it. */}
         {blocks.map((block, index) => (
-          // Remote rows are keyed by index: in move mode focus moves natively, and the block follows it.
-          <Fragment key={isTV ? index : block.key}>
-            <BlockRow
-              builder={builder}
-              blockActions={blockActions}
-              block={block}
-              index={index}
-              style={header && index === 0 && styles.belowHeader}
-            />
-            {index < blocks.length - 1 && (
-              <RecoveryRow builder={builder} block={block} index={index} />
-            )}
-          </Fragment>
+          <Fragment key={index}>{renderBlock(block, index)}</Fragment>
         ))}
-        {!isMoving && (
-          <Button
-            focusId={FOCUS_IDS.addBlock}
-            variant="plain"
-            icon="add"
-            label={t("builder.addBlock")}
-            radius={RADII.lg}
-            style={styles.addButton}
-            onPress={() => builder.openDialog("addBlock")}
-          />
-        )}
+        {!isMoving && addButton}
       </ScrollArea>
     </FocusGroup>
   );
@@ -60,7 +68,7 @@ export function BlockList({ builder, blockActions, header }) {
 const useStyles = createStyles(() => ({
   list: { flex: 1 },
   content: { gap: 0 },
-  belowHeader: { marginTop: SPACING.md },
+
   addButton: {
     marginTop: SPACING.md,
     borderWidth: SIZES.border,

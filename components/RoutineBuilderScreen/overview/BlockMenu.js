@@ -6,7 +6,7 @@ import { findKeyIndex } from "../../../domain/draft/keys";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { getBlockTitle } from "../../../i18n/describeWorkout";
 import { Menu } from "../../../ui/Menu";
-import { listMoveActions } from "../listMoveActions";
+import { listMoveActions } from "../moveActions";
 
 export function BlockMenu({ builder, blockActions }) {
   const { t } = useTranslation();

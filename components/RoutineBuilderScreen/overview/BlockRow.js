@@ -1,18 +1,36 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
+import { useLayout } from "../../../context/LayoutContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { createStyles } from "../../../ui/createStyles";
 import { Focusable } from "../../../ui/Focusable";
 import { Icon } from "../../../ui/Icon";
 import { MenuButton } from "../../../ui/MenuButton";
+import { DragHandle } from "../../../ui/ReorderList";
 import { Row } from "../../../ui/Row";
 import { BlockHeading, getBlockLabel } from "../../shared/BlockHeading";
-import { MOVE_HINTS } from "../moveHints";
+import { BlockItems } from "../../shared/BlockItems";
+import { getMoveHandlers, MOVE_HINTS } from "../moveActions";
 
 const HINTS = { ok: "editBlock", holdOk: "blockMenu" };
+
+/** A routine of one block, or a tablet, has the space to name every item. */
+function BlockSummary({ blocks, block, isFocused }) {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  if (blocks.length > 1 && !isTablet) return <BlockHeading block={block} isFocused={isFocused} />;
+
+  return (
+    <View style={styles.summary}>
+      <BlockHeading block={block} isFocused={isFocused} hasPictograms={false} />
+      <BlockItems block={block} isFocused={isFocused} />
+    </View>
+  );
+}
 
 export function RemoteBlockRow({ builder, blockActions, block, index }) {
   const styles = useStyles();
@@ -34,26 +52,29 @@ export function RemoteBlockRow({ builder, blockActions, block, index }) {
       {(isFocused) => (
         <>
           {isMoving && <Icon name="swap-vertical" />}
-          <BlockHeading block={block} isFocused={isFocused} />
+          <BlockSummary blocks={builder.draft.blocks} block={block} isFocused={isFocused} />
         </>
       )}
     </Focusable>
   );
 }
 
-export function TouchBlockRow({ builder, block, index, style }) {
+export function TouchBlockRow({ builder, blockActions, block, index }) {
+  const { blocks } = builder.draft;
   const styles = useStyles();
   const { t } = useTranslation();
 
   return (
-    <Row gap={0} style={[styles.card, style]}>
+    <Row gap={0} style={styles.card}>
+      {blocks.length > 1 && <DragHandle />}
       <Focusable
         focusId={block.key}
         label={getBlockLabel(t, block, index)}
-        style={[styles.content, styles.touchContent]}
+        accessibilityHandlers={getMoveHandlers(t, blocks, index, blockActions.moveBlock)}
+        style={[styles.content, styles.touchContent, blocks.length > 1 && styles.besideHandle]}
         onPress={() => builder.openBlock(block.key)}
       >
-        {() => <BlockHeading block={block} />}
+        {() => <BlockSummary blocks={blocks} block={block} />}
       </Focusable>
       <MenuButton
         focusId={`${block.key}:menu`}
@@ -75,5 +96,7 @@ const useStyles = createStyles((layout) => ({
     paddingVertical: SPACING.sm,
   },
   touchContent: { flex: 1, paddingRight: 0 },
+  summary: { flex: 1, gap: SPACING.sm, paddingVertical: SPACING.xs },
+  besideHandle: { paddingLeft: 0 },
   movingCard: { marginLeft: SPACING.xl },
 }));

@@ -13,6 +13,7 @@ import { createStyles } from "../../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../../ui/FocusGroup";
 import { Row } from "../../../ui/Row";
 import { formatTotal } from "../../../utils/formatDuration";
+import { PlanSummary } from "../../shared/PlanSummary";
 import { Timeline } from "../../shared/Timeline";
 
 /** Returns the buttons of the current step, the primary one first. */
@@ -37,28 +38,34 @@ function listActions(t, { isWizard, isLastStep, ...builder }) {
 export function BuilderFooter({ builder, traps = HORIZONTAL_DIRECTIONS, onKey }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isPortrait } = useLayout();
+  const { isPortrait, isTablet } = useLayout();
   const segments = useSegments(builder.draft.blocks);
   const actions = listActions(t, builder);
 
   return (
     <FocusGroup autoFocus traps={traps} style={styles.footer}>
-      <Row style={!isPortrait && styles.fill}>
-        <AppText variant="overline" color={COLORS.textSecondary}>
-          {t("builder.total")}
-        </AppText>
-        <AppText testID="total-time" variant="numeralMd">
-          {formatTotal(sumSegments(segments))}
-        </AppText>
-        <Timeline segments={segments} height={TIMELINE_HEIGHTS.lg} style={styles.fill} />
-      </Row>
+      {isTablet && isPortrait ? (
+        <PlanSummary segments={segments} style={styles.summary} />
+      ) : (
+        <Row style={!isPortrait && styles.fill}>
+          <AppText variant="statLabel" color={COLORS.textSecondary}>
+            {t("builder.total")}
+          </AppText>
+          <AppText testID="total-time" variant="numeralMd">
+            {formatTotal(sumSegments(segments))}
+          </AppText>
+          <Timeline segments={segments} height={TIMELINE_HEIGHTS.lg} style={styles.fill} />
+        </Row>
+      )}
       <Row gap={isPortrait ? SPACING.sm : SPACING.md} style={styles.actions}>
         {actions.map((action) => (
           <Button
             key={action.focusId}
             variant={action === actions[0] ? "primary" : "secondary"}
             isSequence={action === actions[0]}
-            style={isPortrait && styles.portraitButton}
+            style={
+              isPortrait && [styles.portraitButton, action !== actions[0] && styles.shrinkingButton]
+            }
             onKey={onKey}
             {...action}
           />
@@ -77,8 +84,10 @@ const useStyles = createStyles((layout) => ({
     borderRadius: RADII.lg,
     backgroundColor: COLORS.surfaceInset,
   },
+  summary: { backgroundColor: COLORS.transparent },
   fill: { flex: 1 },
   // Focus enters a group at its first control, which is therefore the primary one, on the right.
   actions: { flexDirection: "row-reverse" },
-  portraitButton: { flexGrow: 1, flexShrink: 1 },
+  portraitButton: { flexGrow: 1 },
+  shrinkingButton: { flexShrink: 1 },
 }));

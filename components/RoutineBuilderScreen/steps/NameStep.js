@@ -68,6 +68,7 @@ export function NameStep({ builder }) {
           ) : (
             <Button
               focusId="original-name"
+              isIconOnly={layout.hasLargeText}
               icon="refresh"
               label={t("hints.originalName")}
               onPress={restoreName}

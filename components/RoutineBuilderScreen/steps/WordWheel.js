@@ -27,9 +27,9 @@ export function WordWheel({
   onRestore,
 }) {
   const styles = useStyles();
-  const { isTV, height, scale } = useLayout();
+  const { isTV, height, scale, select } = useLayout();
   const dragProps = useWheelDrag(SIZES.touchTarget * scale, onTurn);
-  const neighbourOffsets = isTV || height >= SIZES.tallScreenHeight ? [1, 2] : [1];
+  const neighbourOffsets = isTV || height >= select(SIZES.tallScreenHeight) ? [1, 2] : [1];
   const { t } = useTranslation();
 
   /** Returns the text and the accessible label of the word `offset` from the chosen one. */

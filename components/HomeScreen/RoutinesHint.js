@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { COLORS } from "../../constants/colors";
+import { AppText } from "../../ui/AppText";
+
+/** What shows in place of the routines: the first-run hint, or why they cannot be read. */
+export function RoutinesHint({ readError, align }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="label" align={align} color={readError ? COLORS.warning : COLORS.text}>
+        {t(readError ? `storage.states.${readError}.title` : "home.emptyTitle")}
+      </AppText>
+      <AppText variant="caption" align={align} color={COLORS.textSecondary}>
+        {t(readError ? `storage.states.${readError}.message` : "home.emptyHint")}
+      </AppText>
+    </>
+  );
+}

@@ -1,1 +1,0 @@
-export const MOVE_HINTS = { upDown: "move", ok: "drop", back: "cancel" };
