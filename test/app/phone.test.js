@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform, StatusBar } from "react-native";
+import { MIXED_ROUTINE } from "../../dev/sampleData";
 import { renderApp } from "./renderApp";
 
 let app;
@@ -74,4 +75,33 @@ test("says that nothing is sent in a build without a report endpoint", async () 
   await tap("Settings");
 
   expect(screen.getByText(/^Nothing is sent/)).toBeOnTheScreen();
+});
+
+describe("a screen reader's action", () => {
+  const listLabels = (pattern) =>
+    screen.getAllByLabelText(pattern).map(({ props }) => props.accessibilityLabel.split(",")[0]);
+  const sendAction = (name, actionName) =>
+    app.dispatch(() =>
+      app.getControl(name).props.onAccessibilityAction({ nativeEvent: { actionName } }),
+    );
+
+  beforeEach(async () => {
+    screen.unmount();
+    app = await renderApp({ data: { routines: [MIXED_ROUTINE] } });
+    await tap(MIXED_ROUTINE.name);
+  });
+
+  test("moves a block down", async () => {
+    await sendAction("Warm-up", "moveDown");
+
+    expect(listLabels(/, block \d,/)).toEqual(["Circuit", "Warm-up", "Sets", "Cool-down"]);
+  });
+
+  test("moves an item up", async () => {
+    await tap("Circuit");
+
+    await sendAction("Push-ups", "moveUp");
+
+    expect(listLabels(/^(Squats|Push-ups),/)).toEqual(["Push-ups", "Squats"]);
+  });
 });

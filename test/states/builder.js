@@ -73,5 +73,9 @@ export const BUILDER_STATES = {
     openCardMenu(app, app.isTV ? CIRCUIT : "Block 2"),
   ),
   "overview-recovery": defineMixedState((app) => app.activate("Recovery after block 1")),
+  "overview-one-block": {
+    data: { routines: [{ ...LARGEST_ROUTINE, blocks: LARGEST_ROUTINE.blocks.slice(0, 1) }] },
+    open: (app) => app.activate(LARGEST_ROUTINE.name),
+  },
   "overview-largest": { data: LARGEST_DATA, open: (app) => app.activate(LARGEST_ROUTINE.name) },
 };
