@@ -171,4 +171,4 @@ if (require.main === module) {
   checkBundles();
 }
 
-module.exports = { measureBundles };
+module.exports = { MAX_ANDROID_BYTECODE_BYTES, MAX_AUDIO_BYTES, measureBundles };
