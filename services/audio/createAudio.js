@@ -1,11 +1,11 @@
 import mitt from "mitt";
 import { TONE_SOURCES, VOICE_SOURCES } from "../../assets/audio/sources";
+import { createTimer } from "../createTimer";
 import { createAudioMode } from "./createAudioMode";
 import { createBackground } from "./createBackground";
 import { createKeepAlive } from "./createKeepAlive";
 import { createPlayerPool } from "./createPlayerPool";
 import { createSamples } from "./createSamples";
-import { createTimer } from "./createTimer";
 import { createWorkoutAudio } from "./createWorkoutAudio";
 
 // One voice player speaks, one finishes the previous clip, and one loads the next.

@@ -1,6 +1,6 @@
 import { BACKGROUND_SOURCES } from "../../assets/audio/sources";
+import { createTimer } from "../createTimer";
 import { createPlayer } from "./createPlayer";
-import { createTimer } from "./createTimer";
 
 const DUCKED_GAIN = 0.3;
 const RESTORE_MS = 300;

@@ -1,6 +1,6 @@
 import { getSpeechEndMs } from "../../domain/coach/clips";
 import { CLIP_GAP_MS, MAX_STALE_MS, selectWording } from "../../domain/coach/selectWording";
-import { createTimer } from "./createTimer";
+import { createTimer } from "../createTimer";
 
 // The background stays ducked through a silence up to this long, such as between two digits.
 const DUCK_HOLD_MS = 1000;

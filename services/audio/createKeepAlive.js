@@ -1,6 +1,6 @@
 import { KEEP_ALIVE_SOURCE } from "../../assets/audio/sources";
+import { createTimer } from "../createTimer";
 import { createPlayer } from "./createPlayer";
-import { createTimer } from "./createTimer";
 
 // Covers the completion cue, and keeps the audio output open for a Repeat.
 const STOP_DELAY_MS = 30_000;

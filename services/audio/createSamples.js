@@ -1,6 +1,6 @@
 import { getSpeechEndMs, getToneEndMs } from "../../domain/coach/clips";
 import { getSetToneId } from "../../domain/coach/tones";
-import { createTimer } from "./createTimer";
+import { createTimer } from "../createTimer";
 
 const SAMPLE_CLIP_ID = "sample";
 

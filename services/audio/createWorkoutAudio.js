@@ -3,8 +3,8 @@ import { createCoach } from "../../domain/coach/createCoach";
 import { createFinishCue } from "../../domain/coach/cues";
 import { MAX_STALE_MS } from "../../domain/coach/selectWording";
 import { getPhaseToneId } from "../../domain/coach/tones";
+import { createTimer } from "../createTimer";
 import { createCueQueue } from "./createCueQueue";
-import { createTimer } from "./createTimer";
 
 // Loading blocks the JavaScript thread on Android, so it waits for the new phase to render.
 const PRELOAD_DELAY_MS = 50;
