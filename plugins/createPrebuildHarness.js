@@ -5,7 +5,13 @@ const path = require("node:path");
 const { promisify } = require("node:util");
 
 const PROJECT_ROOT = path.resolve(__dirname, "..");
-const PREBUILD_INPUT_PATHS = ["app.json", "package.json", "plugins", "assets/artwork"];
+const PREBUILD_INPUT_PATHS = [
+  "app.json",
+  "package.json",
+  "react-native.config.js",
+  "plugins",
+  "assets/artwork",
+];
 const PREBUILD_TIMEOUT_MS = 180_000;
 
 const ENVIRONMENTS = {
@@ -54,7 +60,19 @@ function createPrebuildHarness(platform) {
     ]);
   }
 
+  /** Returns the React Native packages that autolinking gives to Gradle or CocoaPods, by name. */
+  async function readLinkedPackages(variant) {
+    const { stdout } = await runExpoScript(variant, "expo/bin/autolinking", [
+      "react-native-config",
+      "--json",
+      "--platform",
+      platform,
+    ]);
+    return JSON.parse(stdout).dependencies;
+  }
+
   return {
+    readLinkedPackages,
     resolvePath,
     readText: (variant, filePath) => fs.readFileSync(resolvePath(variant, filePath), "utf8"),
 
@@ -70,15 +88,8 @@ function createPrebuildHarness(platform) {
       fs.rmSync(temporaryDirectory, { recursive: true, force: true });
     },
 
-    /** Returns the version of `packageName` that autolinking gives to Gradle or CocoaPods. */
     async readLinkedVersion(variant, packageName) {
-      const { stdout } = await runExpoScript(variant, "expo/bin/autolinking", [
-        "react-native-config",
-        "--json",
-        "--platform",
-        platform,
-      ]);
-      const packageDirectory = JSON.parse(stdout).dependencies[packageName].root;
+      const packageDirectory = (await readLinkedPackages(variant))[packageName].root;
       return JSON.parse(fs.readFileSync(path.join(packageDirectory, "package.json"), "utf8"))
         .version;
     },

@@ -11,8 +11,14 @@ const {
 const MAIN_ACTIVITY_PATH = "android/app/src/main/java/app/roundcall/timer/MainActivity.kt";
 const RESOURCES_PATH = "android/app/src/main/res";
 
-const { generateProjects, readLinkedVersion, readText, removeProjects, resolvePath } =
-  createPrebuildHarness("android");
+const {
+  generateProjects,
+  readLinkedPackages,
+  readLinkedVersion,
+  readText,
+  removeProjects,
+  resolvePath,
+} = createPrebuildHarness("android");
 
 function getAndroidName(element) {
   return element.$["android:name"];
@@ -50,6 +56,19 @@ async function readLibraryPermissionNames() {
   return documents.flatMap(({ manifest }) => manifest["uses-permission"] ?? []).map(getAndroidName);
 }
 
+/** Returns the permissions that remain after Gradle merges the npm packages' manifests. */
+async function readMergedPermissionNames(variant) {
+  const { permissions } = await readManifest(variant);
+  const declaredNames = [
+    ...permissions.map(getAndroidName),
+    ...(await readLibraryPermissionNames()),
+  ];
+  const removedNames = permissions
+    .filter((permission) => permission.$["tools:node"] === "remove")
+    .map(getAndroidName);
+  return new Set(declaredNames.filter((name) => !removedNames.includes(name)));
+}
+
 beforeAll(() => generateProjects(["tv", "phone"]), PREBUILD_TIMEOUT_MS);
 afterAll(removeProjects);
 
@@ -60,40 +79,14 @@ describe.each(["tv", "phone"])("Android project for %s", (variant) => {
     );
   });
 
-  test("requests only network and audio-settings permissions, with npm packages", async () => {
-    const { permissions } = await readManifest(variant);
-    const declaredNames = [
-      ...permissions.map(getAndroidName),
-      ...(await readLibraryPermissionNames()),
-    ];
-    const removedNames = permissions
-      .filter((permission) => permission.$["tools:node"] === "remove")
-      .map(getAndroidName);
+  test.each(["android.permission.RECORD_AUDIO", "com.google.android.gms.permission.AD_ID"])(
+    "blocks %s from Maven dependencies",
+    async (name) => {
+      const { permissions } = await readManifest(variant);
 
-    expect(new Set(declaredNames.filter((name) => !removedNames.includes(name)))).toEqual(
-      new Set([
-        "android.permission.ACCESS_NETWORK_STATE",
-        "android.permission.INTERNET",
-        "android.permission.MODIFY_AUDIO_SETTINGS",
-      ]),
-    );
-  });
-
-  test.each([
-    "android.permission.FOREGROUND_SERVICE",
-    "android.permission.RECORD_AUDIO",
-    "com.google.android.gms.permission.AD_ID",
-  ])("blocks %s from Maven dependencies", async (name) => {
-    const { permissions } = await readManifest(variant);
-
-    expect(permissions).toContainEqual({ $: { "android:name": name, "tools:node": "remove" } });
-  });
-
-  test("declares no service", async () => {
-    const { application } = await readManifest(variant);
-
-    expect(application.service).toBeUndefined();
-  });
+      expect(permissions).toContainEqual({ $: { "android:name": name, "tools:node": "remove" } });
+    },
+  );
 
   test("disables backup", async () => {
     const { application } = await readManifest(variant);
@@ -134,6 +127,34 @@ describe.each(["tv", "phone"])("Android project for %s", (variant) => {
 });
 
 describe("Android project for tv", () => {
+  test("requests only network and audio-settings permissions, with npm packages", async () => {
+    expect(await readMergedPermissionNames("tv")).toEqual(
+      new Set([
+        "android.permission.ACCESS_NETWORK_STATE",
+        "android.permission.INTERNET",
+        "android.permission.MODIFY_AUDIO_SETTINGS",
+      ]),
+    );
+  });
+
+  test("blocks the foreground-service permission from Maven dependencies", async () => {
+    const { permissions } = await readManifest("tv");
+
+    expect(permissions).toContainEqual({
+      $: { "android:name": "android.permission.FOREGROUND_SERVICE", "tools:node": "remove" },
+    });
+  });
+
+  test("declares no service", async () => {
+    const { application } = await readManifest("tv");
+
+    expect(application.service).toBeUndefined();
+  });
+
+  test("does not link react-native-background-actions", async () => {
+    expect(await readLinkedPackages("tv")).not.toHaveProperty("react-native-background-actions");
+  });
+
   test("appears in the leanback launcher", async () => {
     const { launcherCategories } = await readManifest("tv");
 
@@ -197,6 +218,44 @@ describe("Android project for tv", () => {
 });
 
 describe("Android project for phone", () => {
+  test("adds the permissions of background execution and vibration to the TV's", async () => {
+    expect(await readMergedPermissionNames("phone")).toEqual(
+      new Set([
+        "android.permission.ACCESS_NETWORK_STATE",
+        "android.permission.FOREGROUND_SERVICE",
+        "android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+        "android.permission.INTERNET",
+        "android.permission.MODIFY_AUDIO_SETTINGS",
+        "android.permission.POST_NOTIFICATIONS",
+        "android.permission.VIBRATE",
+        "android.permission.WAKE_LOCK",
+      ]),
+    );
+  });
+
+  test("declares one media-playback service, which stops with the task", async () => {
+    const { application } = await readManifest("phone");
+
+    expect(application.service.map((service) => service.$)).toEqual([
+      {
+        "android:name": "com.asterinet.react.bgactions.RNBackgroundActionsTask",
+        "android:exported": "false",
+        "android:foregroundServiceType": "mediaPlayback",
+        "android:stopWithTask": "true",
+      },
+    ]);
+  });
+
+  test("links react-native-background-actions", async () => {
+    expect(await readLinkedPackages("phone")).toHaveProperty("react-native-background-actions");
+  });
+
+  test("has the notification's icon", () => {
+    expect(readText("phone", `${RESOURCES_PATH}/drawable/notification_icon.xml`)).toContain(
+      "<vector",
+    );
+  });
+
   test("appears in the phone launcher only", async () => {
     const { launcherCategories } = await readManifest("phone");
 

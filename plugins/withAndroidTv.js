@@ -4,9 +4,12 @@ const {
   withAndroidManifest,
   withMainActivity,
 } = require("expo/config-plugins");
+const { isTVBuild } = require("./isTVBuild");
 
 // The TV and phone bundles share one application id, and Google Play accepts a versionCode once.
 const TV_VERSION_CODE_OFFSET = 1_000_000;
+
+const PHONE_PERMISSIONS = ["android.permission.FOREGROUND_SERVICE", "android.permission.VIBRATE"];
 
 // Android passes an unhandled media key to the active MediaSession, and each expo-audio player
 // has one. ReactRootView emits the key to JavaScript during the super call and does not consume it.
@@ -67,9 +70,10 @@ function withoutRoundIcon(config) {
 
 /** Adds the Android TV settings that config-tv lacks. Has no effect on a phone build. */
 module.exports = function withAndroidTv(config) {
-  if (!["1", "true"].includes(process.env.EXPO_TV)) {
+  if (!isTVBuild()) {
     return config;
   }
   config.android.versionCode += TV_VERSION_CODE_OFFSET;
+  config.android.blockedPermissions.push(...PHONE_PERMISSIONS);
   return withoutRoundIcon(withLandscapeOrientation(withConsumedMediaKeys(config)));
 };
