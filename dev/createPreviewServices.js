@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { randomUUID } from "expo-crypto";
-import { AppState } from "react-native";
+import { AppState, Vibration } from "react-native";
+import { AUDIO_TASK_HOST } from "../services/backgroundExecution/taskHosts";
 import { createAppActivity } from "../services/createAppActivity";
 import { createServices } from "../services/createServices";
 import { createFakeReporter } from "./fakeReporter";
@@ -17,7 +18,7 @@ function isTVRequested() {
   return device ? device === "tv" : window.innerWidth >= window.innerHeight;
 }
 
-/** Creates the app's services with browser stand-ins for the remote, focus and the reporter. */
+/** Creates the app's services with browser stand-ins for the remote, focus, the reporter and vibration. */
 export function createPreviewServices() {
   const isTV = isTVRequested();
 
@@ -33,5 +34,8 @@ export function createPreviewServices() {
     remoteModules: createKeyboardRemote({ isTV }),
     reporter: createFakeReporter({ hasEndpoint: query.has("reportEndpoint") }),
     storage: AsyncStorage,
+    // A hidden tab keeps running its timers and sound, as iOS does.
+    taskHost: AUDIO_TASK_HOST,
+    vibrator: { play: Vibration.vibrate, stop: Vibration.cancel },
   });
 }

@@ -9,6 +9,8 @@ export const DEFAULT_SETTINGS = {
   tones: "classic",
   getReadySec: 10,
   encouragement: true,
+  keepRunning: false,
+  vibration: true,
   telemetry: false,
 };
 
@@ -20,6 +22,8 @@ export const SETTING_OPTIONS = {
   tones: ["classic", "bell", "beeps"],
   getReadySec: [5, 10],
   encouragement: [false, true],
+  keepRunning: [false, true],
+  vibration: [false, true],
   telemetry: [false, true],
 };
 

@@ -2,7 +2,8 @@
  * Applies the loaded settings and the app's activity to the other services, now and on each
  * change. Returns the function that disconnects them.
  */
-export function connectServices({ userData, appActivity, audio, remote, reporter }) {
+export function connectServices(services) {
+  const { userData, appActivity, audio, backgroundExecution, clock, remote, reporter } = services;
   let isReporting;
 
   function applySettings() {
@@ -12,8 +13,15 @@ export function connectServices({ userData, appActivity, audio, remote, reporter
     isReporting = settings.telemetry;
   }
 
+  function applyBackgroundExecution() {
+    const isActive = appActivity.getValue();
+    const isRunningInBackground = !isActive && backgroundExecution.isRunning();
+    audio.setForeground(isActive || isRunningInBackground);
+    clock.setCountsSleep(isRunningInBackground);
+  }
+
   function applyActivity(isActive) {
-    audio.setForeground(isActive);
+    applyBackgroundExecution();
     // The release of a held key is never delivered once the app has lost focus.
     remote.stopRepeat();
     userData.synchronize();
@@ -21,10 +29,10 @@ export function connectServices({ userData, appActivity, audio, remote, reporter
   }
 
   applySettings();
-  const unsubscribeFromSettings = userData.settings.subscribe(applySettings);
-  const unsubscribeFromActivity = appActivity.subscribe(applyActivity);
-  return () => {
-    unsubscribeFromSettings();
-    unsubscribeFromActivity();
-  };
+  const unsubscribers = [
+    userData.settings.subscribe(applySettings),
+    appActivity.subscribe(applyActivity),
+    backgroundExecution.status.subscribe(applyBackgroundExecution),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -4,6 +4,7 @@ import { getNetworkStateAsync } from "expo-network";
 import {
   AppState,
   BackHandler,
+  PermissionsAndroid,
   PixelRatio,
   Platform,
   Pressable,
@@ -14,19 +15,38 @@ import {
   TVFocusGuideView,
 } from "react-native";
 import { APP_VERSION } from "../constants/appInfo";
+import { AUDIO_TASK_HOST, createAndroidTaskHost } from "./backgroundExecution/taskHosts";
+import { systemClock } from "./clock";
 import { createAppActivity } from "./createAppActivity";
 import { createServices } from "./createServices";
 import { createReporter } from "./reporter/createReporter";
 import { createConfiguredTransport } from "./reporter/httpTransport";
 import { createUserDefaultsStorage } from "./storage/createUserDefaultsStorage";
+import { createAndroidVibrator, createAppleVibrator } from "./vibration/vibrators";
 
 function createAppleTVStorage() {
   const { settings } = TurboModuleRegistry.getEnforcing("SettingsManager").getConstants();
   return createUserDefaultsStorage(Settings, Object.keys(settings));
 }
 
-/** Creates the services of a TV or phone, from the expo-audio and AsyncStorage modules. */
-export function createDeviceServices({ audioModule, asyncStorage }) {
+function createPhoneModules({ loadBackgroundActions, vibrationModule }) {
+  if (Platform.OS === "ios") {
+    return {
+      taskHost: AUDIO_TASK_HOST,
+      vibrator: createAppleVibrator(vibrationModule, systemClock),
+    };
+  }
+  return {
+    taskHost: createAndroidTaskHost({
+      backgroundActions: loadBackgroundActions(),
+      permissions: PermissionsAndroid,
+    }),
+    vibrator: createAndroidVibrator(vibrationModule),
+  };
+}
+
+/** Creates the services of a TV or phone, from the native modules that index.js hands in. */
+export function createDeviceServices({ audioModule, asyncStorage, ...nativeModules }) {
   const { isTV } = Platform;
   const isAppleTV = isTV && Platform.OS === "ios";
 
@@ -59,5 +79,6 @@ export function createDeviceServices({ audioModule, asyncStorage }) {
       appInfo: { appVersion: APP_VERSION, platform: isTV ? `${Platform.OS}-tv` : Platform.OS },
     }),
     storage: isAppleTV ? createAppleTVStorage() : asyncStorage,
+    ...(!isTV && createPhoneModules(nativeModules)),
   });
 }

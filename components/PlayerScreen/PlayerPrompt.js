@@ -1,4 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { useServices } from "../../context/ServicesContext";
+import { useObservable } from "../../context/useObservable";
+import { useSetting } from "../../context/userData";
 import { getRoundPosition } from "../../domain/progress";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
@@ -9,6 +12,9 @@ import { PromptVolumes } from "./PromptVolumes";
 export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
   const { t } = useTranslation();
   const isEndPrompt = controls.prompt === "end";
+  const { backgroundExecution, isTV } = useServices();
+  const isKeepRunningOn = useSetting("keepRunning");
+  const hasKeepRunningFailed = useObservable(backgroundExecution.status) === "failed";
   const time = useTimeLeftText(session);
   const { unit, round, roundCount } = getRoundPosition(phase, session.getSnapshot().lapsMs);
   const position =
@@ -33,12 +39,22 @@ export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
     },
     { focusId: "end", label: t("player.end"), variant: "danger", onPress: () => session.abandon() },
   ];
+  if (!isEndPrompt && !isTV && !isKeepRunningOn) {
+    actions.push({
+      focusId: "keepRunning",
+      label: t("settings.keepRunning.title"),
+      variant: "plainAccent",
+      onPress: controls.resumeAndKeepRunning,
+    });
+  }
 
   return (
     <Dialog
       icon="pause"
       title={t(isEndPrompt ? "player.endTitle" : "player.resumeTitle")}
-      message={position}
+      message={
+        !isEndPrompt && hasKeepRunningFailed ? t("player.pausedOnLeaving", { position }) : position
+      }
       actions={actions}
       onDismiss={controls.dismissPrompt}
       onKey={({ key }) => isPlayKey(key) && controls.resume()}

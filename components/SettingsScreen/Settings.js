@@ -13,12 +13,15 @@ import { ChoiceRow } from "./ChoiceRow";
 import { SettingHelp } from "./SettingHelp";
 import { VolumeRow } from "./VolumeRow";
 
-const CHOICE_NAMES = ["bgTrack", "tones", "getReadySec", "encouragement", "telemetry"];
+const WORKOUT_CHOICE_NAMES = ["bgTrack", "tones", "getReadySec", "encouragement"];
+const TV_CHOICE_NAMES = [...WORKOUT_CHOICE_NAMES, "telemetry"];
+const PHONE_CHOICE_NAMES = [...WORKOUT_CHOICE_NAMES, "vibration", "keepRunning", "telemetry"];
 const HINTS = { leftRight: "change", back: "home" };
 
 export function Settings({ onBack, onOpenAbout }) {
   const { t } = useTranslation();
-  const { audio } = useServices();
+  const { audio, isTV } = useServices();
+  const choiceNames = isTV ? TV_CHOICE_NAMES : PHONE_CHOICE_NAMES;
   const scope = useNewFocusScope(VOLUME_NAMES[0]);
   const [focusedName] = useState(() => createObservable(VOLUME_NAMES[0]));
   const getRowProps = (name) => ({ name, onFocus: () => focusedName.setValue(name) });
@@ -46,7 +49,7 @@ export function Settings({ onBack, onOpenAbout }) {
         {VOLUME_NAMES.map((name) => (
           <VolumeRow key={name} {...getRowProps(name)} />
         ))}
-        {CHOICE_NAMES.map((name) => (
+        {choiceNames.map((name) => (
           <ChoiceRow key={name} {...getRowProps(name)} />
         ))}
         <ActionRow

@@ -7,6 +7,8 @@ export const SETTING_ICONS = {
   tones: "pulse",
   getReadySec: "hourglass",
   encouragement: "megaphone",
+  keepRunning: "lock-closed",
+  vibration: "phone-portrait",
   telemetry: "speedometer",
   deleteRoutines: "trash",
   about: "information-circle",

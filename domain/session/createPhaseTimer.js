@@ -33,6 +33,7 @@ export function createSnapshot(position, atMs) {
   const startMs = state === "running" ? atMs - elapsedMs : null;
   const remainingMs = limitMs - elapsedMs;
   return {
+    atMs,
     state,
     phaseIndex,
     elapsedMs,

@@ -8,7 +8,7 @@ import { useTimeAdjustment } from "./useTimeAdjustment";
 /** Maps the remote and the buttons to `workout`. `prompt` names the open dialog: "end" or "resume". */
 export function usePlayerControls(workout) {
   const { session } = workout;
-  const { pressGuard } = useServices();
+  const { backgroundExecution, pressGuard, userData } = useServices();
   const isInterrupted = useObservable(workout.isInterrupted);
   const [endPrompt, setEndPrompt] = useState(null);
   const { adjustment, adjustTime } = useTimeAdjustment(session);
@@ -35,6 +35,11 @@ export function usePlayerControls(workout) {
     workout.isInterrupted.setValue(false);
   }
 
+  function resume() {
+    closePrompt();
+    session.resume();
+  }
+
   const commandsByKey = {
     playPause: togglePause,
 
@@ -52,6 +57,7 @@ export function usePlayerControls(workout) {
     pressPrimary,
     adjustment,
     adjustTime,
+    resume,
 
     // A repeat or a swipe event must not skip through the workout.
     handleKey({ key, gesture }) {
@@ -63,9 +69,11 @@ export function usePlayerControls(workout) {
       session.pause();
     },
 
-    resume() {
-      closePrompt();
-      session.resume();
+    // Android's permission prompt takes the app out of the foreground, so the clock waits for it.
+    async resumeAndKeepRunning() {
+      userData.setSetting("keepRunning", true);
+      await backgroundExecution.requestPermission();
+      resume();
     },
 
     /** Returns to the state before the dialog. After an interruption that is paused. */

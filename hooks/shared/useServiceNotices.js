@@ -4,10 +4,10 @@ import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
 import { subscribeTo } from "../../utils/subscribeTo";
 
-/** Shows a toast when saving fails or recovers, and when the background track fails. */
+/** Shows a toast when saving fails or recovers, and when the background track or execution fails. */
 export function useServiceNotices() {
   const { t } = useTranslation();
-  const { audio, isAppleTV, userData } = useServices();
+  const { audio, backgroundExecution, isAppleTV, userData } = useServices();
   const showToast = useShowToast();
 
   useEffect(() => {
@@ -28,7 +28,11 @@ export function useServiceNotices() {
       subscribeTo(audio.events, "backgroundError", () =>
         showToast({ icon: "volume-mute", tone: "warning", title: t("player.backgroundFailed") }),
       ),
+      backgroundExecution.status.subscribe((status) => {
+        if (status !== "failed") return;
+        showToast({ icon: "warning", tone: "warning", title: t("player.keepRunningFailed") });
+      }),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [audio, isAppleTV, userData, showToast, t]);
+  }, [audio, backgroundExecution, isAppleTV, userData, showToast, t]);
 }

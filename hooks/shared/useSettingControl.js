@@ -9,9 +9,9 @@ const SAMPLE_CHANNELS = {
   bgTrack: "background",
 };
 
-/** Returns a setting and its setter, which also plays a sample of a setting that is heard. */
+/** Returns a setting and its setter, which also plays a sample or asks for a permission. */
 export function useSettingControl(name) {
-  const { userData, audio } = useServices();
+  const { userData, audio, backgroundExecution, vibration } = useServices();
   const value = useSetting(name);
 
   function setValue(nextValue) {
@@ -19,6 +19,8 @@ export function useSettingControl(name) {
     userData.setSetting(name, nextValue);
     if (nextValue === "off") audio.stopSamples();
     else if (name in SAMPLE_CHANNELS) audio.playSample(SAMPLE_CHANNELS[name]);
+    else if (name === "vibration" && nextValue) vibration.playSample();
+    else if (name === "keepRunning" && nextValue) backgroundExecution.requestPermission();
   }
 
   return [value, setValue];

@@ -44,13 +44,13 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     audioMode,
     clock,
     onError: () => events.emit("backgroundError"),
-    onExternalPause: scheduleInterruption,
+    onExternalPause: handleExternalPause,
   });
   const keepAlive = createKeepAlive({
     audioModule,
     audioMode,
     clock,
-    onExternalPause: scheduleInterruption,
+    onExternalPause: handleExternalPause,
   });
   const channels = { voice, effects, background };
   const players = [...voice.players, ...effects.players, background.player, keepAlive.player];
@@ -63,17 +63,27 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
   const getSettings = () => settings;
   const samples = createSamples({ channels, clock, getSettings });
 
-  // Both loops report the same interruption, and the second report replaces the first's timeout.
-  function scheduleInterruption() {
-    interruptionTimer.start(INTERRUPTION_DELAY_MS, () => {
-      for (const player of players) player.interrupt();
-      events.emit("interruption");
-    });
+  function interruptPlayers() {
+    for (const player of players) player.interrupt();
+    events.emit("interruption");
+  }
+
+  // With background playback, leaving pauses no player, and iOS may suspend the silent app before a
+  // timeout runs. Without it, both loops report, and the second report replaces the first's timeout.
+  function handleExternalPause() {
+    if (audioMode.playsInBackground()) interruptPlayers();
+    else interruptionTimer.start(INTERRUPTION_DELAY_MS, interruptPlayers);
   }
 
   function startKeepAlive() {
     keepAlive.start();
     if (!workout?.isAttached()) keepAlive.scheduleStop();
+  }
+
+  // "Resume?" can turn background playback on, which changes the audio mode.
+  function handleResume() {
+    samples.stop();
+    audioMode.update();
   }
 
   function warmUp() {
@@ -85,9 +95,13 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
     events,
     stopSamples: samples.stop,
 
+    /** Stops the keep-alive loop until the workout resumes. */
+    pauseKeepAlive: keepAlive.player.stop,
+
     applySettings(nextSettings) {
       const previousSettings = settings;
       settings = nextSettings;
+      audioMode.setPlaysInBackground(!isTV && settings.keepRunning);
       voice.setVolume(settings.voiceVol / 100);
       effects.setVolume(settings.effectsVol / 100);
       background.setVolume(settings.bgVol / 100);
@@ -121,7 +135,7 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
         clock,
         random,
         getSettings,
-        onResume: samples.stop,
+        onResume: handleResume,
       });
       workout = attachedWorkout;
       return () => {
@@ -144,6 +158,7 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
       samples.play(channel);
     },
 
+    /** A workout that is running in the background counts as the foreground. */
     setForeground(nextIsForeground) {
       if (nextIsForeground === isForeground) return;
       isForeground = nextIsForeground;

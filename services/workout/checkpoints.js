@@ -1,5 +1,7 @@
 import { shouldRecordResult } from "../../domain/history";
+import { buildPhases } from "../../domain/phases";
 import { getContentKey } from "../../domain/scores";
+import { createSession } from "../../domain/session/createSession";
 
 /*
  * A checkpoint is what restores a workout: { id, plan, getReadySec, startedAt, savedAt, progress }.
@@ -31,4 +33,11 @@ export function createHistoryEntry({ id, plan, startedAt }, result, { status, en
     ...(blocks.length > 1 && { blockCount: blocks.length }),
     ...(scores.length > 0 && { contentKey: getContentKey(blocks), scores }),
   };
+}
+
+/** Returns the history entry of a workout that ended at `checkpoint`, or null if it is too short. */
+export function createEndedEntry(checkpoint, clock) {
+  const { plan, getReadySec, progress, savedAt } = checkpoint;
+  const session = createSession({ phases: buildPhases(plan, getReadySec), clock, progress });
+  return createHistoryEntry(checkpoint, session.getResult(), { status: "ended", endedAt: savedAt });
 }

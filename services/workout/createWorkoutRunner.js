@@ -1,7 +1,5 @@
-import { buildPhases } from "../../domain/phases";
 import { findRecord } from "../../domain/records";
-import { createSession } from "../../domain/session/createSession";
-import { createHistoryEntry, hasExpired } from "./checkpoints";
+import { createEndedEntry, hasExpired } from "./checkpoints";
 import { createWorkout } from "./createWorkout";
 
 /** Creates the holder of the one current workout. `services` are those of `createWorkout`. */
@@ -14,12 +12,7 @@ export function createWorkoutRunner(services) {
   }
 
   function recordAsEnded(checkpoint) {
-    const { plan, getReadySec, progress, savedAt } = checkpoint;
-    const session = createSession({ phases: buildPhases(plan, getReadySec), clock, progress });
-    const entry = createHistoryEntry(checkpoint, session.getResult(), {
-      status: "ended",
-      endedAt: savedAt,
-    });
+    const entry = createEndedEntry(checkpoint, clock);
     if (entry) userData.addHistoryEntry(entry);
   }
 

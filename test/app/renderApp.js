@@ -5,6 +5,7 @@ import { getTotalSec } from "../../domain/phases";
 import { systemClock } from "../../services/clock";
 import { createDeviceServices } from "../../services/createDeviceServices";
 import { createFakeAudio } from "../helpers/createFakeAudio";
+import { createFakePhone } from "../helpers/createFakePhone";
 import { createMemoryStorage } from "../helpers/createMemoryStorage";
 import { encodeSeedData } from "../helpers/encodeSeedData";
 
@@ -44,6 +45,11 @@ function emitKey(eventType, eventKeyAction) {
   return dispatch(() => DeviceEventEmitter.emit("onHWKeyEvent", { eventType, eventKeyAction }));
 }
 
+function emitAppState(eventName, state) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === eventName);
+  return dispatch(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
 function getControl(name) {
   const matchesName = (label) => label === name || label.startsWith(`${name}, `);
   return screen
@@ -66,11 +72,13 @@ function createStorage(data) {
  */
 export async function renderApp({ data = {}, storage = createStorage(data) } = {}) {
   const fakeAudio = createFakeAudio();
+  const phone = createFakePhone({ fakeAudio, emitAppState });
 
   AppState.addEventListener.mockClear();
   const services = createDeviceServices({
     audioModule: fakeAudio.audioModule,
     asyncStorage: storage,
+    ...phone.nativeModules,
   });
 
   let focusedView;
@@ -87,10 +95,12 @@ export async function renderApp({ data = {}, storage = createStorage(data) } = {
   const app = {
     services,
     fakeAudio,
+    phone,
     storage,
     advance,
     skipTime,
     dispatch,
+    emitAppState,
     getControl,
     getFocusedLabel: () => focusedView.props.accessibilityLabel,
     getText: (testId) => screen.getByTestId(testId).props.children,
@@ -130,11 +140,6 @@ export async function renderApp({ data = {}, storage = createStorage(data) } = {
       Platform.OS === "ios"
         ? emitKey("menu", KEY_UP)
         : dispatch(() => DeviceEventEmitter.emit("hardwareBackPress")),
-
-    emitAppState(eventName, state) {
-      const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === eventName);
-      return dispatch(() => listeners.forEach(([, listener]) => listener(state)));
-    },
 
     /** Lets every timed phase run out, and presses Done after the estimated time of any other. */
     async runToComplete() {

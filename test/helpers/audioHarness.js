@@ -12,6 +12,7 @@ export const SETTINGS = {
   bgTrack: "gym",
   tones: "classic",
   encouragement: true,
+  keepRunning: false,
 };
 export const COUNTDOWN = ["count-3", "count-2", "count-1"];
 export const SQUATS = { exerciseIds: ["squats"] };
