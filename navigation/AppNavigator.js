@@ -37,6 +37,7 @@ function renderScreenLayout({ navigation, children }) {
   );
 }
 
+/** With inline requires, `getComponent` evaluates the modules of a screen when it first opens. */
 export function AppNavigator({ onReady }) {
   const { isAppleTV, workoutRunner } = useServices();
   const Stack = isAppleTV ? TVStack : NativeStack;
@@ -53,19 +54,19 @@ export function AppNavigator({ onReady }) {
     <NavigationContainer theme={THEME} initialState={initialState} onReady={onReady}>
       <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="PresetEditor" component={PresetEditorScreen} />
+        <Stack.Screen name="PresetEditor" getComponent={() => PresetEditorScreen} />
         <Stack.Screen
           name="RoutineBuilder"
-          component={RoutineBuilderScreen}
+          getComponent={() => RoutineBuilderScreen}
           options={NO_SWIPE_BACK}
         />
-        <Stack.Screen name="Player" component={PlayerScreen} options={NO_SWIPE_BACK} />
-        <Stack.Screen name="Complete" component={CompleteScreen} options={NO_SWIPE_BACK} />
-        <Stack.Screen name="Workouts" component={WorkoutsScreen} />
-        <Stack.Screen name="WorkoutOverview" component={WorkoutOverviewScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Complete" getComponent={() => CompleteScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Workouts" getComponent={() => WorkoutsScreen} />
+        <Stack.Screen name="WorkoutOverview" getComponent={() => WorkoutOverviewScreen} />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

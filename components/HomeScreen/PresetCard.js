@@ -1,12 +1,14 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { usePresetChanges } from "../../context/userData";
+import { getPreset, isPresetModified } from "../../domain/presets";
 import { sumSegments } from "../../domain/segments";
-import { usePreset } from "../../hooks/shared/usePreset";
+import { usePresetPlan } from "../../hooks/shared/usePresetPlan";
 import { useSegments } from "../../hooks/shared/useSegments";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -22,7 +24,10 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isTablet } = useLayout();
-  const { plan, isModified } = usePreset(presetId);
+  // The editor covers Home while it changes a preset, so this card does not delay a value step.
+  const changes = useDeferredValue(usePresetChanges(presetId));
+  const plan = usePresetPlan(presetId, changes);
+  const isModified = isPresetModified(getPreset(presetId), changes);
   const segments = useSegments(plan.blocks);
   const totalText = formatTotal(sumSegments(segments));
   const isCompact = !isTV && !isTablet;

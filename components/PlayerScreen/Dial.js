@@ -7,7 +7,7 @@ import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useFocusScope } from "../../context/FocusScopeContext";
 import { useLayout } from "../../context/LayoutContext";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
-import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { usePressFilter } from "../../hooks/shared/usePressFilter";
 import { getPhaseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
@@ -88,8 +88,10 @@ function ElapsedTime({ session, ...textProps }) {
   );
 }
 
-function DialFace({ size, workout: { session }, phase, isPaused, controls: { adjustment } }) {
+function DialFace({ size, workout: { session }, controls: { adjustment } }) {
   const { t } = useTranslation();
+  const phase = usePhase(session);
+  const isPaused = useIsPaused(session);
   const pixelSize = size * useLayout().scale;
   const { text: color, background } = PHASE_COLORS[phase.kind];
   const progress = useRingProgress(session);

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
@@ -48,18 +47,20 @@ function fitContent({ width, height, name, hasLabel, hasAdvice }, layout) {
   return { isStacked, nameSize, figureBox };
 }
 
+/** Is still while paused, and while `phase` is hidden before its start. */
+function PhaseFigure({ session, phase, ...pictogramProps }) {
+  const isPlaying = useSessionValue(
+    session,
+    ({ phaseIndex, state }) => phaseIndex >= phase.index && state !== "paused",
+  );
+  return <AnimatedPictogram isPlaying={isPlaying} {...pictogramProps} />;
+}
+
 /**
  * The exercise in progress, or the next one with its form advice. A preset without exercises shows
  * its own name, with a boxer or its icon.
  */
-export const FeaturedExercise = memo(function FeaturedExercise({
-  width,
-  height,
-  workout,
-  phase,
-  featuredPhase,
-  isPlaying,
-}) {
+export function FeaturedExercise({ width, height, workout, phase, featuredPhase }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const layout = useLayout();
@@ -97,12 +98,13 @@ export const FeaturedExercise = memo(function FeaturedExercise({
           color={color}
         />
       ) : (
-        <AnimatedPictogram
+        <PhaseFigure
+          session={session}
+          phase={phase}
           figureId={figureId}
           {...figureBox}
           color={color}
           isMirrored={(side ?? item.side ?? "left") !== "left"}
-          isPlaying={isPlaying}
         />
       )}
       <View style={isStacked ? styles.stackedText : styles.sideText}>
@@ -134,7 +136,7 @@ export const FeaturedExercise = memo(function FeaturedExercise({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createStyles(() => ({
   stack: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xs },

@@ -7,7 +7,7 @@ import { useLayout } from "../../context/LayoutContext";
 import { isListed } from "../../domain/blocks";
 import { hasDoneButton } from "../../domain/phases";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
-import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useWorkoutEnd } from "../../hooks/PlayerScreen/useWorkoutEnd";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Focusable } from "../../ui/Focusable";
@@ -28,50 +28,62 @@ const PLAYER_FOCUS_ID = "player";
 // Deactivation rejects when the Android activity is already gone, which leaves nothing to undo.
 const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
 
-export function Player({ workout, onComplete, onEnd }) {
+function PhaseStatusBar({ session, hasDialog }) {
+  const { kind } = usePhase(session);
+  return <StatusBar style={hasDialog ? "light" : PHASE_COLORS[kind].statusBar} />;
+}
+
+/** Takes OK on a TV. Android TV delivers no key events while no view has focus, so it stays mounted. */
+function FullScreenControl({ session, onPress }) {
   const { t } = useTranslation();
+  const phase = usePhase(session);
+  const isPaused = useIsPaused(session);
+  const pauseLabel = t(isPaused ? "player.resume" : "player.pause");
+
+  return (
+    <Focusable
+      focusId={PLAYER_FOCUS_ID}
+      label={hasDoneButton(phase) ? getDoneLabel(t, phase, isPaused) : pauseLabel}
+      hasOutline={false}
+      style={StyleSheet.absoluteFill}
+      focusedStyle={null}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Each part subscribes to the session itself, so that a phase change does not render this frame. */
+export function Player({ workout, onComplete, onEnd }) {
   const { isTV } = useLayout();
   const scope = useNewFocusScope(PLAYER_FOCUS_ID);
   const { session } = workout;
-  const isPaused = useSessionValue(session, ({ state }) => state === "paused");
-  const phase = useSessionValue(session, ({ phaseIndex }) => session.phases[phaseIndex]);
+  const hasList = useSessionValue(session, ({ phaseIndex }) =>
+    isListed(session.phases[phaseIndex].block),
+  );
   const controls = usePlayerControls(workout);
   useWorkoutEnd(session, { onComplete, onEnd });
   useKeepAwake("player", KEEP_AWAKE_OPTIONS);
 
-  const phaseProps = { workout, phase, isPaused, controls };
-  const pauseLabel = t(isPaused ? "player.resume" : "player.pause");
+  const partProps = { workout, controls };
 
   return (
     <Screen
       scope={scope}
-      background={<PhaseBackground kind={phase.kind} />}
-      dialog={controls.prompt && <PlayerPrompt {...phaseProps} />}
+      background={<PhaseBackground session={session} />}
+      dialog={controls.prompt && <PlayerPrompt {...partProps} />}
       onKey={controls.handleKey}
       onBack={controls.openEndDialog}
     >
-      {!isTV && (
-        <StatusBar style={controls.prompt ? "light" : PHASE_COLORS[phase.kind].statusBar} />
-      )}
+      {!isTV && <PhaseStatusBar session={session} hasDialog={Boolean(controls.prompt)} />}
       <PlayerLayout
-        hasList={isListed(phase.block)}
-        stats={<PlayerStats {...phaseProps} />}
-        dial={<Dial {...phaseProps} />}
-        content={<PhaseContent {...phaseProps} />}
+        hasList={hasList}
+        stats={<PlayerStats {...partProps} />}
+        dial={<Dial {...partProps} />}
+        content={<PhaseContent {...partProps} />}
         timeline={<PlayerTimeline session={session} />}
-        controls={isTV ? <RemoteFooter {...phaseProps} /> : <TouchControls {...phaseProps} />}
+        controls={isTV ? <RemoteFooter workout={workout} /> : <TouchControls {...partProps} />}
       />
-      {/* Android TV delivers no key events while no view has focus, so this stays mounted. */}
-      {isTV && (
-        <Focusable
-          focusId={PLAYER_FOCUS_ID}
-          label={hasDoneButton(phase) ? getDoneLabel(t, phase, isPaused) : pauseLabel}
-          hasOutline={false}
-          style={StyleSheet.absoluteFill}
-          focusedStyle={null}
-          onPress={controls.pressPrimary}
-        />
-      )}
+      {isTV && <FullScreenControl session={session} onPress={controls.pressPrimary} />}
     </Screen>
   );
 }

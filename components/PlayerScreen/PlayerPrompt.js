@@ -3,20 +3,23 @@ import { useServices } from "../../context/ServicesContext";
 import { useObservable } from "../../context/useObservable";
 import { useSetting } from "../../context/userData";
 import { getRoundPosition } from "../../domain/progress";
+import { usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { Dialog } from "../../ui/Dialog";
 import { isPlayKey } from "../../utils/isPlayKey";
 import { PromptVolumes } from "./PromptVolumes";
 
 /** "End workout?" after Back, or "Resume?" after an interruption. The session is paused. */
-export function PlayerPrompt({ workout: { plan, session }, phase, controls }) {
+export function PlayerPrompt({ workout: { plan, session }, controls }) {
   const { t } = useTranslation();
+  const phase = usePhase(session);
+  const lapsMs = useSessionValue(session, (snapshot) => snapshot.lapsMs);
   const isEndPrompt = controls.prompt === "end";
   const { backgroundExecution, isTV } = useServices();
   const isKeepRunningOn = useSetting("keepRunning");
   const hasKeepRunningFailed = useObservable(backgroundExecution.status) === "failed";
   const time = useTimeLeftText(session);
-  const { unit, round, roundCount } = getRoundPosition(phase, session.getSnapshot().lapsMs);
+  const { unit, round, roundCount } = getRoundPosition(phase, lapsMs);
   const position =
     plan.blocks.length > 1
       ? t("player.positions.block", {

@@ -7,7 +7,7 @@ import { useLayout } from "../../context/LayoutContext";
 import { getTotalSec } from "../../domain/phases";
 import { getLastLapSec, getRoundPosition } from "../../domain/progress";
 import { getContentKey } from "../../domain/scores";
-import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
 import { AppText } from "../../ui/AppText";
@@ -48,8 +48,9 @@ function TimeLeftStat({ session, ...statProps }) {
 }
 
 /** The best score to beat in a scored block, if there is one, and otherwise the time left. */
-function GoalStat({ plan, phase, ...statProps }) {
+function GoalStat({ plan, ...statProps }) {
   const { t } = useTranslation();
+  const phase = usePhase(statProps.session);
   const { getBest } = useScoreRanking();
   const best = phase.hasLaps && getBest(getContentKey(plan.blocks), phase.blockIndex);
   if (!best) return <TimeLeftStat {...statProps} />;
@@ -64,8 +65,9 @@ function GoalStat({ plan, phase, ...statProps }) {
   );
 }
 
-function RoundStats({ session, phase, ...statProps }) {
+function RoundStats({ session, ...statProps }) {
   const { t } = useTranslation();
+  const phase = usePhase(session);
   const { isTV } = useLayout();
   const lapsMs = useSessionValue(session, (snapshot) => snapshot.lapsMs);
   const { unit, round, roundCount } = getRoundPosition(phase, lapsMs);
@@ -111,11 +113,11 @@ function RoundStats({ session, phase, ...statProps }) {
 }
 
 /** The round, the exercise and the time left, after a phone's button that ends the workout. */
-export function PlayerStats({ workout: { plan, session }, phase, controls }) {
+export function PlayerStats({ workout: { plan, session }, controls }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isPhoneLandscape, width } = useLayout();
-  const color = PHASE_COLORS[phase.kind].text;
+  const color = PHASE_COLORS[usePhase(session).kind].text;
   const isNarrow = isPhoneLandscape && width < SIZES.narrowLandscapeWidth;
   const isCompact = isNarrow || getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
   const statProps = { session, color, variant: isCompact ? "numeralStatCompact" : "numeralStat" };
@@ -134,8 +136,8 @@ export function PlayerStats({ workout: { plan, session }, phase, controls }) {
       )}
       <ToastSlot isEnabled={!isTV} style={styles.slot}>
         <Row gap={SPACING.xs} style={styles.stats}>
-          <RoundStats phase={phase} {...statProps} />
-          <GoalStat plan={plan} phase={phase} {...statProps} />
+          <RoundStats {...statProps} />
+          <GoalStat plan={plan} {...statProps} />
         </Row>
       </ToastSlot>
     </Row>

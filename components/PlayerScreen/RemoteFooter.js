@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { hasDoneButton } from "../../domain/phases";
-import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -30,9 +30,11 @@ function getHints(phase, isPaused) {
  * The last line of the Player on a TV: the key hints at the start, while paused and where the keys
  * differ, and otherwise the workout's name. Then the block, if there are several.
  */
-export function RemoteFooter({ workout: { plan, session }, phase, isPaused }) {
+export function RemoteFooter({ workout: { plan, session } }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const phase = usePhase(session);
+  const isPaused = useIsPaused(session);
   const color = PHASE_COLORS[phase.kind].text;
   const isOpening = useSessionValue(
     session,

@@ -4,6 +4,7 @@ import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useIsPaused, usePhase } from "../../hooks/PlayerScreen/useSessionValue";
 import { ADJUSTMENT_SEC } from "../../hooks/PlayerScreen/useTimeAdjustment";
 import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
@@ -12,10 +13,12 @@ import { Row } from "../../ui/Row";
 import { PlayerButton } from "./PlayerButton";
 
 /** The Player's buttons on a phone, under the block if there are several. */
-export function TouchControls({ workout: { plan, session }, phase, isPaused, controls }) {
+export function TouchControls({ workout: { plan, session }, controls }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const layout = useLayout();
+  const phase = usePhase(session);
+  const isPaused = useIsPaused(session);
   const color = PHASE_COLORS[phase.kind].text;
   const { side, middle } = layout.select(SIZES.playerButton);
 

@@ -7,6 +7,7 @@ import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { usePresetEditor } from "../../hooks/PresetEditorScreen/usePresetEditor";
+import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
@@ -39,6 +40,24 @@ function PresetPicker({ editor }) {
   );
 }
 
+/** Keeps its width while it is empty, so that the title wraps the same way. */
+function ModifiedMark({ isModified }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isPortrait } = useLayout();
+
+  return (
+    <Row gap={SPACING.sm} style={styles.modifiedMark}>
+      {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
+      {isModified && !isPortrait && (
+        <AppText variant="caption" color={COLORS.textSecondary}>
+          {t("editor.modified")}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
 export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -46,12 +65,12 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const scope = useNewFocusScope("start");
   const editor = usePresetEditor(presetId, onPickerToggle);
   const { plan, isModified, restorePreset } = editor;
+  const start = useLatestCallback(() => onStart(plan));
 
   if (editor.isPickerOpen) {
     return <PresetPicker editor={editor} />;
   }
 
-  const start = () => onStart(plan);
   const startButton = (
     <Button
       focusId="start"
@@ -73,17 +92,6 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
       onLongPress={isTV ? restorePreset : undefined}
     />
   );
-  // The mark keeps its width while it is empty, so that the title wraps the same way.
-  const modifiedMark = (
-    <Row gap={SPACING.sm} style={styles.modifiedMark}>
-      {isModified && <Dot color={COLORS.warning} testID="modified-dot" />}
-      {isModified && !isPortrait && (
-        <AppText variant="caption" color={COLORS.textSecondary}>
-          {t("editor.modified")}
-        </AppText>
-      )}
-    </Row>
-  );
 
   return (
     <Screen
@@ -95,7 +103,7 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
       <ScreenHeader
         title={plan.name}
         leading={!isPortrait && <IconTile name={plan.icon} />}
-        accessory={modifiedMark}
+        accessory={<ModifiedMark isModified={isModified} />}
         onBack={onBack}
       />
       <View style={styles.columns}>

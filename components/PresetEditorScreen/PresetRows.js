@@ -43,7 +43,7 @@ function ValueRow({ field, label, value, onChange, onLongPress }) {
     value,
     unit,
     limits: VALUE_LIMITS[field],
-    onChange,
+    onChange: (nextValue) => onChange({ [field]: nextValue }),
   });
 
   return (
@@ -111,7 +111,7 @@ export function PresetRows({ editor }) {
           field={field}
           label={t(preset.format === "emom" ? "fields.minutes" : `fields.${field}`)}
           value={values[field]}
-          onChange={(value) => editor.changePreset({ [field]: value })}
+          onChange={editor.changePreset}
           onLongPress={onLongPress}
         />
       ))}

@@ -17,10 +17,27 @@ import { PresetExercises } from "./PresetExercises";
 // A longer list of exercises needs some of the total's space on a TV.
 const MAX_EXERCISE_COUNT_WITH_LARGE_TOTAL = 6;
 
+function LegendItem({ kind, totalSec }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  return (
+    <Row gap={SPACING.xs} style={styles.legendItem}>
+      <Dot color={totalSec > 0 ? PHASE_COLORS[kind].segment : COLORS.control} />
+      <AppText
+        variant="legend"
+        numberOfLines={1}
+        color={totalSec > 0 ? COLORS.text : COLORS.textSecondary}
+      >
+        {`${t(`phases.${kind}`)} ${formatDuration(totalSec)}`}
+      </AppText>
+    </Row>
+  );
+}
+
 /** The total, timeline and time per phase kind of a preset's `plan`. */
 export function PresetSummary({ plan }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { isTV, isPortrait } = useLayout();
   const segments = useSegments(plan.blocks);
   const totalSecByKind = getTotalSecByKind(segments);
@@ -39,16 +56,7 @@ export function PresetSummary({ plan }) {
     >
       <Row gap={0} style={styles.legend}>
         {legendKinds.map((kind) => (
-          <Row key={kind} gap={SPACING.xs} style={styles.legendItem}>
-            <Dot color={totalSecByKind[kind] ? PHASE_COLORS[kind].segment : COLORS.control} />
-            <AppText
-              variant="legend"
-              numberOfLines={1}
-              color={totalSecByKind[kind] ? COLORS.text : COLORS.textSecondary}
-            >
-              {`${t(`phases.${kind}`)} ${formatDuration(totalSecByKind[kind] ?? 0)}`}
-            </AppText>
-          </Row>
+          <LegendItem key={kind} kind={kind} totalSec={totalSecByKind[kind] ?? 0} />
         ))}
       </Row>
       {isTV && <PresetExercises plan={plan} />}

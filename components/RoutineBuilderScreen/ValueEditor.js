@@ -5,6 +5,7 @@ import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { roundToLimits } from "../../domain/values";
+import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { formatValue, useValueControl } from "../../hooks/shared/useValueControl";
 import { Adjustable } from "../../ui/Adjustable";
 import { AppText } from "../../ui/AppText";
@@ -28,41 +29,54 @@ function listCommonValues(unit, limits) {
     .sort((first, second) => first - second);
 }
 
+function ValueChip({ focusId, value, unit, isSelected, onSelect }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const text = formatValue(t, value, unit === "reps" ? "count" : unit);
+
+  return (
+    <View style={styles.chipCell}>
+      <Focusable
+        focusId={focusId}
+        role="radio"
+        label={text}
+        aria-checked={isSelected}
+        radius={RADII.md}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+        onPress={() => onSelect(value)}
+      >
+        {() => (
+          <AppText variant="numeralXs" color={isSelected ? COLORS.onAccent : COLORS.text}>
+            {text}
+          </AppText>
+        )}
+      </Focusable>
+    </View>
+  );
+}
+
 /** A phone's editor of one value: a large stepper, and common values that take one tap. */
 export function ValueEditor(valueProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { focusId, value, unit, limits, onChange } = valueProps;
+  const { focusId, value, unit, limits } = valueProps;
   const control = useValueControl(valueProps);
-
-  function renderChip(commonValue) {
-    const text = formatValue(t, commonValue, unit === "reps" ? "count" : unit);
-    const isSelected = commonValue === value;
-    return (
-      <View key={commonValue} style={styles.chipCell}>
-        <Focusable
-          focusId={`${focusId}:${commonValue}`}
-          role="radio"
-          label={text}
-          aria-checked={isSelected}
-          radius={RADII.md}
-          style={[styles.chip, isSelected && styles.selectedChip]}
-          onPress={() => onChange(commonValue)}
-        >
-          {() => (
-            <AppText variant="numeralXs" color={isSelected ? COLORS.onAccent : COLORS.text}>
-              {text}
-            </AppText>
-          )}
-        </Focusable>
-      </View>
-    );
-  }
+  const selectValue = useLatestCallback(valueProps.onChange);
 
   return (
     <View style={styles.editor}>
       <Adjustable {...control}>{() => <Stepper size="lg" {...control} />}</Adjustable>
-      <View style={styles.chips}>{listCommonValues(unit, limits).map(renderChip)}</View>
+      <View style={styles.chips}>
+        {listCommonValues(unit, limits).map((commonValue) => (
+          <ValueChip
+            key={commonValue}
+            focusId={`${focusId}:${commonValue}`}
+            value={commonValue}
+            unit={unit}
+            isSelected={commonValue === value}
+            onSelect={selectValue}
+          />
+        ))}
+      </View>
     </View>
   );
 }

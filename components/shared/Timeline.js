@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import Svg, { Path } from "react-native-svg";
 import { PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
@@ -42,6 +42,8 @@ function tracePathsByKind(segments, { width, height }) {
 /** The `segments` or phases of a workout as a coloured bar of `height` design units. */
 export const Timeline = memo(function Timeline({ segments, height, style }) {
   const { scale } = useLayout();
+  // Tracing is deferred, so that it does not delay the value step that changed `segments`.
+  const tracedSegments = useDeferredValue(segments);
 
   return (
     <Measured testID="timeline" aria-hidden style={[{ height: Math.round(height * scale) }, style]}>
@@ -51,7 +53,7 @@ export const Timeline = memo(function Timeline({ segments, height, style }) {
           height={size.height * scale}
           viewBox={`0 0 ${size.width} ${size.height}`}
         >
-          {Object.entries(tracePathsByKind(segments, size)).map(([kind, path]) => (
+          {Object.entries(tracePathsByKind(tracedSegments, size)).map(([kind, path]) => (
             <Path key={kind} d={path} fill={PHASE_COLORS[kind].segment} />
           ))}
         </Svg>

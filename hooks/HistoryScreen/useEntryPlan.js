@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useObservable } from "../../context/useObservable";
 import { createPresetPlan, PRESETS } from "../../domain/presets";
 import { findRecord } from "../../domain/records";
 import { createRoutinePlan } from "../../domain/routines";
@@ -11,7 +12,8 @@ export function useEntryPlan(entry) {
   const { userData } = useServices();
   const createPlan = (preset, changes) =>
     createPresetPlan(preset, changes, (values) => t(`presets.${preset.id}.name`, values));
-  const routinePlans = userData.routines.getValue().map(createRoutinePlan);
+  const routinePlans = useObservable(userData.routines).map(createRoutinePlan);
+  const presetChanges = useObservable(userData.presets);
 
   // An entry of format version 1 has only a name, which for a preset was its default one.
   const sourceId =
@@ -21,7 +23,7 @@ export function useEntryPlan(entry) {
     )?.sourceId;
 
   const [preset, workout] = [findRecord(PRESETS, sourceId), findRecord(WORKOUTS, sourceId)];
-  if (preset) return createPlan(preset, findRecord(userData.presets.getValue(), sourceId));
+  if (preset) return createPlan(preset, findRecord(presetChanges, sourceId));
   if (workout) return createWorkoutPlan(workout, t(`readyMade.${sourceId}.name`));
   return routinePlans.find((plan) => plan.sourceId === sourceId);
 }

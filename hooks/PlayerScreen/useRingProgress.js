@@ -1,6 +1,7 @@
 import { useLayoutEffect } from "react";
 import { Easing, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { useServices } from "../../context/ServicesContext";
+import { useObservable } from "../../context/useObservable";
 import { useSessionValue } from "./useSessionValue";
 
 /**
@@ -9,7 +10,9 @@ import { useSessionValue } from "./useSessionValue";
  * with no limit it stays at 1.
  */
 export function useRingProgress(session) {
-  const { clock } = useServices();
+  const { appActivity, clock } = useServices();
+  // The animation stops while the device sleeps, so it is set again when the app returns.
+  const isAppActive = useObservable(appActivity);
   const progress = useSharedValue(1);
   const isMotionReduced = useReducedMotion();
   const deadlineMs = useSessionValue(session, (snapshot) => snapshot.deadlineMs);
@@ -25,7 +28,7 @@ export function useRingProgress(session) {
     const duration = Math.max(0, deadlineMs - clock.now());
     progress.set(duration / session.getSnapshot().limitMs);
     progress.set(withTiming(0, { duration, easing: Easing.linear }));
-  }, [progress, clock, session, fixedProgress, deadlineMs]);
+  }, [progress, clock, session, fixedProgress, deadlineMs, isAppActive]);
 
   return progress;
 }

@@ -1,14 +1,19 @@
-import { useCallback, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { subscribeTo } from "../../utils/subscribeTo";
 
 /**
- * Returns the primitive `select(snapshot)` of `session`, and re-renders only when it changes. A tick
- * therefore renders only the few components that show seconds.
+ * Returns `select(snapshot)` of `session`, and re-renders only when it changes. A tick therefore
+ * renders only the few components that show seconds.
  */
 export function useSessionValue(session, select) {
-  const subscribe = useCallback(
-    (listener) => subscribeTo(session.events, "*", listener),
-    [session],
-  );
+  const subscribe = (listener) => subscribeTo(session.events, "*", listener);
   return useSyncExternalStore(subscribe, () => select(session.getSnapshot()));
+}
+
+export function usePhase(session) {
+  return useSessionValue(session, ({ phaseIndex }) => session.phases[phaseIndex]);
+}
+
+export function useIsPaused(session) {
+  return useSessionValue(session, ({ state }) => state === "paused");
 }

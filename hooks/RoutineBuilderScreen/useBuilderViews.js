@@ -3,6 +3,7 @@ import { useLayout } from "../../context/LayoutContext";
 import { removeBlock, setFormat, setItems } from "../../domain/draft/blocks";
 import { findKeyIndex } from "../../domain/draft/keys";
 import { listBlockSteps } from "../../domain/draft/steps";
+import { useLatestCallback } from "../shared/useLatestCallback";
 import { FOCUS_IDS } from "./focusIds";
 
 const OVERVIEW = { name: "overview" };
@@ -30,10 +31,10 @@ export function useBuilderViews({ scope, draft, isNewRoutine }) {
     return view.isNewBlock ? FOCUS_IDS.next : FOCUS_IDS.getItemRow(0);
   }
 
-  function openStep(step, itemCount = block?.items.length) {
+  const openStep = useLatestCallback((step, itemCount) => {
     setView({ ...view, name: "step", step });
-    scope.moveFocus(getStepFocusId(step, itemCount));
-  }
+    scope.moveFocus(getStepFocusId(step, itemCount ?? block?.items.length));
+  });
 
   /** A block that was left without items is dropped. */
   function openOverview(focusId) {

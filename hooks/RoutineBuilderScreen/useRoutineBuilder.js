@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext";
 import { countItems } from "../../domain/blocks";
 import { createRoutinePlan } from "../../domain/routines";
+import { useLatestCallback } from "../shared/useLatestCallback";
 import { useNewFocusScope } from "../shared/useNewFocusScope";
 import { FOCUS_IDS } from "./focusIds";
 import { useBuilderViews } from "./useBuilderViews";
@@ -32,13 +33,14 @@ export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart,
     };
   }
 
-  function goBack() {
+  // The actions of a step's buttons have stable identities, so that a value step renders none.
+  const goBack = useLatestCallback(() => {
     if (moveMode.movingKey) moveMode.cancel();
     else if (!isWizard && view.name === "step") views.openOverview();
     else if (stepIndex > 0) views.openStep(steps[stepIndex - 1]);
     else if (draft.hasChanges) setDialog({ name: "discard" });
     else onLeave();
-  }
+  });
 
   function leavePicker(items, tabId) {
     const isUntouched = items.length === 0 && view.step === undefined;
@@ -48,8 +50,17 @@ export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart,
   }
 
   const save = requireExercise(() => onSaved(draft.save().id));
-  const finish = isWizard ? save : () => views.openOverview();
+  const finish = useLatestCallback(isWizard ? save : () => views.openOverview());
   const isLastStep = stepIndex === steps.length - 1;
+  const advance = useLatestCallback(
+    isLastStep ? finish : requireExercise(() => views.openStep(steps[stepIndex + 1])),
+  );
+  const leaveWizard = useLatestCallback(
+    requireExercise(() => {
+      views.openOverview(FOCUS_IDS.addBlock);
+      setDialog({ name: "addBlock" });
+    }),
+  );
 
   return {
     ...views,
@@ -65,14 +76,10 @@ export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart,
     leavePicker,
     save,
     finish,
-    advance: isLastStep ? finish : requireExercise(() => views.openStep(steps[stepIndex + 1])),
+    advance,
+    leaveWizard,
     start: requireExercise(() =>
       onStart(createRoutinePlan(draft.hasChanges ? draft.save() : draft)),
     ),
-
-    leaveWizard: requireExercise(() => {
-      views.openOverview(FOCUS_IDS.addBlock);
-      setDialog({ name: "addBlock" });
-    }),
   };
 }

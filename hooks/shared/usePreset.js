@@ -1,15 +1,15 @@
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
 import { usePresetChanges } from "../../context/userData";
 import {
   convertPresetBlock,
-  createPresetPlan,
   getPreset,
   isPresetModified,
   resolvePreset,
 } from "../../domain/presets";
+import { useLatestCallback } from "./useLatestCallback";
+import { usePresetPlan } from "./usePresetPlan";
 import { useSaveCopy } from "./useSaveCopy";
 
 /** Returns a preset with the user's values, and the functions that change and save them. */
@@ -20,23 +20,23 @@ export function usePreset(presetId) {
   const preset = getPreset(presetId);
   const changes = usePresetChanges(presetId);
   const saveCopy = useSaveCopy();
-  const plan = useMemo(
-    () => createPresetPlan(preset, changes, (values) => t(`presets.${preset.id}.name`, values)),
-    [preset, changes, t],
-  );
+  const plan = usePresetPlan(presetId, changes);
   const changePreset = (nextChanges) => userData.changePreset(presetId, nextChanges);
 
-  function restorePreset() {
+  const restorePreset = useLatestCallback(() => {
     if (changes) userData.restorePreset(presetId);
     const onUndo = changes && (() => changePreset(changes));
     showToast({ icon: "refresh-circle", title: t("editor.restored"), onUndo });
-  }
+  });
+  const saveAsRoutine = useLatestCallback(() =>
+    saveCopy({ name: plan.name, blocks: convertPresetBlock(plan.blocks[0]) }),
+  );
 
   return {
     preset,
     plan,
     ...resolvePreset(preset, changes),
-    saveAsRoutine: () => saveCopy({ name: plan.name, blocks: convertPresetBlock(plan.blocks[0]) }),
+    saveAsRoutine,
     isModified: isPresetModified(preset, changes),
     changePreset,
     restorePreset,

@@ -33,7 +33,9 @@ export function useSliderTouch(focusId, onSlide) {
     onResponderMove({ nativeEvent: { pageX, pageY } }) {
       const touch = touchRef.current;
       const [xOffset, yOffset] = [pageX - touch.startX, pageY - touch.startY].map(Math.abs);
-      if (Math.max(xOffset, yOffset) > DRAG_THRESHOLD) touch.axis ??= xOffset > yOffset ? "x" : "y";
+      if (touch.axis === null && Math.max(xOffset, yOffset) > DRAG_THRESHOLD) {
+        touch.axis = xOffset > yOffset ? "x" : "y";
+      }
       if (touch.axis === "x") slideTo(pageX);
     },
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { stepValue } from "../../domain/values";
 import { formatDuration } from "../../utils/formatDuration";
+import { useLatestCallback } from "./useLatestCallback";
 import { useShowLimit } from "./useShowLimit";
 
 /** Returns `value` as text. `unit` is "seconds", "reps" or "count". */
@@ -15,11 +16,11 @@ export function useValueControl({ focusId, label, value, unit, limits, onChange 
   const showLimit = useShowLimit();
   const valueText = formatValue(t, value, unit);
 
-  function onStep(direction, isFast) {
+  const onStep = useLatestCallback((direction, isFast) => {
     const nextValue = stepValue(value, direction, limits, isFast);
     if (nextValue !== value) onChange(nextValue);
     else showLimit(direction > 0 ? "highest" : "lowest", { value: valueText });
-  }
+  });
 
   return {
     focusId,

@@ -35,49 +35,54 @@ function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
   );
 }
 
-/** The steps, each of which opens. In a TV's wizard they only show progress. */
-export function StepTabs({ builder }) {
+function StepTab({ step, index, currentIndex, isWizard, isInteractive, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isInteractive = !useLayout().isTV || !builder.isWizard;
-  const currentIndex = builder.steps.indexOf(builder.view.step);
+  const label = t(`fields.${step}`);
+  const isCurrent = index === currentIndex;
+  const isPassed = isWizard && index < currentIndex;
+  const labelProps = { number: index + 1, label, isCurrent, isPassed };
 
-  function renderStep(step, index) {
-    const label = t(`fields.${step}`);
-    const isCurrent = index === currentIndex;
-    const labelProps = {
-      number: index + 1,
-      label,
-      isCurrent,
-      isPassed: builder.isWizard && index < currentIndex,
-    };
-    if (!isInteractive) {
-      return (
-        <View key={step} style={styles.tab}>
-          <StepLabel {...labelProps} />
-        </View>
-      );
-    }
-
+  if (!isInteractive) {
     return (
-      <Focusable
-        key={step}
-        focusId={FOCUS_IDS.getStepTab(step)}
-        role="tab"
-        label={label}
-        aria-selected={isCurrent}
-        radius={RADII.pill}
-        style={styles.tab}
-        onPress={() => builder.openStep(step)}
-      >
-        {(isFocused) => <StepLabel isFocused={isFocused} {...labelProps} />}
-      </Focusable>
+      <View style={styles.tab}>
+        <StepLabel {...labelProps} />
+      </View>
     );
   }
+  return (
+    <Focusable
+      focusId={FOCUS_IDS.getStepTab(step)}
+      role="tab"
+      label={label}
+      aria-selected={isCurrent}
+      radius={RADII.pill}
+      style={styles.tab}
+      onPress={() => onOpen(step)}
+    >
+      {(isFocused) => <StepLabel isFocused={isFocused} {...labelProps} />}
+    </Focusable>
+  );
+}
+
+/** The steps, each of which opens. In a TV's wizard they only show progress. */
+export function StepTabs({ builder: { steps, view, isWizard, openStep } }) {
+  const styles = useStyles();
+  const isInteractive = !useLayout().isTV || !isWizard;
 
   return (
     <Row gap={0} role={isInteractive ? "tablist" : undefined} style={styles.tabs}>
-      {builder.steps.map(renderStep)}
+      {steps.map((step, index) => (
+        <StepTab
+          key={step}
+          step={step}
+          index={index}
+          currentIndex={steps.indexOf(view.step)}
+          isWizard={isWizard}
+          isInteractive={isInteractive}
+          onOpen={openStep}
+        />
+      ))}
     </Row>
   );
 }
