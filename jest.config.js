@@ -12,13 +12,19 @@ const UNTRANSPILED_PACKAGES = [
   "yoga-layout",
 ];
 
+/** Runs the React Compiler on the app's own files, as Metro does. The preset transforms the rest. */
+function createBabelTransform(platform) {
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  return { "^(?!.*node_modules).*\\.js$": ["babel-jest", { caller }] };
+}
+
 function createNativeProject(platform, extraTestMatch = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{components,hooks,ui,test/app}/**/*.test.js", ...extraTestMatch],
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
-    transform: ASSET_TRANSFORM,
+    transform: { ...createBabelTransform(platform), ...ASSET_TRANSFORM },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
