@@ -15,7 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 /** Runs the React Compiler on the app's own files, as Metro does. The preset transforms the rest. */
 function createBabelTransform(platform) {
   const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
-  return { "^(?!.*node_modules).*\\.js$": ["babel-jest", { caller }] };
+  return { "^(?!.*(node_modules|\\.test\\.js$)).*\\.js$": ["babel-jest", { caller }] };
 }
 
 function createNativeProject(platform, extraTestMatch = []) {
@@ -45,8 +45,9 @@ const nodeProject = {
 module.exports = {
   projects: [
     nodeProject,
-    createNativeProject("android", ["<rootDir>/test/layout/**/*.test.js"]),
+    createNativeProject("android", ["<rootDir>/test/{android,layout}/**/*.test.js"]),
     createNativeProject("ios"),
   ],
   testTimeout: 60_000,
+  maxWorkers: "100%",
 };

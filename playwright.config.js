@@ -22,6 +22,7 @@ function findChromium() {
 
 module.exports = defineConfig({
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -34,7 +34,7 @@ function createLayout(isTV, windowWidth, windowHeight, fontScale) {
     scale,
     /** The factor by which the system's text size enlarges text. */
     fontScale: textScale,
-    /** Text is so large that decoration gives way to it. */
+    /** Text is so large that decorative views are omitted. */
     hasLargeText: textScale > LARGE_TEXT_SCALE,
     width: windowWidth / scale,
     height: windowHeight / scale,

@@ -24,7 +24,7 @@ function getFirstDayOfWeek(day, firstWeekday) {
   return day - ((getWeekday(day) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
-/** A week's minutes are the sum of its rounded days, so that the figures on screen add up. */
+/** A week's minutes are the sum of its rounded days, so that the displayed values add up. */
 function createWeek(firstDay, entriesByDay, today) {
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, offset) => {
     const day = firstDay + offset;

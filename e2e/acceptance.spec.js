@@ -2,7 +2,7 @@ import path from "node:path";
 import { SAMPLE_ROUTINES } from "../dev/sampleData";
 import { expect, test } from "./support/test";
 
-// Reduced motion spares the fake clock from simulating every animation frame of a long workout.
+// With reduced motion, the fake clock does not simulate every animation frame of a long workout.
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
 async function addTwoTabataRounds(app) {

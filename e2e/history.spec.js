@@ -20,7 +20,7 @@ test("Complete counts the workout into the week", async ({ app }) => {
 
   await app.page.clock.fastForward(240_000);
 
-  await expect(app.getText("8 workouts this week")).toBeVisible();
+  await expect(app.getText("9 workouts this week")).toBeVisible();
 });
 
 test("a workout ended after a minute is recorded", async ({ app }) => {
@@ -57,16 +57,25 @@ test("a workout ended before a minute or a done round is not recorded", async ({
   await expect(app.getText("No workouts yet")).toBeVisible();
 });
 
-test("clearing asks first, then shows the empty state", async ({ app }) => {
-  await app.open({ data: { history: createHistory(3, SAMPLE_TIME_MS) } });
-  await app.activate("History");
-  await app.expectFocus("Tabata");
+test.describe("clearing", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open({ data: { history: createHistory(3, SAMPLE_TIME_MS) } });
+    await app.activate("History");
+    await app.expectFocus("Tabata");
+    await app.press("up", "ok");
+  });
 
-  await app.press("up", "ok");
-  await app.expectFocus("Cancel");
-  await app.press("right", "ok");
+  test("asks first, with focus on Cancel", async ({ app }) => {
+    await app.expectFocus("Cancel");
+  });
 
-  await app.expectFocus("Choose a workout");
+  test("shows the empty state after the confirmation", async ({ app }) => {
+    await app.expectFocus("Cancel");
+
+    await app.press("right", "ok");
+
+    await app.expectFocus("Choose a workout");
+  });
 });
 
 test.describe("an entry", () => {

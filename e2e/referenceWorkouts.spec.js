@@ -39,9 +39,9 @@ test.describe("by remote", () => {
       await builder.build(blocks);
 
       await expectSavedWorkout(app, name);
-      pressCounts.push(builder.hand.pressCount);
-      console.log(`${name}: ${builder.hand.pressCount} presses`);
-      expect(builder.hand.pressCount).toBeLessThanOrEqual(MAX_PRESS_COUNT);
+      pressCounts.push(builder.remote.pressCount);
+      console.log(`${name}: ${builder.remote.pressCount} presses`);
+      expect(builder.remote.pressCount).toBeLessThanOrEqual(MAX_PRESS_COUNT);
     });
   }
 

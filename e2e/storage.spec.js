@@ -5,22 +5,39 @@ import { openState } from "../test/states";
 import { mapValues } from "../utils/mapValues";
 import { expect, test } from "./support/test";
 
-test("a failed write says so, keeps the edit, and can be retried by hand", async ({ app }) => {
-  await app.open({ hasFakeClock: true });
-  await app.freezeClock();
-  await app.setStorageFailing(true);
-  await app.press("ok", "down", "right");
-  await expect(app.getText("Couldn't save")).toBeVisible();
+test.describe("after a failed write", () => {
+  async function retrySave(app) {
+    await app.setStorageFailing(false);
+    await app.press("back", "up");
+    await app.expectFocus("Not saved. Try again");
+    await app.press("ok");
+  }
 
-  await app.setStorageFailing(false);
-  await app.press("back", "up");
-  await app.expectFocus("Not saved. Try again");
-  await app.press("ok");
+  test.beforeEach(async ({ app }) => {
+    await app.open({ hasFakeClock: true });
+    await app.freezeClock();
+    await app.setStorageFailing(true);
+    await app.press("ok", "down", "right");
+  });
 
-  await expect(app.getText("Changes saved")).toBeVisible();
-  await app.page.clock.resume();
-  await app.restart();
-  await expect(app.getControl("Tabata, 4:40, Modified")).toBeVisible();
+  test("a toast reports the failure", async ({ app }) => {
+    await expect(app.getText("Couldn't save")).toBeVisible();
+  });
+
+  test("a manual retry reports its success", async ({ app }) => {
+    await retrySave(app);
+
+    await expect(app.getText("Changes saved")).toBeVisible();
+  });
+
+  test("a manual retry stores the edit", async ({ app }) => {
+    await retrySave(app);
+
+    await app.page.clock.resume();
+    await app.restart();
+
+    await expect(app.getControl("Tabata, 4:40, Modified")).toBeVisible();
+  });
 });
 
 test("truncated routines open with a notice and every complete routine", async ({ app }) => {

@@ -36,12 +36,18 @@ for (const orientation of ["portrait", "landscape"]) {
   test.describe(orientation, () => {
     test.use(DEVICES[orientation]);
 
-    test("adjusts and restores a preset", async ({ app }) => {
+    test("adjusts a preset", async ({ app }) => {
       await app.open();
 
       await app.tap("Tabata", "Increase Rounds", "Increase Rounds");
+
       await expect(app.getByTestId("total-time")).toHaveText("5:00");
-      await app.tap("Restore original");
+    });
+
+    test("restores a preset", async ({ app }) => {
+      await app.open({ data: { presets: { tabata: { rounds: 10 } } } });
+
+      await app.tap("Tabata", "Restore original");
 
       await expect(app.getByTestId("total-time")).toHaveText("4:00");
     });
@@ -73,30 +79,74 @@ for (const orientation of ["portrait", "landscape"]) {
       await expect(app.getControl("Rounds")).toHaveAttribute("aria-valuenow", "50");
     });
 
-    test("pauses, skips and ends a workout", async ({ app }) => {
-      await app.open();
-      await app.tap("More options for Tabata", "Start");
+    test.describe("in a workout", () => {
+      test.beforeEach(async ({ app }) => {
+        await app.open();
+        await app.tap("More options for Tabata", "Start");
+      });
 
-      await app.tap("Pause", "Skip");
-      await expect(app.getByTestId("countdown")).toHaveText("20");
-      await app.tap("End workout", "End workout");
+      test("pauses", async ({ app }) => {
+        await app.tap("Pause");
 
-      await expect(app.getText("My routines")).toBeVisible();
+        await expect(app.getText("Paused")).toBeVisible();
+      });
+
+      test("skips a phase", async ({ app }) => {
+        await app.tap("Pause", "Skip");
+
+        await expect(app.getByTestId("countdown")).toHaveText("20");
+      });
+
+      test("ends it", async ({ app }) => {
+        await app.tap("End workout", "End workout");
+
+        await expect(app.getText("My routines")).toBeVisible();
+      });
     });
 
-    test("builds, reorders, times and names a routine", async ({ app }) => {
-      await app.open();
+    test.describe("in a new routine", () => {
+      async function saveRoutine(app) {
+        await app.tap("Next", "Next", "Next", "Next", "Next", "Save");
+        return (await app.getRoutines())[0];
+      }
 
-      await app.tap("New routine", "Push-ups", "Boxing", "Jab", "Hooks", "Done");
-      await app.tap("More options for Hooks", "Move up", "More options for Push-ups", "Remove");
-      await app.tap("Jab", "Increase Jab", "Close");
-      await app.tap("Next", "Next", "Next", "Decrease Rounds", "Next", "Next", "Quick", "Save");
+      test.beforeEach(async ({ app }) => {
+        await app.open();
+        await app.tap("New routine", "Push-ups", "Boxing", "Jab", "Done");
+      });
 
-      await expect(app.getControl("Quick, 2:50, 2 exercises")).toBeVisible();
-      expect((await app.getRoutines())[0].blocks[0].items).toEqual([
-        { exerciseId: "hooks" },
-        { exerciseId: "jab", workSec: 35 },
-      ]);
+      test("moves an exercise up", async ({ app }) => {
+        await app.tap("More options for Jab", "Move up");
+
+        const { blocks } = await saveRoutine(app);
+        expect(blocks[0].items).toEqual([{ exerciseId: "jab" }, { exerciseId: "push-ups" }]);
+      });
+
+      test("removes an exercise", async ({ app }) => {
+        await app.tap("More options for Push-ups", "Remove");
+
+        const { blocks } = await saveRoutine(app);
+        expect(blocks[0].items).toEqual([{ exerciseId: "jab" }]);
+      });
+
+      test("overrides an exercise's work time", async ({ app }) => {
+        await app.tap("Jab", "Increase Jab", "Close");
+
+        const { blocks } = await saveRoutine(app);
+        expect(blocks[0].items[1]).toEqual({ exerciseId: "jab", workSec: 35 });
+      });
+
+      test("sets the rounds", async ({ app }) => {
+        await app.tap("Next", "Next", "Next", "Decrease Rounds", "Next", "Next", "Save");
+
+        await expect(app.getControl("Routine 1, 2:40, 2 exercises")).toBeVisible();
+      });
+
+      test("sets the name", async ({ app }) => {
+        await app.tap("Next", "Next", "Next", "Next", "Next", "Quick", "Save");
+
+        await expect(app.getControl("Quick")).toHaveAccessibleName(/^Quick, .*2 exercises$/);
+      });
     });
 
     test("drags a word wheel", async ({ app }) => {

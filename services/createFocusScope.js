@@ -60,7 +60,8 @@ export function createFocusScope({ requestFocus, defaultFocusId }) {
     /** Focuses `focusId` now, or as soon as it is mounted and the scope is active. */
     moveFocus(focusId) {
       targetId = focusId;
-      restoreFocus();
+      // The focused view sends no event for a request, which would then reject the user's next move.
+      if (focusId !== focusedId.getValue()) restoreFocus();
     },
 
     /** Returns the function that unregisters `view`. */

@@ -63,3 +63,13 @@ test("follows the focused item when a list recycles its view", async () => {
 
   expect(requestedViews.at(-1)).toBe("newCell");
 });
+
+test("accepts a native move straight after a request for the focused view", () => {
+  scope.registerView("second", "secondView");
+  scope.handleNativeFocus("first");
+  scope.moveFocus("first");
+
+  scope.handleNativeFocus("second");
+
+  expect(scope.focusedId.getValue()).toBe("second");
+});

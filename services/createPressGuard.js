@@ -15,8 +15,8 @@ function isSameInput(first, second) {
 
 /**
  * Creates the one rule against doubled presses: the same key, or a tap on the same point, within
- * DOUBLE_PRESS_MS acts only on the control that the first press reached. Whatever has appeared in
- * its stead ignores it, while + + + still counts three times.
+ * DOUBLE_PRESS_MS acts only on the control that the first press reached. A control that has
+ * replaced it ignores it, while + + + still counts three times.
  */
 export function createPressGuard(clock) {
   let lastPress = null;

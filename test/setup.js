@@ -3,7 +3,7 @@ import { Platform, View } from "react-native";
 // BackHandler reads Platform.isTV when its module loads, so this precedes every other import.
 jest.spyOn(Platform, "isTV", "get").mockReturnValue(true);
 
-// Reduced motion spares the fake timers from simulating every animation frame of a long workout.
+// With reduced motion, the fake timers do not simulate every animation frame of a long workout.
 jest.mock("react-native-reanimated", () => ({
   __esModule: true,
   ...jest.requireActual("react-native-reanimated"),

@@ -5,7 +5,7 @@ import { createStyles } from "./createStyles";
 import { Toast } from "./Toast";
 
 /**
- * Shows `children`, which hold no control, or the current toast in their stead. A toast therefore
+ * Shows `children`, which hold no control, unless the current toast replaces them. A toast therefore
  * covers no control and moves none. Each screen and dialog has exactly one enabled slot.
  */
 export function ToastSlot({ isEnabled = true, style, children }) {

@@ -10,20 +10,18 @@ import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
 import { Icon } from "../../ui/Icon";
 
-export function NewRoutineCard({ isDisabled, isFull, onPress }) {
+export function NewRoutineCard({ limitName, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { audio } = useServices();
   const title = t("home.newRoutine");
-  const limitHint = isFull
-    ? t("home.limitHint", { count: MAX_ROUTINE_COUNT })
-    : t("home.updateHint");
+  const isDisabled = Boolean(limitName);
+  const limitHint = limitName && t(`home.limitHints.${limitName}`, { count: MAX_ROUTINE_COUNT });
 
   return (
     <Focusable
       focusId={NEW_ROUTINE_FOCUS_ID}
       label={isDisabled ? `${title}, ${limitHint}` : title}
-
       style={styles.card}
       focusedStyle={styles.focusedCard}
       onPress={isDisabled ? audio.playLimitTone : onPress}

@@ -69,7 +69,7 @@ export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, 
 
 const useStyles = createStyles((layout) => ({
   card: { flex: 1, minHeight: layout.isTV ? SIZES.presetCardHeight : 0 },
-  // On a phone the menu button has the corner of the card, so the dot follows the icon.
+  // On a phone the menu button occupies the corner of the card, so the dot follows the icon.
   iconRow: {
     marginBottom: SPACING.xs,
     justifyContent: layout.select({ tv: "space-between", phone: "flex-start" }),

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING, TV_SAFE_MARGIN } from "../../constants/spacing";
-import { canAddRoutine } from "../../domain/routines";
 import { useScrollToNewest } from "../../hooks/HomeScreen/useScrollToNewest";
 import { createStyles } from "../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
@@ -20,7 +19,7 @@ const BUTTON_HINTS = { ok: "select" };
 export function RemoteHome({ header, presets, routineList, onNew, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { routines, canAdd, readError } = routineList;
+  const { routines, limitName, readError } = routineList;
   const listRef = useScrollToNewest(routines[0]?.id);
 
   const renderItem = useCallback(
@@ -44,13 +43,7 @@ export function RemoteHome({ header, presets, routineList, onNew, onOpen, onStar
           horizontal
           data={routines}
           renderItem={renderItem}
-          ListHeaderComponent={
-            <NewRoutineCard
-              isDisabled={!canAdd}
-              isFull={!canAddRoutine(routines)}
-              onPress={onNew}
-            />
-          }
+          ListHeaderComponent={<NewRoutineCard limitName={limitName} onPress={onNew} />}
           contentContainerStyle={styles.margins}
         />
         {routines.length === 0 && (

@@ -11,7 +11,7 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
   const { t } = useTranslation();
   const { isTV } = useLayout();
   const [dialogName, setDialogName] = useState(null);
-  const { canAdd, duplicateRoutine, renameRoutine, removeRoutine } = routineList;
+  const { limitName, duplicateRoutine, renameRoutine, removeRoutine } = routineList;
   const plan = createRoutinePlan(routine);
 
   function confirmDelete() {
@@ -64,7 +64,7 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
       focusId: "duplicate",
       label: t("common.duplicate"),
       icon: "copy",
-      isDisabled: !canAdd,
+      isDisabled: Boolean(limitName),
       onPress: () => duplicateRoutine(routine),
     },
     {
@@ -76,7 +76,7 @@ export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) 
       onPress: () => setDialogName("delete"),
     },
   ];
-  const limitHint = canAdd ? undefined : t("home.limitHint", { count: MAX_ROUTINE_COUNT });
+  const limitHint = limitName && t(`home.limitHints.${limitName}`, { count: MAX_ROUTINE_COUNT });
   return (
     <Menu
       icon={plan.icon}

@@ -21,7 +21,7 @@ import { WorkoutsBanner } from "./WorkoutsBanner";
 
 const HINT_FIGURE_IDS = ["squats", "push-ups", "jumping-jacks"];
 
-function RoutinesHeader({ routineList: { canAdd, readError }, onNew }) {
+function RoutinesHeader({ routineList: { limitName }, onNew }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const showLimit = useShowLimit();
@@ -31,11 +31,11 @@ function RoutinesHeader({ routineList: { canAdd, readError }, onNew }) {
       <SectionHeading>{t("home.routines")}</SectionHeading>
       <Button
         focusId="new-routine"
-        icon={canAdd ? "add" : "lock-closed"}
+        icon={limitName ? "lock-closed" : "add"}
         label={t("home.newRoutine")}
-        isDisabled={!canAdd}
+        isDisabled={Boolean(limitName)}
         onPress={onNew}
-        onDisabledPress={() => showLimit(readError === "newer" ? "newerVersion" : "routines")}
+        onDisabledPress={() => showLimit(limitName)}
       />
     </Row>
   );

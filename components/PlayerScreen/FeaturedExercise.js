@@ -47,7 +47,7 @@ function fitContent({ width, height, name, hasLabel, hasAdvice }, layout) {
   return { isStacked, nameSize, figureBox };
 }
 
-/** Is still while paused, and while `phase` is hidden before its start. */
+/** Does not animate while paused, and while `phase` is hidden before its start. */
 function PhaseFigure({ session, phase, ...pictogramProps }) {
   const isPlaying = useSessionValue(
     session,

@@ -22,6 +22,7 @@ function getHints(phase, isPaused) {
     playPause: pauseHint,
     left: phase.hasLaps ? "undoRound" : "goBack",
     right: "skip",
+    ...(!phase.isUntimed && { upDown: "adjustTime" }),
     back: "end",
   };
 }

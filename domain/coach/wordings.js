@@ -30,7 +30,7 @@ function getItemClipIds(item) {
   ];
 }
 
-/** Returns what kind of block `phase` begins, unless that goes without saying. */
+/** Returns what kind of block `phase` begins, or no clip where its kind needs no announcement. */
 function getBlockClipIds(phases, phase) {
   const { block, blockIndex } = phase;
   if (findItemPhase(phases, phase.index, -1)?.blockIndex === blockIndex) return [];

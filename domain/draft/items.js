@@ -36,7 +36,7 @@ export function clearSide(item) {
 
 /**
  * Gives an exercise with no value of its own the default reps in a format that is counted in reps,
- * and takes them away again in one that is not, unless the user has changed them since.
+ * and removes them in one that is not, unless the user has changed them since.
  */
 export function adaptToFormat(item, block) {
   const isCountedInReps = isScored(block) || block.format === "emom";

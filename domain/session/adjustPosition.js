@@ -1,6 +1,6 @@
 import { clamp } from "../../utils/clamp";
 
-// Taking time off leaves the countdown, and adding it stops at what the dial can show.
+// The minimum preserves the spoken countdown, and the maximum is the longest time the dial displays.
 const MIN_REMAINING_SEC = 3;
 const MAX_LIMIT_SEC = 5999;
 

@@ -138,7 +138,7 @@ export function createSession({ phases, clock, progress }) {
     const phaseIndex = findBackTarget(phases, snapshot, lapRecords);
     if (phaseIndex === null) return;
 
-    // The phase that is left holds no lap, so it starts afresh when it is next entered.
+    // The phase that is left holds no lap, so it restarts from 0 when it is next entered.
     lapRecords.delete(snapshot.phaseIndex);
     const position = getEntryPosition(phaseIndex, snapshot.state);
     if (phases[phaseIndex].isUntimed && finishedIndexes.delete(phaseIndex)) {

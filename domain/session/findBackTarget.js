@@ -8,7 +8,7 @@ export function findBackTarget(phases, { phaseIndex, elapsedMs }, lapRecords) {
   const phase = phases[phaseIndex];
   const isRepPhase = phase.isUntimed && !phase.hasLaps;
   if (!isRepPhase && elapsedMs >= GO_BACK_THRESHOLD_MS) {
-    // One undo too many must not restart the clock of a scored block.
+    // An undo with no lap left must not restart the clock of a scored block.
     return lapRecords.has(phaseIndex) ? null : phaseIndex;
   }
 

@@ -40,11 +40,11 @@ function isContainedIn(stored, parsed) {
  */
 export function decodeRecords(name, text) {
   if (text === null) return { records: [], status: "intact" };
-  const version = Number(VERSION_PATTERN.exec(text)?.[1]);
+  const version = Number(VERSION_PATTERN.exec(text)?.[1] ?? 1);
   if (version > FORMAT_VERSION) return { records: [], status: "newer" };
 
   // Version 1 is a single line, by which it is recognised even when its header is damaged.
-  const isVersion1 = version !== FORMAT_VERSION && !text.trim().includes("\n");
+  const isVersion1 = version <= 1 && !text.trim().includes("\n");
   const { candidates, isIntact } = isVersion1 ? readVersion1(name, text) : readLines(text);
   const recordsById = new Map();
   let isDamaged = !isIntact;

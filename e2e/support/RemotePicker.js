@@ -12,11 +12,11 @@ export class RemotePicker {
   #tabId = "all";
   #tileIndex = 0;
 
-  constructor(hand) {
-    this.hand = hand;
+  constructor(remote) {
+    this.remote = remote;
   }
 
-  async pick(exerciseIds) {
+  async selectExercises(exerciseIds) {
     this.#tileIndex = 0;
     for (const [index, exerciseId] of exerciseIds.entries()) {
       const tileIndex = this.#findTileIndex(exerciseId);
@@ -25,7 +25,7 @@ export class RemotePicker {
       }
       await this.#moveToTile(this.#findTileIndex(exerciseId));
       const isRepeat = exerciseIds.indexOf(exerciseId) < index;
-      await (isRepeat ? this.hand.holdOk() : this.hand.press("ok"));
+      await (isRepeat ? this.remote.holdOk() : this.remote.press("ok"));
     }
   }
 
@@ -35,14 +35,14 @@ export class RemotePicker {
   }
 
   async #openTab(tabId) {
-    await this.hand.press(...repeatKey("up", Math.floor(this.#tileIndex / COLUMN_COUNT) + 1));
+    await this.remote.press(...repeatKey("up", Math.floor(this.#tileIndex / COLUMN_COUNT) + 1));
     let offset = TAB_IDS.indexOf(tabId) - TAB_IDS.indexOf(this.#tabId);
     const offsetFromEnd = TAB_IDS.indexOf(tabId) - (TAB_IDS.length - 1);
     if (1 - offsetFromEnd < offset) {
-      await this.hand.holdUntilFocus("right", "Intervals");
+      await this.remote.holdUntilFocus("right", "Intervals");
       offset = offsetFromEnd;
     }
-    await this.hand.press(...repeatKey("right", offset), ...repeatKey("left", -offset), "down");
+    await this.remote.press(...repeatKey("right", offset), ...repeatKey("left", -offset), "down");
     this.#tabId = tabId;
     this.#tileIndex = 0;
   }
@@ -52,7 +52,7 @@ export class RemotePicker {
     const rowOffset =
       Math.floor(tileIndex / COLUMN_COUNT) - Math.floor(this.#tileIndex / COLUMN_COUNT);
     const columnOffset = (tileIndex % COLUMN_COUNT) - (this.#tileIndex % COLUMN_COUNT);
-    await this.hand.press(
+    await this.remote.press(
       ...repeatKey("up", -rowOffset),
       ...repeatKey("left", -columnOffset),
       ...repeatKey("right", columnOffset),

@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from "react";
 import { useServices } from "../../context/ServicesContext";
 import { useReadError, useRoutines } from "../../context/userData";
-import { canAddRoutine, sortRoutines } from "../../domain/routines";
+import { sortRoutines } from "../../domain/routines";
+import { useRoutineLimit } from "../shared/useRoutineLimit";
 import { useSaveCopy } from "../shared/useSaveCopy";
 
 export const NEW_ROUTINE_FOCUS_ID = "new-routine";
@@ -11,6 +12,7 @@ export function useRoutineList(scope, focusRequest) {
   const { userData } = useServices();
   const duplicateRoutine = useSaveCopy();
   const readError = useReadError("routines");
+  const limitName = useRoutineLimit();
   const storedRoutines = useRoutines();
   const routines = useMemo(() => sortRoutines(storedRoutines), [storedRoutines]);
 
@@ -25,12 +27,10 @@ export function useRoutineList(scope, focusRequest) {
     scope.moveFocus(neighbour?.id ?? NEW_ROUTINE_FOCUS_ID);
   }
 
-  // A routine could never be stored beside those of a newer release.
-  const canAdd = canAddRoutine(routines) && readError !== "newer";
   return {
     routines,
     readError,
-    canAdd,
+    limitName,
     duplicateRoutine,
     renameRoutine: (routine, name) => userData.saveRoutine({ ...routine, name }),
     removeRoutine,

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
-import { canAddRoutine } from "../../domain/routines";
+import { useRoutineLimit } from "./useRoutineLimit";
 import { useShowLimit } from "./useShowLimit";
 
 /** Returns saveCopy({ name, blocks }), which adds a routine and shows it on Home. */
@@ -12,10 +12,11 @@ export function useSaveCopy() {
   const { createId, userData } = useServices();
   const showToast = useShowToast();
   const showLimit = useShowLimit();
+  const limitName = useRoutineLimit();
 
   return function saveCopy({ name, blocks }) {
-    if (!canAddRoutine(userData.routines.getValue())) {
-      showLimit("routines");
+    if (limitName) {
+      showLimit(limitName);
       return;
     }
     const routine = userData.saveRoutine({ id: createId(), name, blocks });

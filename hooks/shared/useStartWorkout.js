@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../context/ServicesContext";
 
-/** Returns startWorkout(plan), which opens the Player over the calling screen or in its stead. */
+/** Returns startWorkout(plan), which opens the Player over the calling screen or replaces it. */
 export function useStartWorkout({ replacesScreen = false } = {}) {
   const navigation = useNavigation();
   const { workoutRunner } = useServices();

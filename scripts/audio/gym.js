@@ -17,7 +17,7 @@ const SPEAKER_PITCHES_HZ = [105, 120, 140, 185, 215];
 const ECHO_COUNT = 90;
 const REVERB_SEC = 1.1;
 
-function pickBetween(min, max, random) {
+function getRandomBetween(min, max, random) {
   return min + (max - min) * random();
 }
 
@@ -39,8 +39,13 @@ function renderTreadmills(random) {
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
       const noise = filterBand(renderNoise(0.16, random), centerHz, 1.4);
       const step = applyEnvelope(noise, (timeSec) => Math.exp(-timeSec / 0.035));
-      const startSec = (stepIndex * LOOP_SEC) / stepCount + pickBetween(0, 0.015, random);
-      mixInto(loop, fadeEdges(step, 0.004, 0.03), startSec, gain * pickBetween(0.7, 1, random));
+      const startSec = (stepIndex * LOOP_SEC) / stepCount + getRandomBetween(0, 0.015, random);
+      mixInto(
+        loop,
+        fadeEdges(step, 0.004, 0.03),
+        startSec,
+        gain * getRandomBetween(0.7, 1, random),
+      );
     }
   }
   return loop;
@@ -51,30 +56,30 @@ function renderClanks(random) {
   const loop = renderSilence();
   for (let clankIndex = 0; clankIndex < CLANK_COUNT; clankIndex += 1) {
     const partials = [1, 1.59, 2.32, 2.97, 4.11, 5.43, 6.8].map((ratio) => [
-      ratio * pickBetween(0.96, 1.04, random),
-      pickBetween(0.4, 1, random) / Math.sqrt(ratio),
-      pickBetween(0.02, 0.08, random),
+      ratio * getRandomBetween(0.96, 1.04, random),
+      getRandomBetween(0.4, 1, random) / Math.sqrt(ratio),
+      getRandomBetween(0.02, 0.08, random),
     ]);
-    const frequencyHz = pickBetween(330, 820, random);
+    const frequencyHz = getRandomBetween(330, 820, random);
     const clank = renderPartials({ frequencyHz, partials, durationSec: 0.45 });
     const startSec = ((clankIndex + random()) * LOOP_SEC) / CLANK_COUNT;
-    const gain = pickBetween(0.3, 1, random);
+    const gain = getRandomBetween(0.3, 1, random);
     mixInto(loop, clank, startSec, gain);
-    mixInto(loop, clank, startSec + pickBetween(0.06, 0.13, random), gain * 0.4);
+    mixInto(loop, clank, startSec + getRandomBetween(0.06, 0.13, random), gain * 0.4);
   }
   return loop;
 }
 
 /** Returns a vowel: a sawtooth with a pitch glide, and breath noise, through two formants. */
 function renderSyllable(pitchHz, random) {
-  const durationSec = pickBetween(0.12, 0.26, random);
-  const glide = pickBetween(-0.5, 0.4, random);
+  const durationSec = getRandomBetween(0.12, 0.26, random);
+  const glide = getRandomBetween(-0.5, 0.4, random);
   const source = renderSignal(durationSec, (timeSec) => {
     const cycleCount = pitchHz * timeSec * (1 + glide * timeSec);
     return (cycleCount % 1) - 0.5 + (random() - 0.5);
   });
-  const vowel = filterBand(source, pickBetween(350, 750, random), 4);
-  mixInto(vowel, filterBand(source, pickBetween(950, 1900, random), 6), 0, 0.6);
+  const vowel = filterBand(source, getRandomBetween(350, 750, random), 4);
+  mixInto(vowel, filterBand(source, getRandomBetween(950, 1900, random), 6), 0, 0.6);
   return fadeEdges(vowel, durationSec / 3, durationSec / 2);
 }
 
@@ -84,10 +89,12 @@ function renderMurmur(random) {
   for (const pitchHz of SPEAKER_PITCHES_HZ) {
     let startSec = random();
     while (startSec < LOOP_SEC) {
-      const syllable = renderSyllable(pitchHz * pickBetween(0.88, 1.15, random), random);
-      mixInto(loop, syllable, startSec, pickBetween(0.4, 1, random));
+      const syllable = renderSyllable(pitchHz * getRandomBetween(0.88, 1.15, random), random);
+      mixInto(loop, syllable, startSec, getRandomBetween(0.4, 1, random));
       const isPhraseEnd = random() < 0.12;
-      startSec += isPhraseEnd ? pickBetween(0.6, 2.4, random) : pickBetween(0.14, 0.26, random);
+      startSec += isPhraseEnd
+        ? getRandomBetween(0.6, 2.4, random)
+        : getRandomBetween(0.14, 0.26, random);
     }
   }
   return loop;
@@ -97,7 +104,7 @@ function renderMurmur(random) {
 function addReverb(loop, random) {
   const output = loop.slice();
   for (let echoIndex = 0; echoIndex < ECHO_COUNT; echoIndex += 1) {
-    const delaySec = pickBetween(0.015, REVERB_SEC, random);
+    const delaySec = getRandomBetween(0.015, REVERB_SEC, random);
     const polarity = random() < 0.5 ? -1 : 1;
     mixInto(output, loop, delaySec, polarity * 0.4 * Math.exp((-4.5 * delaySec) / REVERB_SEC));
   }

@@ -72,7 +72,7 @@ describe("interruptions", () => {
     expect(fake.plays.map(({ id }) => id)).toEqual(["count-3"]);
   });
 
-  test("abandon silences every channel for good", () => {
+  test("abandon silences every channel permanently", () => {
     const { session, fake } = startWorkout();
     advance(600);
     session.abandon();

@@ -164,7 +164,7 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
       isForeground = nextIsForeground;
       interruptionTimer.cancel();
       samples.stop();
-      // Timeouts stop in the background, so a pending finish line would sound on return.
+      // Timeouts stop in the background, so a pending completion cue would sound on return.
       if (!workout?.isAttached()) workout?.dispose();
       for (const player of players) player.setForeground(isForeground);
     },

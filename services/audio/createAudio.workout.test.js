@@ -82,7 +82,7 @@ describe("a workout", () => {
 });
 
 describe("completion", () => {
-  test("the finish line sounds to its end after detach", () => {
+  test("the completion cue sounds to its end after detach", () => {
     const { detach, fake } = startWorkout({ rounds: 1 });
     advance(30_000);
     detach();
@@ -91,7 +91,7 @@ describe("completion", () => {
     expect(fake.getAudibleSounds().map(({ id }) => id)).toEqual(["finish"]);
   });
 
-  test("a new session replaces the finish line", () => {
+  test("a new session replaces the completion cue", () => {
     const { detach, ...context } = startWorkout({ rounds: 1 });
     advance(30_000);
     detach();

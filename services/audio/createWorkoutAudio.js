@@ -154,7 +154,7 @@ export function createWorkoutAudio({
     /** Returns whether the workout holds the channels: unless paused, and through the completion cue. */
     isActive: () => (isAttached && session.getSnapshot().state !== "paused") || queue.isActive(),
 
-    /** Unsubscribes and stops all sound, except the completion tone and the finish line. */
+    /** Unsubscribes and stops all sound, except the completion tone and cue. */
     detach() {
       if (!isAttached) return;
       if (hasCompleted) unsubscribe();

@@ -24,7 +24,7 @@ export function createAndroidTaskHost({ backgroundActions, permissions }) {
         foregroundServiceType: ["mediaPlayback"],
       }),
 
-    // A refusal hides the notification, and the service runs all the same.
+    // A refusal hides the notification, and the service still runs.
     requestPermission: () => permissions.request(permissions.PERMISSIONS.POST_NOTIFICATIONS),
   };
 }

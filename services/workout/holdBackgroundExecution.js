@@ -2,7 +2,7 @@ import { subscribeTo } from "../../utils/subscribeTo";
 import { createTimer } from "../createTimer";
 
 const PAUSE_TIMEOUT_MS = 10 * 60 * 1000;
-// Covers the completion tone, the finish line and the write of the history entry.
+// Covers the completion tone, the completion cue and the write of the history entry.
 const COMPLETION_DELAY_MS = 5000;
 
 /**

@@ -76,6 +76,10 @@ describe("in an AMRAP", () => {
     await app.pressOk();
   });
 
+  test("the key hints include the time adjustment", () => {
+    expect(screen.getByText("15 s more or less", { hidden: true })).toBeOnTheScreen();
+  });
+
   test("OK counts a round", () => {
     expect(app.getText("round-count")).toBe(1);
   });

@@ -112,6 +112,13 @@ export async function renderApp({ data = {}, storage = createStorage(data) } = {
     pressOkIn: () => dispatch(() => focusedView.props.onPressIn({})),
     pressOkOut: () => dispatch(() => focusedView.props.onPressOut({})),
 
+    /** Keeps the app in the background for `durationMs`, and then returns to it. */
+    async leaveAndReturn(durationMs) {
+      await phone.leaveApp();
+      await advance(durationMs);
+      await phone.returnToApp();
+    },
+
     /** Closes the app without notice, as the system does, and launches it on the same storage. */
     restart(delayMs = 0) {
       const launchAtMs = Date.now() + delayMs;

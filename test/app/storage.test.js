@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { Platform, Settings } from "react-native";
 import { renderApp } from "./renderApp";
 
@@ -10,4 +11,15 @@ test("stores in NSUserDefaults on tvOS and in AsyncStorage on Android TV", async
   const key = "roundcall.settings";
   const storedText = Platform.OS === "ios" ? Settings.get(key) : app.storage.items.get(key);
   expect(storedText).toContain('{"id":"voiceVol","value":75}');
+});
+
+test("refuses a copy while the routines are of a newer version", async () => {
+  const app = await renderApp({ data: { routines: '{"version":3}\n' } });
+  await app.pressOk();
+  await app.focus("Tabata");
+  await app.pressOk(800);
+
+  await app.select("Save as routine");
+
+  expect(screen.getByText("Update Roundcall first")).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ function readFocusedControl() {
 }
 
 /** Presses and holds keys on a frozen clock, and counts them. A hold counts as one press. */
-export class RemoteHand {
+export class CountingRemote {
   pressCount = 0;
 
   constructor(app) {
