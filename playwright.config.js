@@ -6,7 +6,8 @@ const { defineConfig } = require("@playwright/test");
 process.env.TZ = "UTC";
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8765);
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell has no browser UI, and so opens a page with about a third of the CPU time.
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
   const directories = process.env.PATH.split(path.delimiter);

@@ -1,3 +1,3 @@
 import { defineStateTests } from "../defineStateTests";
 
-defineStateTests({ shardIndex: 0, shardCount: 3 });
+defineStateTests({ shardIndex: 0, shardCount: 4 });

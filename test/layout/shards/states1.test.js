@@ -1,3 +1,3 @@
 import { defineStateTests } from "../defineStateTests";
 
-defineStateTests({ shardIndex: 1, shardCount: 3 });
+defineStateTests({ shardIndex: 1, shardCount: 4 });

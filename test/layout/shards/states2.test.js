@@ -1,3 +1,3 @@
 import { defineStateTests } from "../defineStateTests";
 
-defineStateTests({ shardIndex: 2, shardCount: 3 });
+defineStateTests({ shardIndex: 2, shardCount: 4 });

@@ -1,0 +1,3 @@
+import { defineStateTests } from "../defineStateTests";
+
+defineStateTests({ shardIndex: 3, shardCount: 4 });
