@@ -6,6 +6,7 @@ import { SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { createStyles } from "./createStyles";
 import { Icon } from "./Icon";
+import { INITIAL_ROW_COUNT } from "./RowContent";
 
 /** Starts the drag of its row. A screen reader uses the row's move actions instead. */
 export function DragHandle() {
@@ -32,6 +33,7 @@ export function ReorderList({ entries, renderEntry, onMove, header, footer }) {
     <GestureHandlerRootView style={styles.root}>
       <ReorderableList
         data={entries}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyExtractor={(entry) => entry.key}
         renderItem={({ item, index }) => renderEntry(item, index)}
         ListHeaderComponent={header}

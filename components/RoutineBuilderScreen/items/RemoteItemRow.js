@@ -10,6 +10,7 @@ import { Adjustable } from "../../../ui/Adjustable";
 import { AppText } from "../../../ui/AppText";
 import { createStyles } from "../../../ui/createStyles";
 import { Icon } from "../../../ui/Icon";
+import { RowContent } from "../../../ui/RowContent";
 import { Stepper } from "../../../ui/Stepper";
 import { MOVE_HINTS } from "../moveActions";
 import { ItemTitle } from "./ItemTitle";
@@ -42,7 +43,7 @@ export function RemoteItemRow({ builder, itemActions, item, index }) {
       onFocus={() => movingKey && itemActions.moveItem(movingKey, index)}
     >
       {(isFocused) => (
-        <>
+        <RowContent index={index}>
           <AppText
             variant="bodyBold"
             align="center"
@@ -60,7 +61,7 @@ export function RemoteItemRow({ builder, itemActions, item, index }) {
           ) : (
             <Stepper isFocused={isFocused} {...control} />
           )}
-        </>
+        </RowContent>
       )}
     </Adjustable>
   );

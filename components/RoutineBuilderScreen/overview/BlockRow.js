@@ -12,6 +12,7 @@ import { Icon } from "../../../ui/Icon";
 import { MenuButton } from "../../../ui/MenuButton";
 import { DragHandle } from "../../../ui/ReorderList";
 import { Row } from "../../../ui/Row";
+import { RowContent } from "../../../ui/RowContent";
 import { BlockHeading, getBlockLabel } from "../../shared/BlockHeading";
 import { BlockItems } from "../../shared/BlockItems";
 import { getMoveHandlers, MOVE_HINTS } from "../moveActions";
@@ -50,10 +51,10 @@ export function RemoteBlockRow({ builder, blockActions, block, index }) {
       onFocus={() => movingKey && blockActions.moveBlock(movingKey, index)}
     >
       {(isFocused) => (
-        <>
+        <RowContent index={index}>
           {isMoving && <Icon name="swap-vertical" />}
           <BlockSummary blocks={builder.draft.blocks} block={block} isFocused={isFocused} />
-        </>
+        </RowContent>
       )}
     </Focusable>
   );

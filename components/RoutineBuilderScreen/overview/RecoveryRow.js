@@ -13,6 +13,7 @@ import { AppText } from "../../../ui/AppText";
 import { createStyles } from "../../../ui/createStyles";
 import { Focusable } from "../../../ui/Focusable";
 import { Icon } from "../../../ui/Icon";
+import { RowContent } from "../../../ui/RowContent";
 import { Stepper } from "../../../ui/Stepper";
 import { Dot } from "../../shared/Dot";
 import { ValueSheet } from "../ValueSheet";
@@ -40,7 +41,7 @@ export function RecoveryRow({ builder, block, index }) {
   const control = useValueControl(getValueProps(t, builder.draft, index));
 
   const renderContent = (isFocused) => (
-    <>
+    <RowContent index={index}>
       <Dot color={PHASE_COLORS.recovery.segment} />
       <AppText variant="caption" color={isFocused ? COLORS.text : COLORS.textSecondary}>
         {t("phases.recovery")}
@@ -51,7 +52,7 @@ export function RecoveryRow({ builder, block, index }) {
         <AppText variant="bodyBold">{control.valueText}</AppText>
       )}
       {!isTV && <Icon name="chevron-down" size={ICON_SIZES.xs} color={COLORS.textSecondary} />}
-    </>
+    </RowContent>
   );
 
   if (builder.moveMode.movingKey) return <View style={styles.row}>{renderContent(false)}</View>;
