@@ -6,7 +6,7 @@ import { useLayout } from "../../context/LayoutContext";
 import { isListed } from "../../domain/blocks";
 import { hasDoneButton } from "../../domain/phases";
 import { getNamedPhases } from "../../domain/progress";
-import { useIsPaused, usePhase } from "../../hooks/PlayerScreen/useSessionValue";
+import { useDonePhase, useIsPaused, usePhase } from "../../hooks/PlayerScreen/useSessionValue";
 import { createStyles } from "../../ui/createStyles";
 import { Measured } from "../../ui/Measured";
 import { DoneButton } from "./DoneButton";
@@ -44,11 +44,11 @@ function PhaseItems({ width, height, workout, phase }) {
   );
 }
 
-function PhaseLayer({ isVisible, ...itemsProps }) {
+function PhaseLayer({ isVisible, width, height, workout, phase }) {
   const styles = useStyles();
   return (
     <View style={isVisible ? styles.column : styles.hidden}>
-      <PhaseItems {...itemsProps} />
+      <PhaseItems width={width} height={height} workout={workout} phase={phase} />
     </View>
   );
 }
@@ -78,9 +78,9 @@ function PhaseLayers({ width, height, workout }) {
 }
 
 function PhaseDoneButton({ session, onPress }) {
-  const phase = usePhase(session);
+  const phase = useDonePhase(session);
   const isPaused = useIsPaused(session);
-  return hasDoneButton(phase) && <DoneButton phase={phase} isPaused={isPaused} onPress={onPress} />;
+  return phase && <DoneButton phase={phase} isPaused={isPaused} onPress={onPress} />;
 }
 
 /** What to do now: the exercise or the list, what follows it, and Done where the user ends it. */

@@ -5,9 +5,8 @@ import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { useLayout } from "../../context/LayoutContext";
 import { isListed } from "../../domain/blocks";
-import { hasDoneButton } from "../../domain/phases";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
-import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { useDonePhase, useIsPaused, usePhase } from "../../hooks/PlayerScreen/useSessionValue";
 import { useWorkoutEnd } from "../../hooks/PlayerScreen/useWorkoutEnd";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Focusable } from "../../ui/Focusable";
@@ -29,21 +28,21 @@ const PLAYER_FOCUS_ID = "player";
 const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
 
 function PhaseStatusBar({ session, hasDialog }) {
-  const { kind } = usePhase(session);
-  return <StatusBar style={hasDialog ? "light" : PHASE_COLORS[kind].statusBar} />;
+  const statusBarStyle = usePhase(session, ({ kind }) => PHASE_COLORS[kind].statusBar);
+  return <StatusBar style={hasDialog ? "light" : statusBarStyle} />;
 }
 
 /** Takes OK on a TV. Android TV delivers no key events while no view has focus, so it stays mounted. */
 function FullScreenControl({ session, onPress }) {
   const { t } = useTranslation();
-  const phase = usePhase(session);
+  const donePhase = useDonePhase(session);
   const isPaused = useIsPaused(session);
   const pauseLabel = t(isPaused ? "player.resume" : "player.pause");
 
   return (
     <Focusable
       focusId={PLAYER_FOCUS_ID}
-      label={hasDoneButton(phase) ? getDoneLabel(t, phase, isPaused) : pauseLabel}
+      label={donePhase ? getDoneLabel(t, donePhase, isPaused) : pauseLabel}
       hasOutline={false}
       style={StyleSheet.absoluteFill}
       focusedStyle={null}
@@ -57,9 +56,7 @@ export function Player({ workout, onComplete, onEnd }) {
   const { isTV } = useLayout();
   const scope = useNewFocusScope(PLAYER_FOCUS_ID);
   const { session } = workout;
-  const hasList = useSessionValue(session, ({ phaseIndex }) =>
-    isListed(session.phases[phaseIndex].block),
-  );
+  const hasList = usePhase(session, ({ block }) => isListed(block));
   const controls = usePlayerControls(workout);
   useWorkoutEnd(session, { onComplete, onEnd });
   useKeepAwake("player", KEEP_AWAKE_OPTIONS);

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { getTotalSec } from "../../domain/phases";
 import { getLastLapSec, getRoundPosition } from "../../domain/progress";
 import { getContentKey } from "../../domain/scores";
-import { usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import {
+  usePhase,
+  usePhaseTextColor,
+  useSessionValue,
+} from "../../hooks/PlayerScreen/useSessionValue";
 import { useTimeLeftText } from "../../hooks/PlayerScreen/useTimeLeftText";
 import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
 import { AppText } from "../../ui/AppText";
@@ -50,9 +53,11 @@ function TimeLeftStat({ session, ...statProps }) {
 /** The best score to beat in a scored block, if there is one, and otherwise the time left. */
 function GoalStat({ plan, ...statProps }) {
   const { t } = useTranslation();
-  const phase = usePhase(statProps.session);
+  const scoredBlockIndex = usePhase(statProps.session, (phase) =>
+    phase.hasLaps ? phase.blockIndex : null,
+  );
   const { getBest } = useScoreRanking();
-  const best = phase.hasLaps && getBest(getContentKey(plan.blocks), phase.blockIndex);
+  const best = scoredBlockIndex !== null && getBest(getContentKey(plan.blocks), scoredBlockIndex);
   if (!best) return <TimeLeftStat {...statProps} />;
   return (
     <Stat
@@ -117,7 +122,7 @@ export function PlayerStats({ workout: { plan, session }, controls }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV, isPhoneLandscape, width } = useLayout();
-  const color = PHASE_COLORS[usePhase(session).kind].text;
+  const color = usePhaseTextColor(session);
   const isNarrow = isPhoneLandscape && width < SIZES.narrowLandscapeWidth;
   const isCompact = isNarrow || getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
   const statProps = { session, color, variant: isCompact ? "numeralStatCompact" : "numeralStat" };

@@ -1,10 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
-import { hasDoneButton } from "../../domain/phases";
-import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
-import { describeBlockPosition } from "../../i18n/describeWorkout";
+import {
+  useBlockPosition,
+  useDonePhase,
+  useIsPaused,
+  usePhaseTextColor,
+  useSessionValue,
+} from "../../hooks/PlayerScreen/useSessionValue";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { RemoteHints } from "../../ui/RemoteHints";
@@ -13,16 +15,16 @@ import { ToastSlot } from "../../ui/ToastSlot";
 
 const OPENING_HINT_SEC = 5;
 
-function getHints(phase, isPaused) {
+function getHints(donePhase, isPaused) {
   const pauseHint = isPaused ? "resume" : "pause";
-  if (!hasDoneButton(phase)) {
+  if (!donePhase) {
     return { ok: pauseHint, left: "restart", right: "skip", upDown: "adjustTime", back: "end" };
   }
   return {
     playPause: pauseHint,
-    left: phase.hasLaps ? "undoRound" : "goBack",
+    left: donePhase.hasLaps ? "undoRound" : "goBack",
     right: "skip",
-    ...(!phase.isUntimed && { upDown: "adjustTime" }),
+    ...(!donePhase.isUntimed && { upDown: "adjustTime" }),
     back: "end",
   };
 }
@@ -31,12 +33,13 @@ function getHints(phase, isPaused) {
  * The last line of the Player on a TV: the key hints at the start, while paused and where the keys
  * differ, and otherwise the workout's name. Then the block, if there are several.
  */
-export function RemoteFooter({ workout: { plan, session } }) {
+export function RemoteFooter({ workout }) {
+  const { plan, session } = workout;
   const styles = useStyles();
-  const { t } = useTranslation();
-  const phase = usePhase(session);
+  const donePhase = useDonePhase(session);
+  const blockText = useBlockPosition(workout);
   const isPaused = useIsPaused(session);
-  const color = PHASE_COLORS[phase.kind].text;
+  const color = usePhaseTextColor(session);
   const isOpening = useSessionValue(
     session,
     ({ phaseIndex, elapsedSec }) => phaseIndex === 0 && elapsedSec < OPENING_HINT_SEC,
@@ -46,8 +49,8 @@ export function RemoteFooter({ workout: { plan, session } }) {
   return (
     <Row style={styles.footer}>
       <View style={styles.main}>
-        {hasKeyHints || hasDoneButton(phase) ? (
-          <RemoteHints hints={getHints(phase, isPaused)} color={color} />
+        {hasKeyHints || donePhase ? (
+          <RemoteHints hints={getHints(donePhase, isPaused)} color={color} />
         ) : (
           <ToastSlot>
             <AppText variant="overline" color={color}>
@@ -56,9 +59,9 @@ export function RemoteFooter({ workout: { plan, session } }) {
           </ToastSlot>
         )}
       </View>
-      {plan.blocks.length > 1 && !hasKeyHints && (
+      {blockText && !hasKeyHints && (
         <AppText testID="block-position" variant="overline" color={color}>
-          {describeBlockPosition(t, plan, phase)}
+          {blockText}
         </AppText>
       )}
     </Row>

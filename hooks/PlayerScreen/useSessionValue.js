@@ -1,4 +1,8 @@
 import { useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { PHASE_COLORS } from "../../constants/colors";
+import { hasDoneButton } from "../../domain/phases";
+import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { subscribeTo } from "../../utils/subscribeTo";
 
 /**
@@ -10,10 +14,30 @@ export function useSessionValue(session, select) {
   return useSyncExternalStore(subscribe, () => select(session.getSnapshot()));
 }
 
-export function usePhase(session) {
-  return useSessionValue(session, ({ phaseIndex }) => session.phases[phaseIndex]);
+const selectPhase = (phase) => phase;
+
+/** Returns `select(phase)` of the current phase, which by default is the phase itself. */
+export function usePhase(session, select = selectPhase) {
+  return useSessionValue(session, ({ phaseIndex }) => select(session.phases[phaseIndex]));
+}
+
+export function usePhaseTextColor(session) {
+  return usePhase(session, ({ kind }) => PHASE_COLORS[kind].text);
+}
+
+/** Returns the current phase if it has a Done button, and otherwise null. */
+export function useDonePhase(session) {
+  return usePhase(session, (phase) => (hasDoneButton(phase) ? phase : null));
 }
 
 export function useIsPaused(session) {
   return useSessionValue(session, ({ state }) => state === "paused");
+}
+
+/** Returns "Block 2 of 4 · Circuit", or null in a workout of one block. */
+export function useBlockPosition({ plan, session }) {
+  const { t } = useTranslation();
+  return usePhase(session, (phase) =>
+    plan.blocks.length > 1 ? describeBlockPosition(t, plan, phase) : null,
+  );
 }
