@@ -35,7 +35,11 @@ module.exports = defineConfig({
     locale: "en-US",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--autoplay-policy=no-user-gesture-required", "--mute-audio"],
+      args: [
+        "--autoplay-policy=no-user-gesture-required",
+        "--mute-audio",
+        "--font-render-hinting=none",
+      ],
     },
   },
   webServer: {

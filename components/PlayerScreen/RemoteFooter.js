@@ -24,7 +24,8 @@ function getHints(donePhase, isPaused) {
     playPause: pauseHint,
     left: donePhase.hasLaps ? "undoRound" : "goBack",
     right: "skip",
-    ...(!donePhase.isUntimed && { upDown: "adjustTime" }),
+    // While the clock runs, the block's position needs this hint's space.
+    ...(isPaused && !donePhase.isUntimed && { upDown: "adjustTime" }),
     back: "end",
   };
 }

@@ -2,7 +2,15 @@ import { DEVICES } from "../../e2e/support/devices";
 import { test } from "../../e2e/support/test";
 import { openState } from "../../test/states";
 
-const STATE_NAMES = ["home", "player-work", "player-rest", "editor", "picker", "history"];
+const STATE_NAMES = [
+  "home",
+  "player-work",
+  "player-rest",
+  "workouts",
+  "overview",
+  "picker",
+  "history",
+];
 const PLAY_STORE_DIRECTORY = "fastlane/metadata/android/en-US/images";
 const APP_STORE_DIRECTORY = "fastlane/screenshots/en-US";
 

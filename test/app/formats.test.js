@@ -76,7 +76,9 @@ describe("in an AMRAP", () => {
     await app.pressOk();
   });
 
-  test("the key hints include the time adjustment", () => {
+  test("the key hints include the time adjustment while paused", async () => {
+    await app.press("pause");
+
     expect(screen.getByText("15 s more or less", { hidden: true })).toBeOnTheScreen();
   });
 
