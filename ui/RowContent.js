@@ -4,7 +4,7 @@ import { useDeferredValue } from "react";
 export const INITIAL_ROW_COUNT = 6;
 
 /**
- * The content of the row at `index` of a list that mounts every row. Past the first screenful it
+ * The content of the row at `index` of a list that mounts every row. From INITIAL_ROW_COUNT on it
  * follows in a deferred render, while the row itself can take focus at once.
  */
 export function RowContent({ index, children }) {

@@ -50,7 +50,9 @@ test("reports the frame relative to the parent to onLayout, once", async () => {
   await settleLayout();
 
   const layout = { x: 10, y: 10, width: 240, height: 50 };
-  expect(onLayout.mock.calls).toMatchObject([[{ nativeEvent: { layout } }]]);
+  expect(onLayout.mock.calls).toEqual([
+    [{ persist: expect.any(Function), nativeEvent: { layout } }],
+  ]);
 });
 
 test("measures the latest render through a ref", () => {
