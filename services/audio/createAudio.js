@@ -1,5 +1,6 @@
 import mitt from "mitt";
 import { TONE_SOURCES, VOICE_SOURCES } from "../../assets/audio/sources";
+import { getSpeechEndMs, getToneEndMs } from "../../domain/coach/clips";
 import { createTimer } from "../createTimer";
 import { createAudioMode } from "./createAudioMode";
 import { createBackground } from "./createBackground";
@@ -30,13 +31,17 @@ export function createAudio({ audioModule, clock, isTV, random = Math.random }) 
   const voice = createPlayerPool({
     audioModule,
     audioMode,
+    clock,
     sources: VOICE_SOURCES,
+    getEndMs: getSpeechEndMs,
     size: VOICE_PLAYER_COUNT,
   });
   const effects = createPlayerPool({
     audioModule,
     audioMode,
+    clock,
     sources: TONE_SOURCES,
+    getEndMs: getToneEndMs,
     size: EFFECTS_PLAYER_COUNT,
   });
   const background = createBackground({

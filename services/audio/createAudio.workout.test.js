@@ -10,6 +10,7 @@ import {
   stall,
   startWorkout,
 } from "../../test/helpers/audioHarness";
+import { createFakeAudio } from "../../test/helpers/createFakeAudio";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -63,6 +64,29 @@ describe("a workout", () => {
     advance(10_000);
 
     expect(fake.getPlayedIds("voice").at(-1)).toBe("round-1");
+  });
+
+  test("starts a digit before the listeners that render its tick", () => {
+    const { fake, session } = startWorkout();
+    let clipIdAtTick;
+    session.events.on("*", () => (clipIdAtTick = fake.getPlayedIds("voice").at(-1)));
+    // The tick's timeout is then the earlier of the two, as rounding makes it on a real clock.
+    advance(5500);
+    stall(1);
+    advance(1499);
+
+    expect(clipIdAtTick).toBe("count-3");
+  });
+
+  test("pauses no player at a deadline, when the last sounds have ended", () => {
+    const fake = createFakeAudio();
+    const createAudioPlayer = jest.spyOn(fake.audioModule, "createAudioPlayer");
+    startWorkout(SQUATS, createTestAudio({ fake }));
+    advance(9999);
+    const pauses = createAudioPlayer.mock.results.map(({ value }) => jest.spyOn(value, "pause"));
+    advance(1);
+
+    expect(pauses.flatMap((pause) => pause.mock.calls)).toEqual([]);
   });
 
   test("holds players, listeners and timeouts flat for two hours", () => {

@@ -81,22 +81,22 @@ export function createCueQueue({
     speakClips(selectClipIds(cue, getOffsetMs()), cue.atMs);
   }
 
-  function stopSpeech() {
-    isWaiting = false;
-    timer.cancel();
-    voice.stop();
-  }
-
   return {
     preloadNextCue,
     isActive: timer.isPending,
+
+    /** Starts the next cue ahead of its timeout, if it is due and no clip is being spoken. */
+    speakDueCue() {
+      if (isWaiting) timer.runIfDue();
+    },
 
     /**
      * Replaces the queue with `cues`, for a phase that began at the clock time `startMs`. No cue
      * starts within `minDelayMs`, the length of a tone that is sounding.
      */
     start({ cues, startMs, durationMs, minDelayMs }) {
-      stopSpeech();
+      timer.cancel();
+      voice.stopIfAudible();
       pendingCues = [...cues];
       phaseStartMs = startMs;
       phaseDurationMs = durationMs;
@@ -114,7 +114,9 @@ export function createCueQueue({
 
     /** Cuts the current cue permanently. The cues that have not started wait for `resume`. */
     stop() {
-      stopSpeech();
+      isWaiting = false;
+      timer.cancel();
+      voice.stop();
       background.restore();
     },
 

@@ -1,13 +1,16 @@
+import { createTimer } from "../createTimer";
 import { createPlayer } from "./createPlayer";
 
 /**
  * Creates a fixed pool of `size` players for the one-shot sounds in `sources`. A sound is loaded
  * into the least recently used player, so the sound before it plays to its end.
+ * `getEndMs(soundId)` returns the offset at which a sound's silent padding starts.
  */
-export function createPlayerPool({ audioModule, audioMode, sources, size }) {
+export function createPlayerPool({ audioModule, audioMode, clock, sources, getEndMs, size }) {
   // Ordered from least to most recently used. `readyId` is the sound that is loaded and unplayed.
   const slots = Array.from({ length: size }, createSlot);
   let currentPlayer = null;
+  const audibleTimer = createTimer(clock);
 
   function createSlot() {
     const slot = { readyId: null, onError: null };
@@ -27,8 +30,21 @@ export function createPlayerPool({ audioModule, audioMode, sources, size }) {
     return slot;
   }
 
+  /** Stops the latest sound. Earlier ones are in their padding, and each native call has a cost. */
+  function stop() {
+    for (const slot of slots) slot.onError = null;
+    audibleTimer.cancel();
+    currentPlayer?.stop();
+  }
+
   return {
     players: slots.map((slot) => slot.player),
+    stop,
+
+    /** Makes way for another sound, with no native call if the latest is in its padding too. */
+    stopIfAudible() {
+      if (audibleTimer.isPending()) stop();
+    },
 
     preload(soundId) {
       acquireSlot(soundId);
@@ -40,14 +56,9 @@ export function createPlayerPool({ audioModule, audioMode, sources, size }) {
       slot.readyId = null;
       slot.onError = onError;
       currentPlayer = slot.player;
+      audibleTimer.start(getEndMs(soundId));
       if (slot.player.hasFailed()) onError?.();
       else slot.player.play();
-    },
-
-    /** Stops the latest sound. Earlier ones are in their padding, and each native call has a cost. */
-    stop() {
-      for (const slot of slots) slot.onError = null;
-      currentPlayer?.stop();
     },
 
     setVolume(volume) {

@@ -43,7 +43,7 @@ export function createWorkoutAudio({
   }
 
   function playTone(toneId) {
-    effects.stop();
+    effects.stopIfAudible();
     effects.play(toneId);
   }
 
@@ -125,6 +125,8 @@ export function createWorkoutAudio({
 
   const handlerEntries = Object.entries({
     phase: handlePhase,
+    // A digit is due with a tick. Its own timeout would wait for the render of that tick.
+    tick: queue.speakDueCue,
     adjust: handleAdjust,
     lap: handleLap,
     undo: () => playTone("limit"),
