@@ -18,6 +18,11 @@ body {
   visibility: hidden;
 }
 
+/* Browser tests count a transparent element as visible. */
+[data-testid="phase-layer"][aria-hidden="true"] {
+  visibility: hidden;
+}
+
 /* The browser's gesture handler blocks touch scrolling in a whole drag list; a device's does not. */
 [style*="touch-action: none"] {
   touch-action: pan-y !important;

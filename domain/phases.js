@@ -29,6 +29,11 @@ export function hasItems(phase) {
   return phase.items.length > 0;
 }
 
+/** Returns whether `phase` is one exercise that the user ends after its reps. */
+export function isRepPhase(phase) {
+  return phase.isUntimed && !phase.hasLaps;
+}
+
 export function hasDoneButton(phase) {
   return phase.isUntimed || Boolean(phase.hasLaps);
 }

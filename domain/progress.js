@@ -60,9 +60,9 @@ export function getTimelineRatio(phases, snapshot) {
  * Returns the side that the item of `phase` is on: its own, or for one that changes sides "left",
  * "switch" for a few seconds after the midpoint, and then "right". Otherwise it is undefined.
  */
-export function getSide(phase, { phaseIndex, elapsedSec, midpointMs }) {
+export function getSide(phase, { elapsedSec, midpointMs }) {
   if (!hasSideSwitch(phase)) return phase.items.length === 1 ? phase.items[0].side : undefined;
-  if (phaseIndex !== phase.index) return phaseIndex < phase.index ? "left" : "right";
+
   const secondSideSec = elapsedSec - Math.floor(midpointMs / 1000);
   if (secondSideSec < 0) return "left";
   return secondSideSec < SWITCH_NOTICE_SEC ? "switch" : "right";

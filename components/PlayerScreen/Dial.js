@@ -1,157 +1,60 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
-import { OPACITIES } from "../../constants/opacities";
-import { RADII } from "../../constants/radii";
-import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useFocusScope } from "../../context/FocusScopeContext";
 import { useLayout } from "../../context/LayoutContext";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
-import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { usePhase, usePhaseTextColor } from "../../hooks/PlayerScreen/useSessionValue";
 import { usePressFilter } from "../../hooks/shared/usePressFilter";
 import { getPhaseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Measured } from "../../ui/Measured";
-import { formatCountdown, formatDuration } from "../../utils/formatDuration";
+import { DialFootnote } from "./DialFootnote";
+import { DialLine } from "./DialLine";
+import { DialNumerals } from "./DialNumerals";
+import { PhaseLayers } from "./PhaseLayers";
 import { ProgressRing } from "./ProgressRing";
 
 /* These are fractions of the ring's diameter. */
 const PHASE_NAME = { top: 0.135, fontSize: 0.074 };
-const FOOTNOTE = { bottom: 0.1, fontSize: 0.085 };
-const NOTICE = { bottom: 0.085, fontSize: 0.056, padding: 0.035 };
-const TIMES_SIGN_RATIO = 0.5;
-// By the length of the text: "5", "60", "100", "3:00", "10:00" and "100:00".
-const NUMERAL_SIZES = [0.72, 0.72, 0.52, 0.44, 0.36, 0.3];
-const REP_NUMERAL_SIZES = [0.58, 0.58, 0.44];
 
-function formatClock(phase, { elapsedSec, remainingSec, limitMs }) {
-  return phase.isUntimed
-    ? formatDuration(elapsedSec)
-    : formatCountdown(remainingSec, limitMs / 1000);
+function PhaseRing({ session, ...ringProps }) {
+  return <ProgressRing progress={useRingProgress(session)} {...ringProps} />;
 }
 
-function Line({ children, ...position }) {
-  return <View style={[styles.line, position]}>{children}</View>;
-}
-
-function Numerals({ size, fontSize, isPaused, ...textProps }) {
+function DialReadout({ session, size }) {
+  const { t } = useTranslation();
   const { scale } = useLayout();
-  return (
-    <Line
-      top={((size - fontSize * LINE_HEIGHT_RATIO) / 2) * scale}
-      opacity={isPaused ? OPACITIES.paused : 1}
-    >
-      <AppText variant="numeralXl" fontSize={fontSize} {...textProps} />
-    </Line>
-  );
-}
+  const phase = usePhase(session);
+  const color = PHASE_COLORS[phase.kind].text;
+  const fontSize = size * PHASE_NAME.fontSize;
 
-/** The countdown, or the count-up of a block for time. A countdown keeps the size of its start. */
-function Clock({ session, phase, size, ...numeralProps }) {
-  const text = useSessionValue(session, (snapshot) => formatClock(phase, snapshot));
-  const longestLength = useSessionValue(
-    session,
-    (snapshot) => formatClock(phase, { ...snapshot, remainingSec: snapshot.limitMs / 1000 }).length,
-  );
-  const fontSize = size * (NUMERAL_SIZES[longestLength - 1] ?? NUMERAL_SIZES.at(-1));
   return (
-    <Numerals testID="countdown" role="timer" size={size} fontSize={fontSize} {...numeralProps}>
-      {text}
-    </Numerals>
-  );
-}
-
-function Reps({ repCount, size, color, isPaused }) {
-  const fontSize = size * REP_NUMERAL_SIZES[String(repCount).length - 1];
-  const { scale } = useLayout();
-  return (
-    <Numerals testID="rep-count" size={size} fontSize={fontSize} color={color} isPaused={isPaused}>
-      <AppText
-        variant="numeralXl"
-        color={color}
-        fontSize={fontSize}
-        style={{ fontSize: fontSize * scale * TIMES_SIGN_RATIO }}
-      >
-        ×
-      </AppText>
-      {repCount}
-    </Numerals>
-  );
-}
-
-function ElapsedTime({ session, ...textProps }) {
-  const text = useSessionValue(session, ({ elapsedSec }) => formatDuration(elapsedSec));
-  return (
-    <AppText testID="elapsed-time" role="timer" {...textProps}>
-      {text}
-    </AppText>
+    <>
+      <DialLine top={size * scale * PHASE_NAME.top}>
+        <AppText testID="phase-name" variant="overline" color={color} fontSize={fontSize}>
+          {getPhaseName(t, phase)}
+        </AppText>
+      </DialLine>
+      <DialNumerals session={session} size={size} color={color} />
+    </>
   );
 }
 
 function DialFace({ size, workout: { session }, controls: { adjustment } }) {
-  const { t } = useTranslation();
-  const phase = usePhase(session);
-  const isPaused = useIsPaused(session);
   const pixelSize = size * useLayout().scale;
-  const { text: color, background } = PHASE_COLORS[phase.kind];
-  const progress = useRingProgress(session);
-  const isRepPhase = phase.isUntimed && !phase.hasLaps;
-  const adjustmentText =
-    adjustment &&
-    t(adjustment.changeSec > 0 ? "player.added" : "player.removed", {
-      count: Math.abs(adjustment.changeSec),
-    });
-  const notice = adjustmentText ?? (isPaused && t("player.paused"));
-  const numeralProps = { size, color, isPaused };
-  const footnoteProps = { variant: "numeralXl", color, fontSize: size * FOOTNOTE.fontSize };
+  const color = usePhaseTextColor(session);
 
   return (
     <View testID="dial" style={{ width: pixelSize, height: pixelSize }}>
-      <ProgressRing size={pixelSize} color={color} progress={progress} />
-      <Line top={pixelSize * PHASE_NAME.top}>
-        <AppText
-          testID="phase-name"
-          variant="overline"
-          color={color}
-          fontSize={size * PHASE_NAME.fontSize}
-        >
-          {getPhaseName(t, phase)}
-        </AppText>
-      </Line>
-      {isRepPhase ? (
-        <Reps repCount={phase.items[0].repCount} {...numeralProps} />
-      ) : (
-        <Clock session={session} phase={phase} {...numeralProps} />
-      )}
-      {!notice && (
-        <Line bottom={pixelSize * FOOTNOTE.bottom}>
-          {isRepPhase && <ElapsedTime session={session} {...footnoteProps} />}
-          {phase.capSec > 0 && (
-            <AppText {...footnoteProps}>
-              {t("player.cap", { time: formatDuration(phase.capSec) })}
-            </AppText>
-          )}
-        </Line>
-      )}
-      {notice && (
-        <Line bottom={pixelSize * NOTICE.bottom}>
-          <View
-            style={[
-              styles.notice,
-              { backgroundColor: color, paddingHorizontal: pixelSize * NOTICE.padding },
-            ]}
-          >
-            <AppText
-              accessibilityLiveRegion="polite"
-              variant="overline"
-              color={background}
-              fontSize={size * NOTICE.fontSize}
-            >
-              {notice}
-            </AppText>
-          </View>
-        </Line>
-      )}
+      <PhaseRing session={session} size={pixelSize} color={color} />
+      {/* A screen reader's focus stays on this view while its layers change. */}
+      <View accessible role="timer" style={styles.container}>
+        <PhaseLayers session={session} style={styles.container}>
+          {(phaseSession) => <DialReadout session={phaseSession} size={size} />}
+        </PhaseLayers>
+      </View>
+      <DialFootnote session={session} size={size} color={color} adjustment={adjustment} />
     </View>
   );
 }
@@ -183,8 +86,4 @@ export function Dial(faceProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  line: { position: "absolute", left: 0, right: 0, alignItems: "center" },
-  notice: { borderRadius: RADII.pill },
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -5,7 +5,7 @@ import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
 import { getSide } from "../../domain/progress";
-import { useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
+import { useIsPaused, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { describeItem, getExerciseName } from "../../i18n/describeWorkout";
 import { AppText, getFontSize } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -47,24 +47,28 @@ function fitContent({ width, height, name, hasLabel, hasAdvice }, layout) {
   return { isStacked, nameSize, figureBox };
 }
 
-/** Does not animate while paused, and while `phase` is hidden before its start. */
-function PhaseFigure({ session, phase, ...pictogramProps }) {
-  const isPlaying = useSessionValue(
-    session,
-    ({ phaseIndex, state }) => phaseIndex >= phase.index && state !== "paused",
-  );
-  return <AnimatedPictogram isPlaying={isPlaying} {...pictogramProps} />;
+function PhaseFigure({ session, hasStarted, ...pictogramProps }) {
+  const isPaused = useIsPaused(session);
+  return <AnimatedPictogram isPlaying={hasStarted && !isPaused} {...pictogramProps} />;
 }
 
 /**
  * The exercise in progress, or the next one with its form advice. A preset without exercises shows
- * its own name, with a boxer or its icon.
+ * its own name, with a boxer or its icon. The figure is still until `hasStarted`.
  */
-export function FeaturedExercise({ width, height, workout, phase, featuredPhase }) {
+export function FeaturedExercise({
+  width,
+  height,
+  plan,
+  session,
+  phase,
+  featuredPhase,
+  hasStarted,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const layout = useLayout();
-  const { plan, session } = workout;
+
   const side = useSessionValue(session, (snapshot) => getSide(phase, snapshot));
   const color = PHASE_COLORS[phase.kind].text;
   const [item] = featuredPhase.items;
@@ -100,7 +104,7 @@ export function FeaturedExercise({ width, height, workout, phase, featuredPhase 
       ) : (
         <PhaseFigure
           session={session}
-          phase={phase}
+          hasStarted={hasStarted}
           figureId={figureId}
           {...figureBox}
           color={color}

@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
@@ -13,11 +12,13 @@ import { DoneButton } from "./DoneButton";
 import { FeaturedExercise } from "./FeaturedExercise";
 import { FollowingCard } from "./FollowingCard";
 import { ItemList } from "./ItemList";
+import { PhaseLayers } from "./PhaseLayers";
 
-/** The exercise or the list of `phase`, and what follows it, in the space above its Done button. */
-function PhaseItems({ width, height, workout, phase }) {
+/** The exercise or the list of the phase, and what follows it, in the space above its Done button. */
+function PhaseItems({ width, height, plan, session, hasStarted }) {
   const layout = useLayout();
-  const { featuredPhase, followingPhase } = getNamedPhases(workout.session.phases, phase.index);
+  const phase = usePhase(session);
+  const { featuredPhase, followingPhase } = getNamedPhases(session.phases, phase.index);
   const hasList = isListed(featuredPhase.block);
   const barHeight = layout.select(SIZES.playerBarHeight) + SPACING.sm;
   const heightAboveDone = height - (hasDoneButton(phase) ? barHeight : 0);
@@ -30,7 +31,14 @@ function PhaseItems({ width, height, workout, phase }) {
       {hasList ? (
         <ItemList {...box} phase={phase} listPhase={featuredPhase} />
       ) : (
-        <FeaturedExercise {...box} workout={workout} phase={phase} featuredPhase={featuredPhase} />
+        <FeaturedExercise
+          {...box}
+          plan={plan}
+          session={session}
+          phase={phase}
+          featuredPhase={featuredPhase}
+          hasStarted={hasStarted}
+        />
       )}
       {hasFollowing && (
         <FollowingCard
@@ -44,39 +52,6 @@ function PhaseItems({ width, height, workout, phase }) {
   );
 }
 
-function PhaseLayer({ isVisible, width, height, workout, phase }) {
-  const styles = useStyles();
-  return (
-    <View style={isVisible ? styles.column : styles.hidden}>
-      <PhaseItems width={width} height={height} workout={workout} phase={phase} />
-    </View>
-  );
-}
-
-/**
- * Keeps the next phase rendered and hidden, so that its deadline only reveals it. The previous
- * phase is unmounted, and the one after next rendered, in a deferred render.
- */
-function PhaseLayers({ width, height, workout }) {
-  const { phases } = workout.session;
-  const { index } = usePhase(workout.session);
-  const settledIndex = useDeferredValue(index);
-  const layerPhases = [...new Set([settledIndex, settledIndex + 1, index])].flatMap(
-    (phaseIndex) => phases[phaseIndex] ?? [],
-  );
-
-  return layerPhases.map((phase) => (
-    <PhaseLayer
-      key={phase.index}
-      isVisible={phase.index === index}
-      width={width}
-      height={height}
-      workout={workout}
-      phase={phase}
-    />
-  ));
-}
-
 function PhaseDoneButton({ session, onPress }) {
   const phase = useDonePhase(session);
   const isPaused = useIsPaused(session);
@@ -84,14 +59,18 @@ function PhaseDoneButton({ session, onPress }) {
 }
 
 /** What to do now: the exercise or the list, what follows it, and Done where the user ends it. */
-export function PhaseContent({ workout, controls }) {
+export function PhaseContent({ workout: { plan, session }, controls }) {
   const styles = useStyles();
   return (
     <Measured style={styles.content}>
       {(box) => (
         <View style={styles.column}>
-          <PhaseLayers {...box} workout={workout} />
-          <PhaseDoneButton session={workout.session} onPress={controls.pressPrimary} />
+          <PhaseLayers session={session} style={styles.column}>
+            {(phaseSession, hasStarted) => (
+              <PhaseItems {...box} plan={plan} session={phaseSession} hasStarted={hasStarted} />
+            )}
+          </PhaseLayers>
+          <PhaseDoneButton session={session} onPress={controls.pressPrimary} />
         </View>
       )}
     </Measured>
@@ -101,5 +80,4 @@ export function PhaseContent({ workout, controls }) {
 const useStyles = createStyles(() => ({
   content: { flex: 1 },
   column: { flex: 1, alignSelf: "stretch", gap: SPACING.sm },
-  hidden: { display: "none" },
 }));

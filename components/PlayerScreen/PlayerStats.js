@@ -18,6 +18,7 @@ import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
 import { ToastSlot } from "../../ui/ToastSlot";
 import { formatDuration } from "../../utils/formatDuration";
+import { PhaseLayers } from "./PhaseLayers";
 import { PlayerButton } from "./PlayerButton";
 
 // From 100:00, the time left in large numerals could touch counts such as "50/50" and "20/20".
@@ -25,7 +26,7 @@ const MIN_COMPACT_TOTAL_SEC = 6000;
 
 function Stat({ label, value, align = "left", color, variant, testID }) {
   return (
-    <View accessible>
+    <View>
       <AppText variant="statLabel" color={color} align={align}>
         {label}
       </AppText>
@@ -117,15 +118,27 @@ function RoundStats({ session, ...statProps }) {
   );
 }
 
-/** The round, the exercise and the time left, after a phone's button that ends the workout. */
-export function PlayerStats({ workout: { plan, session }, controls }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { isTV, isPhoneLandscape, width } = useLayout();
+function PhaseStats({ plan, session }) {
+  const { isPhoneLandscape, width } = useLayout();
   const color = usePhaseTextColor(session);
   const isNarrow = isPhoneLandscape && width < SIZES.narrowLandscapeWidth;
   const isCompact = isNarrow || getTotalSec(session.phases) >= MIN_COMPACT_TOTAL_SEC;
   const statProps = { session, color, variant: isCompact ? "numeralStatCompact" : "numeralStat" };
+
+  return (
+    <>
+      <RoundStats {...statProps} />
+      <GoalStat plan={plan} {...statProps} />
+    </>
+  );
+}
+
+/** The round, the exercise and the time left, after a phone's button that ends the workout. */
+export function PlayerStats({ workout: { plan, session }, controls }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isTV } = useLayout();
+  const color = usePhaseTextColor(session);
 
   return (
     <Row>
@@ -140,10 +153,11 @@ export function PlayerStats({ workout: { plan, session }, controls }) {
         />
       )}
       <ToastSlot isEnabled={!isTV} style={styles.slot}>
-        <Row gap={SPACING.xs} style={styles.stats}>
-          <RoundStats {...statProps} />
-          <GoalStat plan={plan} {...statProps} />
-        </Row>
+        <View accessible>
+          <PhaseLayers session={session} style={styles.stats}>
+            {(phaseSession) => <PhaseStats plan={plan} session={phaseSession} />}
+          </PhaseLayers>
+        </View>
       </ToastSlot>
     </Row>
   );
@@ -151,5 +165,10 @@ export function PlayerStats({ workout: { plan, session }, controls }) {
 
 const useStyles = createStyles(() => ({
   slot: { flex: 1 },
-  stats: { justifyContent: "space-between" },
+  stats: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+  },
 }));

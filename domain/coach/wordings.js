@@ -1,6 +1,6 @@
 import { getFormat, getRole, isListed } from "../blocks";
 import { getExercise, isPlainInterval, isStretch } from "../exercises";
-import { findItemPhase, hasItems } from "../phases";
+import { findItemPhase, hasItems, isRepPhase } from "../phases";
 
 /*
  * A wording is a list of clip ids. These functions return the wordings that open a phase, the
@@ -89,9 +89,8 @@ function getBreakWordings(phases, phase) {
 
 /** Returns how to use Done, the first time that a workout needs it in this way. */
 function getDoneHintClipIds(phases, phase) {
-  const isSameKind = (other) => other.isUntimed && !other.hasLaps;
   if (phase.hasLaps) return phase.lapTarget === 1 ? ["press-done"] : ["press-round-done"];
-  return phase.isUntimed && phases.find(isSameKind) === phase ? ["press-done"] : [];
+  return phase.isUntimed && phases.find(isRepPhase) === phase ? ["press-done"] : [];
 }
 
 /** Returns "Next up, squats" in a plain interval that is a break before an exercise. */

@@ -152,6 +152,7 @@ export function createSession({ phases, clock, progress }) {
     phases,
     events,
     getSnapshot: () => snapshot,
+    getEntrySnapshot: (phaseIndex) => createSnapshot(getEntryPosition(phaseIndex, "idle"), 0),
     isOver: () => snapshot.state === "completed" || snapshot.state === "abandoned",
 
     /** Returns what restores this session, as of the latest event.  */

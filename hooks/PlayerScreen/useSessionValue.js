@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useDeferredValue, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { PHASE_COLORS } from "../../constants/colors";
 import { hasDoneButton } from "../../domain/phases";
@@ -21,8 +21,9 @@ export function usePhase(session, select = selectPhase) {
   return useSessionValue(session, ({ phaseIndex }) => select(session.phases[phaseIndex]));
 }
 
+/** The background takes several frames to fade, so the colour that goes with it is deferred. */
 export function usePhaseTextColor(session) {
-  return usePhase(session, ({ kind }) => PHASE_COLORS[kind].text);
+  return useDeferredValue(usePhase(session, ({ kind }) => PHASE_COLORS[kind].text));
 }
 
 /** Returns the current phase if it has a Done button, and otherwise null. */

@@ -33,6 +33,22 @@ test("moves from get-ready to work after 10 s", async () => {
   expect([app.getText("phase-name"), app.getText("countdown")]).toEqual(["Work", "20"]);
 });
 
+test("has the next phase rendered ahead, hidden from a screen reader", () => {
+  const listNames = (includeHiddenElements) =>
+    screen
+      .getAllByTestId("phase-name", { includeHiddenElements })
+      .map(({ props }) => props.children);
+
+  expect([listNames(true), listNames(false)]).toEqual([["Get ready", "Work"], ["Get ready"]]);
+});
+
+test("keeps the timer's accessible element through a phase change", async () => {
+  const timer = screen.getByRole("timer");
+  await app.advance(10_000);
+
+  expect(screen.getByRole("timer") === timer).toBe(true);
+});
+
 test.each([
   ["OK", () => app.pressOk()],
   ["playPause", () => app.press("playPause")],

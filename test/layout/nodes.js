@@ -15,7 +15,8 @@ export function listAncestors({ parent }) {
 export function listVisibleNodes(root) {
   return listNodes(root, ({ type, props, style }) => {
     const isCoveredScreen = type === "RNSScreen" && props["aria-hidden"];
-    return isCoveredScreen || style.display === "none";
+    const isUpcomingPhase = props.testID === "phase-layer" && style.opacity === 0;
+    return isCoveredScreen || isUpcomingPhase || style.display === "none";
   });
 }
 
