@@ -1,3 +1,4 @@
+import { resolvePreset } from "../domain/presets";
 import { findRecord } from "../domain/records";
 import { getSetting } from "../domain/settings";
 import { useServices } from "./ServicesContext";
@@ -10,6 +11,13 @@ export function useSetting(name) {
 /** Returns what the user changed in a preset, or undefined. */
 export function usePresetChanges(presetId) {
   return useObservable(useServices().userData.presets, (records) => findRecord(records, presetId));
+}
+
+export function usePresetValue(preset, field) {
+  return useObservable(
+    useServices().userData.presets,
+    (records) => resolvePreset(preset, findRecord(records, preset.id)).values[field],
+  );
 }
 
 export function useRoutines(select) {

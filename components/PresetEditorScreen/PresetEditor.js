@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
@@ -64,8 +64,12 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const { isTV, isPortrait, isPhoneLandscape } = useLayout();
   const scope = useNewFocusScope("start");
   const editor = usePresetEditor(presetId, onPickerToggle);
-  const { plan, isModified, restorePreset } = editor;
-  const start = useLatestCallback(() => onStart(plan));
+  const { preset, exerciseIds, changePreset, restorePreset } = editor;
+  const start = useLatestCallback(() => onStart(editor.plan));
+  const openPicker = useLatestCallback(editor.openPicker);
+  // A value step renders only its row at once. The title and the summary follow.
+  const plan = useDeferredValue(editor.plan);
+  const isModified = useDeferredValue(editor.isModified);
 
   if (editor.isPickerOpen) {
     return <PresetPicker editor={editor} />;
@@ -115,7 +119,13 @@ export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
             </FocusGroup>
           )}
           {isPortrait && <PresetSummary plan={plan} />}
-          <PresetRows editor={editor} />
+          <PresetRows
+            preset={preset}
+            exerciseIds={exerciseIds}
+            onChange={changePreset}
+            onOpenPicker={openPicker}
+            onRestore={restorePreset}
+          />
           {!isTV && (
             <View style={styles.actions}>
               <Button

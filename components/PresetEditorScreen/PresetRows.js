@@ -6,6 +6,7 @@ import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { usePresetValue } from "../../context/userData";
 import { useValueControl } from "../../hooks/shared/useValueControl";
 import { getExerciseName } from "../../i18n/describeWorkout";
 import { Adjustable } from "../../ui/Adjustable";
@@ -34,8 +35,9 @@ function RowTitle({ label, markerColor }) {
   );
 }
 
-function ValueRow({ field, label, value, onChange, onLongPress }) {
+function ValueRow({ preset, field, label, onChange, onLongPress }) {
   const styles = useStyles();
+  const value = usePresetValue(preset, field);
   const unit = field === "rounds" ? "count" : "seconds";
   const control = useValueControl({
     focusId: field,
@@ -97,30 +99,25 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
 }
 
 /** The adjustable rows of a preset. Holding OK on any of them restores the original values. */
-export function PresetRows({ editor }) {
+export function PresetRows({ preset, exerciseIds, onChange, onOpenPicker, onRestore }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { preset, values, exerciseIds } = editor;
-  const onLongPress = useLayout().isTV ? editor.restorePreset : undefined;
+  const onLongPress = useLayout().isTV ? onRestore : undefined;
 
   return (
     <>
       {preset.fields.map((field) => (
         <ValueRow
           key={field}
+          preset={preset}
           field={field}
           label={t(preset.format === "emom" ? "fields.minutes" : `fields.${field}`)}
-          value={values[field]}
-          onChange={editor.changePreset}
+          onChange={onChange}
           onLongPress={onLongPress}
         />
       ))}
       {preset.hasEditableExercises && (
-        <ExercisesRow
-          exerciseIds={exerciseIds}
-          onPress={editor.openPicker}
-          onLongPress={onLongPress}
-        />
+        <ExercisesRow exerciseIds={exerciseIds} onPress={onOpenPicker} onLongPress={onLongPress} />
       )}
       {preset.format === "emom" && (
         <AppText color={COLORS.textSecondary} style={styles.note}>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
@@ -29,7 +30,7 @@ function listCommonValues(unit, limits) {
     .sort((first, second) => first - second);
 }
 
-function ValueChip({ focusId, value, unit, isSelected, onSelect }) {
+const ValueChip = memo(function ValueChip({ focusId, value, unit, isSelected, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const text = formatValue(t, value, unit === "reps" ? "count" : unit);
@@ -53,7 +54,7 @@ function ValueChip({ focusId, value, unit, isSelected, onSelect }) {
       </Focusable>
     </View>
   );
-}
+});
 
 /** A phone's editor of one value: a large stepper, and common values that take one tap. */
 export function ValueEditor(valueProps) {

@@ -18,7 +18,7 @@ export function useBlockActions({ scope, draft, openNewBlock }) {
   const removeWithUndo = useUndoableRemoval(draft);
 
   function focusBlock({ key }) {
-    scope.moveFocus(FOCUS_IDS.getBlockRow(findKeyIndex(draft.getBlocks(), key)));
+    scope.moveFocus(FOCUS_IDS.getBlockRow(findKeyIndex(draft.blockStore.getValue(), key)));
   }
 
   return {

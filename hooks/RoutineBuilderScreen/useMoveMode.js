@@ -6,7 +6,7 @@ export function useMoveMode({ scope, draft }) {
 
   return {
     movingKey: move?.key ?? null,
-    start: (key, focusId) => setMove({ key, focusId, blocks: draft.getBlocks() }),
+    start: (key, focusId) => setMove({ key, focusId, blocks: draft.blockStore.getValue() }),
     drop: () => setMove(null),
 
     cancel() {

@@ -62,8 +62,7 @@ export function useRoutineDraft(routineId, onRoutineDeleted) {
     wordIndexes,
     setWordIndexes,
     blocks,
-    getBlocks: blockStore.getValue,
-    subscribeToBlocks: blockStore.subscribe,
+    blockStore,
     changeBlocks,
     changeBlock,
     hasChanges:

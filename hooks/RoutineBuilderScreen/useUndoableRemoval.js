@@ -7,7 +7,7 @@ export function useUndoableRemoval(draft) {
   const currentToast = useCurrentToast();
 
   return function removeWithUndo(name, applyChange) {
-    const previousBlocks = draft.getBlocks();
+    const previousBlocks = draft.blockStore.getValue();
     draft.changeBlocks(applyChange);
     const toast = {
       icon: "trash",
@@ -16,7 +16,7 @@ export function useUndoableRemoval(draft) {
       onUndo: () => draft.changeBlocks(() => previousBlocks),
     };
     currentToast.setValue(toast);
-    const unsubscribe = draft.subscribeToBlocks(() => {
+    const unsubscribe = draft.blockStore.subscribe(() => {
       unsubscribe();
       if (currentToast.getValue() === toast) currentToast.setValue(null);
     });

@@ -35,7 +35,7 @@ export function usePreset(presetId) {
   return {
     preset,
     plan,
-    ...resolvePreset(preset, changes),
+    exerciseIds: resolvePreset(preset, changes).exerciseIds,
     saveAsRoutine,
     isModified: isPresetModified(preset, changes),
     changePreset,

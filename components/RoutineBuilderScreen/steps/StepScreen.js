@@ -1,6 +1,8 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { VALUE_STEPS } from "../../../domain/draft/steps";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { createStyles } from "../../../ui/createStyles";
 import { HORIZONTAL_DIRECTIONS } from "../../../ui/FocusGroup";
@@ -20,8 +22,7 @@ import { ValueStep } from "./ValueStep";
 const STEP_COMPONENTS = { exercises: ExercisesStep, isCombined: CombinedStep, name: NameStep };
 const DIALOGS = { discard: DiscardDialog, itemMenu: ItemMenu, itemValue: ItemSheet };
 
-/** One step of the wizard or of a block, between the step tabs and the live total. */
-export function StepScreen({ builder }) {
+function StepLayout({ builder }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isPortrait } = useLayout();
@@ -63,6 +64,17 @@ export function StepScreen({ builder }) {
       />
     </Screen>
   );
+}
+
+/** One step of the wizard or of a block, between the step tabs and the live total. */
+export function StepScreen({ builder }) {
+  // A value reads the draft itself, so the rest of its step can follow in a deferred render.
+  const deferredBuilder = useDeferredValue(builder);
+  const isSameValueStep =
+    builder.view.step in VALUE_STEPS &&
+    builder.view === deferredBuilder.view &&
+    builder.dialog === deferredBuilder.dialog;
+  return <StepLayout builder={isSameValueStep ? deferredBuilder : builder} />;
 }
 
 const useStyles = createStyles((layout) => ({

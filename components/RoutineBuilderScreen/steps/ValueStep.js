@@ -3,6 +3,7 @@ import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useObservable } from "../../../context/useObservable";
 import { hasWorkOverride } from "../../../domain/blocks";
 import { getBlockValue, setBlockValue, VALUE_STEPS } from "../../../domain/draft/steps";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
@@ -26,9 +27,31 @@ function getOverrideNote(t, block) {
   });
 }
 
-function RemoteValue({ valueProps, onPress }) {
+/** Returns the props of the step's value, which is current even while `builder` is deferred. */
+function useValueProps({ view, blockIndex, block, draft }) {
+  const { t } = useTranslation();
+  const { field, limits } = VALUE_STEPS[view.step];
+  const value = useObservable(draft.blockStore, (blocks) =>
+    getBlockValue(blocks[blockIndex], field),
+  );
+  return {
+    focusId: FOCUS_IDS.value,
+    label: t(`fields.${view.step}`),
+    value,
+    unit: field === "rounds" ? "count" : "seconds",
+    limits,
+    onChange: (nextValue) =>
+      draft.changeBlock(block.key, (current) => setBlockValue(current, field, nextValue)),
+  };
+}
+
+function TouchValue({ builder }) {
+  return <ValueEditor {...useValueProps(builder)} />;
+}
+
+function RemoteValue({ builder }) {
   const styles = useStyles();
-  const control = useValueControl(valueProps);
+  const control = useValueControl(useValueProps(builder));
 
   return (
     <Adjustable
@@ -36,7 +59,7 @@ function RemoteValue({ valueProps, onPress }) {
       hints={HINTS}
       radius={RADII.xl}
       style={styles.card}
-      onPress={onPress}
+      onPress={builder.advance}
       {...control}
     >
       {(isFocused) => <Stepper size="lg" isFocused={isFocused} {...control} />}
@@ -48,17 +71,7 @@ export function ValueStep({ builder }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV } = useLayout();
-  const { view, block, draft } = builder;
-  const { field, limits } = VALUE_STEPS[view.step];
-  const valueProps = {
-    focusId: FOCUS_IDS.value,
-    label: t(`fields.${view.step}`),
-    value: getBlockValue(block, field),
-    unit: field === "rounds" ? "count" : "seconds",
-    limits,
-    onChange: (value) =>
-      draft.changeBlock(block.key, (current) => setBlockValue(current, field, value)),
-  };
+  const { view, block } = builder;
   const note = view.step === "workSec" && getOverrideNote(t, block);
   const question = <StepQuestion step={view.step} format={block.format} note={note} />;
 
@@ -66,14 +79,14 @@ export function ValueStep({ builder }) {
     return (
       <FocusGroup autoFocus style={styles.remoteStep}>
         {question}
-        <RemoteValue valueProps={valueProps} onPress={builder.advance} />
+        <RemoteValue builder={builder} />
       </FocusGroup>
     );
   }
   return (
     <ScrollArea contentStyle={styles.touchStep}>
       {question}
-      <ValueEditor {...valueProps} />
+      <TouchValue builder={builder} />
     </ScrollArea>
   );
 }
