@@ -1,4 +1,6 @@
 import { createRoutine } from "../dev/sampleData";
+import { openState } from "../test/states";
+import { DEVICES } from "./support/devices";
 import { expect, test } from "./support/test";
 
 const getFigurePaths = (app) =>
@@ -35,6 +37,20 @@ test("the figure is still under reduced motion", async ({ app, page }) => {
   await startRoutine(app);
 
   expect(await hasFigureMoved(app)).toBe(false);
+});
+
+test.describe("on a small phone with large text", () => {
+  test.use(DEVICES.largeTextPortrait);
+
+  test("Complete's figure moves only until it is scrolled off screen", async ({ app }) => {
+    await openState(app, "complete");
+    await app.freezeClock();
+    expect(await hasFigureMoved(app)).toBe(true);
+
+    await app.getText("Workout complete").evaluate((title) => title.scrollIntoView());
+
+    await expect.poll(() => hasFigureMoved(app)).toBe(false);
+  });
 });
 
 test("form advice shows only while the exercise is next up", async ({ app }) => {

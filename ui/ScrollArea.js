@@ -4,7 +4,7 @@ import { useLayout } from "../context/LayoutContext";
 import { createStyles } from "./createStyles";
 
 /** A vertical list of controls. On a TV the native view scrolls the focused one to its centre. */
-export function ScrollArea({ contentStyle, children }) {
+export function ScrollArea({ contentStyle, ...scrollViewProps }) {
   const styles = useStyles();
   const { isTV } = useLayout();
 
@@ -14,9 +14,8 @@ export function ScrollArea({ contentStyle, children }) {
       showsVerticalScrollIndicator={!isTV}
       style={styles.frame}
       contentContainerStyle={[styles.content, contentStyle]}
-    >
-      {children}
-    </ScrollView>
+      {...scrollViewProps}
+    />
   );
 }
 

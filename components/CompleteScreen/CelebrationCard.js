@@ -19,8 +19,11 @@ const GRADIENT = {
 };
 const FIGURE_RATIO = 0.92;
 
+/** Where the figure ends below the top of a card that has no spare height, in design units. */
+export const MIN_FIGURE_BOTTOM = SPACING.lg + SIZES.celebrationFigureMinHeight;
+
 /** The celebrating figure, above the workout's `scores` if it has any. */
-export function CelebrationCard({ scores, isNewBest, style }) {
+export function CelebrationCard({ scores, isNewBest, isPlaying, style }) {
   const styles = useStyles();
   const { t } = useTranslation();
 
@@ -30,7 +33,7 @@ export function CelebrationCard({ scores, isNewBest, style }) {
       <Measured style={styles.figure}>
         {({ width, height }) => (
           <AnimatedPictogram
-            isPlaying
+            isPlaying={isPlaying}
             figureId="celebrate"
             width={width * FIGURE_RATIO}
             height={height * FIGURE_RATIO}

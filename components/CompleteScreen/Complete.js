@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
@@ -17,7 +18,7 @@ import { ScrollArea } from "../../ui/ScrollArea";
 import { ToastSlot } from "../../ui/ToastSlot";
 import { formatDuration } from "../../utils/formatDuration";
 import { Timeline } from "../shared/Timeline";
-import { CelebrationCard } from "./CelebrationCard";
+import { CelebrationCard, MIN_FIGURE_BOTTOM } from "./CelebrationCard";
 import { ResultCard } from "./ResultCard";
 import { WeekCard } from "./WeekCard";
 
@@ -27,14 +28,21 @@ const HINTS = { ok: "select", back: "home" };
 export function Complete({ plan, result, entryId, onRepeat, onHome }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isTV, isPortrait, isPhoneLandscape } = useLayout();
+  const { isTV, isPortrait, isPhoneLandscape, scale } = useLayout();
   const scope = useNewFocusScope("home");
   const segments = useSegments(plan.blocks);
   const { newBestIds } = useScoreRanking();
+  const [isScrolledPastFigure, setIsScrolledPastFigure] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsScrolledPastFigure(nativeEvent.contentOffset.y / scale > SPACING.sm + MIN_FIGURE_BOTTOM);
+  }
+
   const celebration = (
     <CelebrationCard
       scores={result.scores}
       isNewBest={newBestIds.has(entryId)}
+      isPlaying={!(isPortrait && isScrolledPastFigure)}
       style={styles.celebration}
     />
   );
@@ -44,7 +52,11 @@ export function Complete({ plan, result, entryId, onRepeat, onHome }) {
       <View style={styles.columns}>
         {!isPortrait && celebration}
         <View style={styles.column}>
-          <ScrollArea contentStyle={styles.content}>
+          <ScrollArea
+            contentStyle={styles.content}
+
+            onScroll={handleScroll}
+          >
             {isPortrait && celebration}
             <ToastSlot isEnabled={!isTV}>
               <AppText variant={isPhoneLandscape ? "title" : "display"} role="heading">
