@@ -28,7 +28,7 @@ export function useHistory() {
   return useObservable(useServices().userData.history);
 }
 
-/** Returns "unreadable" or "newer" while the stored collection `name` cannot be shown, else null. */
+/** Returns "unread", "unreadable" or "newer" while the stored collection `name` cannot be shown, else null. */
 export function useReadError(name) {
   return useObservable(useServices().userData[name].status, (status) =>
     status === "read" ? null : status,

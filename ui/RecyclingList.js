@@ -2,8 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue } from "react";
 import { useLayout } from "../context/LayoutContext";
 
-// FlashList mounts this far beyond the viewport, so that a held direction always finds a target.
-const DRAW_DISTANCE = 480;
+// FlashList mounts this far beyond the viewport. On a TV a held direction must always find a target.
+const DRAW_DISTANCE = { tv: 480, phone: 250 };
 
 // Anchoring would scroll a routine that was inserted first out of view.
 const NO_ANCHORING = { disabled: true };
@@ -14,9 +14,9 @@ function getItemKey(item) {
 
 /** A FlashList of focusable items with an `id`. Cells need padding for the focus outline. */
 export function RecyclingList(listProps) {
-  const { isTV, scale } = useLayout();
+  const { isTV, scale, select } = useLayout();
   // The first render mounts only the visible items, so that the screen appears sooner.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE * scale, 0);
+  const drawDistance = useDeferredValue(select(DRAW_DISTANCE) * scale, 0);
 
   return (
     <FlashList

@@ -7,6 +7,7 @@ import { useServices } from "../../context/ServicesContext";
 import { connectServices } from "../../services/connectServices";
 
 const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
+const HISTORY_DELAY_MS = 100;
 
 /** Loads fonts, stored data and any interrupted workout. The splash screen stays until `finishStartup` is called. */
 export function useStartup() {
@@ -19,7 +20,7 @@ export function useStartup() {
   useEffect(() => {
     let isMounted = true;
     let disconnect;
-    userData.synchronize().then(() => {
+    userData.readForStartup().then(() => {
       if (!isMounted) return;
       disconnect = connectServices(services);
       workoutRunner.restore();
@@ -33,6 +34,8 @@ export function useStartup() {
 
   function finishStartup() {
     hideSplashScreen();
+    // This reads the history. The timeout lets the first screen paint before that.
+    clock.setTimeout(userData.synchronize, HISTORY_DELAY_MS);
     reporter.enqueue({ type: "startup", durationMs: Math.round(clock.now() - startedAtMs) });
     reporter.flush();
   }

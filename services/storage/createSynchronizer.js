@@ -73,6 +73,14 @@ export function createSynchronizer({ collections, backups, clock }) {
     saveError,
     readErrors,
     synchronize,
+
+    /** Queues a read of only the collections `names`. Never rejects. */
+    read(names) {
+      queue = queue.then(async () => {
+        for (const name of names) await readCollection(name);
+      });
+      return queue;
+    },
     dismissReadErrors: () => readErrors.setValue({}),
     hasSaveError: (name) => Boolean(saveErrorsByName[name]),
 

@@ -31,7 +31,7 @@ export function createUserData({ storage, clock }) {
   const collections = mapValues(RECORD_ADDERS, (addRecord, name) =>
     createCollection({ name, addRecord, storage, backups }),
   );
-  const { hasSaveError, save, ...synchronizer } = createSynchronizer({
+  const { hasSaveError, read, save, ...synchronizer } = createSynchronizer({
     collections,
     backups,
     clock,
@@ -50,6 +50,12 @@ export function createUserData({ storage, clock }) {
     })),
     ...synchronizer,
     retrySave: () => save(),
+
+    /** Reads what the first screen needs. That includes the history only to restore a workout. */
+    async readForStartup() {
+      await read(["settings", "presets", "routines", "checkpoints"]);
+      if (collections.checkpoints.getValue().length > 0) await read(["history"]);
+    },
 
     getSettings: () => resolveSettings(collections.settings.getValue()),
     setSetting: (id, value) => update("settings", (records) => putRecord(records, { id, value })),

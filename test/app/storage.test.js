@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform, Settings } from "react-native";
+import { createHistory } from "../../dev/sampleData";
 import { renderApp } from "./renderApp";
 
 test("stores in NSUserDefaults on tvOS and in AsyncStorage on Android TV", async () => {
@@ -11,6 +12,26 @@ test("stores in NSUserDefaults on tvOS and in AsyncStorage on Android TV", async
   const key = "roundcall.settings";
   const storedText = Platform.OS === "ios" ? Settings.get(key) : app.storage.items.get(key);
   expect(storedText).toContain('{"id":"voiceVol","value":75}');
+});
+
+describe("the history", () => {
+  const data = { history: createHistory(1, Date.now()) };
+
+  test("is not read before Home shows", async () => {
+    const app = await renderApp({ data });
+
+    expect(screen.getByText("My routines")).toBeOnTheScreen();
+    expect(app.services.userData.history.status.getValue()).toBe("unread");
+  });
+
+  test("shows its entries once read, in a History that was opened sooner", async () => {
+    const app = await renderApp({ data });
+    await app.dispatch(() => fireEvent.press(app.getControl("History")));
+
+    await app.advance(200);
+
+    expect(app.getFocusedLabel()).toMatch(/^Tabata, .*8/);
+  });
 });
 
 test("refuses a copy while the routines are of a newer version", async () => {
