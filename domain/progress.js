@@ -62,7 +62,6 @@ export function getTimelineRatio(phases, snapshot) {
  */
 export function getSide(phase, { elapsedSec, midpointMs }) {
   if (!hasSideSwitch(phase)) return phase.items.length === 1 ? phase.items[0].side : undefined;
-
   const secondSideSec = elapsedSec - Math.floor(midpointMs / 1000);
   if (secondSideSec < 0) return "left";
   return secondSideSec < SWITCH_NOTICE_SEC ? "switch" : "right";

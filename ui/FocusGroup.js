@@ -16,7 +16,6 @@ export function FocusGroup({ traps = [], autoFocus = false, ...viewProps }) {
   return (
     <focusEngine.FocusGuide
       autoFocus={autoFocus}
-
       trapFocusUp={traps.includes("up")}
       trapFocusDown={traps.includes("down")}
       trapFocusLeft={traps.includes("left")}

@@ -15,15 +15,7 @@ const MAX_LARGE_TITLE_LENGTH = 18;
  * A title between `leading` and `accessory`, with `children` at the right edge. A phone also gets
  * a back button for `onBack`. Set `hasControls` when `children` can take focus.
  */
-export function ScreenHeader({
-  title,
-  leading,
-  accessory,
-  hasControls = false,
-
-  onBack,
-  children,
-}) {
+export function ScreenHeader({ title, leading, accessory, hasControls = false, onBack, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isTV } = useLayout();

@@ -52,11 +52,7 @@ export function Complete({ plan, result, entryId, onRepeat, onHome }) {
       <View style={styles.columns}>
         {!isPortrait && celebration}
         <View style={styles.column}>
-          <ScrollArea
-            contentStyle={styles.content}
-
-            onScroll={handleScroll}
-          >
+          <ScrollArea contentStyle={styles.content} onScroll={handleScroll}>
             {isPortrait && celebration}
             <ToastSlot isEnabled={!isTV}>
               <AppText variant={isPhoneLandscape ? "title" : "display"} role="heading">

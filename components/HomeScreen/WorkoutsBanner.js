@@ -42,13 +42,7 @@ export function WorkoutsBanner({ onPress }) {
             <AppText variant="label">{title}</AppText>
             <AppText variant="caption">{subtitle}</AppText>
           </View>
-          {!hasLargeText && (
-            <PictogramStrip
-              exerciseIds={figureIds}
-
-              color={COLORS.text}
-            />
-          )}
+          {!hasLargeText && <PictogramStrip exerciseIds={figureIds} color={COLORS.text} />}
           <Icon name="chevron-forward" />
         </>
       )}

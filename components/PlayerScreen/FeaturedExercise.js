@@ -68,7 +68,6 @@ export function FeaturedExercise({
   const styles = useStyles();
   const { t } = useTranslation();
   const layout = useLayout();
-
   const side = useSessionValue(session, (snapshot) => getSide(phase, snapshot));
   const color = PHASE_COLORS[phase.kind].text;
   const [item] = featuredPhase.items;

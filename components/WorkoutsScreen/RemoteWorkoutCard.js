@@ -40,7 +40,6 @@ export const RemoteWorkoutCard = memo(function RemoteWorkoutCard({
         <>
           <PictogramStrip
             exerciseIds={listFeaturedExerciseIds(plan.blocks).slice(0, PICTOGRAM_COUNT)}
-
             color={isFocused ? COLORS.text : COLORS.accent}
           />
           <AppText variant="label" style={styles.name}>

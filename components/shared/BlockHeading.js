@@ -44,11 +44,7 @@ export function BlockHeading({ block, isFocused = false, hasPictograms = true })
         </AppText>
       </View>
       {hasPictograms && isWide && (
-        <PictogramStrip
-          exerciseIds={exerciseIds}
-
-          color={isFocused ? COLORS.text : COLORS.accent}
-        />
+        <PictogramStrip exerciseIds={exerciseIds} color={isFocused ? COLORS.text : COLORS.accent} />
       )}
       <AppText variant="numeralSm" align="right" style={styles.total}>
         {formatBlockTotal(block)}
