@@ -43,6 +43,17 @@ describe("after 10 minutes, leaving and closing the app", () => {
     ]);
   });
 
+  test("opens on Home if the workout was recorded before its checkpoint could be removed", async () => {
+    const checkpoints = app.services.userData.checkpoints.getValue();
+    await app.dispatch(() => app.services.workoutRunner.getWorkout().end());
+    const history = getHistory();
+    screen.unmount();
+
+    app = await renderApp({ data: { checkpoints, history } });
+
+    expect(app.getFocusedLabel()).toBe("Tabata, 4:00");
+  });
+
   test("records it as ended early when it is declined", async () => {
     app = await app.restart();
 
