@@ -1,12 +1,13 @@
 import { History } from "../components/HistoryScreen/History";
+import { UnreadHistory } from "../components/HistoryScreen/UnreadHistory";
 import { useReadError } from "../context/userData";
 import { useStartWorkout } from "../hooks/shared/useStartWorkout";
 
 export function HistoryScreen({ navigation }) {
   const startWorkout = useStartWorkout();
-  // The history is read just after start-up, and the screen takes its first focus from it.
   const isUnread = useReadError("history") === "unread";
-  if (isUnread) return null;
+  const goHome = () => navigation.popTo("Home");
 
-  return <History onStart={startWorkout} onBack={() => navigation.popTo("Home")} />;
+  if (isUnread) return <UnreadHistory onBack={goHome} />;
+  return <History onStart={startWorkout} onBack={goHome} />;
 }

@@ -24,13 +24,22 @@ describe("the history", () => {
     expect(app.services.userData.history.status.getValue()).toBe("unread");
   });
 
-  test("shows its entries once read, in a History that was opened sooner", async () => {
+  test("is read at once for a History that opens sooner", async () => {
     const app = await renderApp({ data });
+
     await app.dispatch(() => fireEvent.press(app.getControl("History")));
 
-    await app.advance(200);
-
     expect(app.getFocusedLabel()).toMatch(/^Tabata, .*8/);
+  });
+
+  test("lets Back return to Home while its read is pending", async () => {
+    const app = await renderApp({ data });
+    jest.spyOn(app.services.userData, "synchronize").mockReturnValue(new Promise(() => {}));
+    await app.dispatch(() => fireEvent.press(app.getControl("History")));
+
+    await app.pressBack();
+
+    expect(screen.getByText("My routines")).toBeOnTheScreen();
   });
 });
 
