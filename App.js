@@ -1,13 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { StrictMode } from "react";
-import { I18nextProvider } from "react-i18next";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { LayoutProvider } from "./context/LayoutContext";
 import { ServicesContext } from "./context/ServicesContext";
 import { ToastProvider } from "./context/ToastContext";
+import { TranslationProvider } from "./context/TranslationContext";
 import { useServiceNotices } from "./hooks/shared/useServiceNotices";
 import { useStartup } from "./hooks/shared/useStartup";
-import { i18n } from "./i18n";
 import { AppNavigator } from "./navigation/AppNavigator";
 
 function AppContent() {
@@ -22,7 +21,7 @@ export function App({ services }) {
   return (
     <StrictMode>
       <ServicesContext value={services}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider>
           <SafeAreaProvider>
             <LayoutProvider>
               <ToastProvider>
@@ -31,7 +30,7 @@ export function App({ services }) {
               </ToastProvider>
             </LayoutProvider>
           </SafeAreaProvider>
-        </I18nextProvider>
+        </TranslationProvider>
       </ServicesContext>
     </StrictMode>
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../constants/colors";
 import { OPACITIES } from "../constants/opacities";
 import { RADII } from "../constants/radii";
@@ -6,6 +5,7 @@ import { ICON_SIZES, SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
 import { useServices } from "../context/ServicesContext";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Focusable } from "./Focusable";
@@ -58,7 +58,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const layout = useLayout();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio } = useServices();
   const appearance = APPEARANCES[variant];
   const base = appearance.base ?? layout.select(appearance);

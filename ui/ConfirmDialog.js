@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../context/TranslationContext";
 import { Dialog } from "./Dialog";
 
 /** Asks before a destructive action, with focus on the button that cancels. */
@@ -10,7 +10,7 @@ export function ConfirmDialog({
   onConfirm,
   ...dialogProps
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const actions = [
     { focusId: "cancel", label: cancelLabel ?? t("common.cancel"), onPress: onCancel },
     { focusId: "confirm", label: confirmLabel, variant: "danger", onPress: onConfirm },

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { DURATIONS_MS } from "../constants/durations";
@@ -9,6 +8,7 @@ import { FOCUS_OUTLINE } from "../constants/sizes";
 import { useFocusScope } from "../context/FocusScopeContext";
 import { useLayout } from "../context/LayoutContext";
 import { useServices } from "../context/ServicesContext";
+import { useTranslate } from "../context/TranslationContext";
 import { useObservable } from "../context/useObservable";
 import { usePressFilter } from "../hooks/shared/usePressFilter";
 import { useRemoteKeys } from "../hooks/shared/useRemoteKeys";
@@ -50,7 +50,7 @@ export function Focusable({
   ...pressableProps
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, scale } = useLayout();
   const { focusEngine } = useServices();
   const scope = useFocusScope();

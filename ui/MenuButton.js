@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../context/TranslationContext";
 import { Button } from "./Button";
 
 /** The three dots that open the menu of what is called `name`, as a long press does on a TV. */
 export function MenuButton({ name, ...buttonProps }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Button
       isIconOnly

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { RADII } from "../constants/radii";
 import { ICON_SIZES, SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Icon } from "./Icon";
@@ -21,7 +21,7 @@ const KEY_ICONS = {
 
 export function KeyCap({ keyName, color }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Row gap={0} style={[styles.keyCap, { borderColor: color }]}>
@@ -38,7 +38,7 @@ export function KeyCap({ keyName, color }) {
 
 /** The line of key hints on a TV. `hints` maps a key name to a name under "hints" in the locale. */
 export function RemoteHints({ hints, values, color = COLORS.textSecondary, style }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!useLayout().isTV) return null;
 
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { createStyles } from "./createStyles";
@@ -17,7 +17,7 @@ const MAX_LARGE_TITLE_LENGTH = 18;
  */
 export function ScreenHeader({ title, leading, accessory, hasControls = false, onBack, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
 
   return (

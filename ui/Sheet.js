@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../constants/colors";
 import { SIZES } from "../constants/sizes";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { createStyles } from "./createStyles";
@@ -12,7 +12,7 @@ import { ToastSlot } from "./ToastSlot";
 /** A phone's bottom sheet, under a title with a close button. */
 export function Sheet({ icon, title, message, onClose, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Overlay isSheet label={title} defaultFocusId="close" onDismiss={onClose}>

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../constants/colors";
 import { ICON_SIZES, SIZES } from "../constants/sizes";
 import { SPACING } from "../constants/spacing";
 import { useLayout } from "../context/LayoutContext";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Icon } from "./Icon";
@@ -19,7 +19,7 @@ const TEXT_VARIANTS_BY_SIZE = { sm: "bodyBold", md: "numeralSm", lg: "numeralXl"
 /** A value between arrows on a TV, or between − and + buttons on a phone. Goes in an Adjustable. */
 export function Stepper({ focusId, label, valueText, isFocused, size = "md", onStep }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
 
   function renderControl(name) {

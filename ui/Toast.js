@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../constants/colors";
 import { RADII } from "../constants/radii";
@@ -7,6 +6,7 @@ import { SPACING } from "../constants/spacing";
 import { STATUS_COLORS } from "../constants/statusColors";
 import { useLayout } from "../context/LayoutContext";
 import { useShowToast } from "../context/ToastContext";
+import { useTranslate } from "../context/TranslationContext";
 import { AppText } from "./AppText";
 import { createStyles } from "./createStyles";
 import { Focusable } from "./Focusable";
@@ -15,7 +15,7 @@ import { Row } from "./Row";
 
 export function Toast({ icon, title, message, tone = "success", onUndo }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const showToast = useShowToast();
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TILE_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
@@ -12,7 +12,7 @@ import { Row } from "../../ui/Row";
 /** A card of terms and explanations. It takes focus so that the D-pad can scroll to it. */
 export function AboutSection({ name, icon }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const title = t(`about.${name}.title`);
   const items = Object.entries(t(`about.${name}.items`, { returnObjects: true }));
   const label = [title, ...items.map(([term, text]) => `${term}: ${text}`)].join(". ");

@@ -1,10 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { describeScores } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { Badge } from "../../ui/Badge";
@@ -25,7 +25,7 @@ export const MIN_FIGURE_BOTTOM = SPACING.lg + SIZES.celebrationFigureMinHeight;
 /** The celebrating figure, above the workout's `scores` if it has any. */
 export function CelebrationCard({ scores, isNewBest, isPlaying, style }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <View style={[styles.card, style]}>

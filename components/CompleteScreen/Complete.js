@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
 import { useSegments } from "../../hooks/shared/useSegments";
@@ -27,7 +27,7 @@ const HINTS = { ok: "select", back: "home" };
 /** `entryId` is the id of the workout's history entry, if it was long enough to have one. */
 export function Complete({ plan, result, entryId, onRepeat, onHome }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, isPhoneLandscape, scale } = useLayout();
   const scope = useNewFocusScope("home");
   const segments = useSegments(plan.blocks);

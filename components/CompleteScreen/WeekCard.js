@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { useCalendar } from "../../hooks/shared/useCalendar";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -13,7 +13,7 @@ import { WeekdayRow, WeekRow } from "../shared/WeekRow";
 /** This week's workouts and minutes by day, and the weeks in a row. */
 export function WeekCard() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getWeek, streakWeekCount } = useCalendar();
   const week = getWeek(0);
   const detail =

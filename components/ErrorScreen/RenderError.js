@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -6,7 +6,7 @@ import { RemoteHints } from "../../ui/RemoteHints";
 import { Screen } from "../../ui/Screen";
 
 export function RenderError({ onHome }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scope = useNewFocusScope("home");
 
   return (

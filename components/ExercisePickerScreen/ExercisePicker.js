@@ -1,9 +1,9 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { CATEGORIES, EXERCISES, getExercisesInCategory } from "../../domain/exercises";
 import { useExerciseSelection } from "../../hooks/ExercisePickerScreen/useExerciseSelection";
@@ -27,7 +27,7 @@ const EXERCISES_BY_TAB = {
 };
 
 function SelectionCounter({ selection, maxCount, style }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { hasLargeText } = useLayout();
   const count = useObservable(selection, (items) => items.length);
   return (
@@ -55,7 +55,7 @@ export function ExercisePicker({
   onBack = onDone,
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, getColumnCount } = useLayout();
   const scope = useNewFocusScope(EXERCISES_BY_TAB[initialTabId][0].id);
   const { selection, addExercise, toggleExercise } = useExerciseSelection(initialItems, findLimit);

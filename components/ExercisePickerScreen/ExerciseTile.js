@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { getExerciseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
@@ -24,7 +24,7 @@ function formatPositions(items, exerciseId) {
 
 export const ExerciseTile = memo(function ExerciseTile({ exerciseId, selection, onToggle, onAdd }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, select } = useLayout();
   const positions = useObservable(selection, (items) => formatPositions(items, exerciseId));
   const isSelected = positions !== "";

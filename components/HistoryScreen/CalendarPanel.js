@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Row } from "../../ui/Row";
@@ -13,7 +13,7 @@ const WEEKS_AGO = [4, 3, 2, 1, 0];
 /** This week's totals, the weeks in a row, and the last five weeks as a calendar of minutes. */
 export function CalendarPanel({ calendar, style }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const weeks = WEEKS_AGO.map(calendar.getWeek);
   const currentWeek = weeks.at(-1);
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { useEntryPlan } from "../../hooks/HistoryScreen/useEntryPlan";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Menu } from "../../ui/Menu";
 import { describeEntryDate } from "./HistoryCard";
 
 export function EntryMenu({ entry, today, onStart, onDelete, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useEntryPlan(entry);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useHistory, useReadError } from "../../context/userData";
 import { useCalendar } from "../../hooks/shared/useCalendar";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
@@ -22,7 +22,7 @@ const EMPTY_STATE_FOCUS_ID = "choose-workout";
 
 export function History({ onStart, onBack }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait } = useLayout();
   const { userData } = useServices();
   const history = useHistory();

@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { getDay } from "../../domain/calendar";
 import { getEntryDate } from "../../domain/history";
 import { describeScores } from "../../i18n/describeWorkout";
@@ -35,7 +35,7 @@ function describeResult(t, { scores, blockCount, status, doneRoundCount, roundCo
 
 export const HistoryCard = memo(function HistoryCard({ entry, today, isNewBest, onPress }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, hasLargeText } = useLayout();
   const dateText = describeEntryDate(t, entry, today);
   const resultText = describeResult(t, entry);

@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { getDayStart } from "../../domain/calendar";
 import { useScoreRanking } from "../../hooks/shared/useScoreRanking";
 import { AppText } from "../../ui/AppText";
@@ -20,7 +20,7 @@ const WEEK_NAMES = ["thisWeek", "lastWeek"];
 
 function WeekHeading({ week, today }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const startDate = getDayStart(week.firstDay);
   const date = formatDateTime(
     startDate,

@@ -1,13 +1,13 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 
 /** Reads the history at once, if History opens before the read that follows start-up. */
 export function UnreadHistory({ onBack }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { userData } = useServices();
   const scope = useNewFocusScope("back");
 

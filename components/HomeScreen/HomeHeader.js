@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { Button } from "../../ui/Button";
 import { createStyles } from "../../ui/createStyles";
@@ -10,7 +10,7 @@ import { Logo } from "../shared/Logo";
 
 export function HomeHeader({ onOpenWorkouts, onOpenHistory, onOpenSettings }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, hasLargeText } = useLayout();
   const { userData } = useServices();
   const hasSaveError = useObservable(userData.saveError, Boolean);

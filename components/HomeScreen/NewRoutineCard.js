@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
 import { MAX_ROUTINE_COUNT } from "../../constants/limits";
 import { ICON_SIZES, SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { NEW_ROUTINE_FOCUS_ID } from "../../hooks/HomeScreen/useRoutineList";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -12,7 +12,7 @@ import { Icon } from "../../ui/Icon";
 
 export function NewRoutineCard({ limitName, onPress }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio } = useServices();
   const title = t("home.newRoutine");
   const isDisabled = Boolean(limitName);

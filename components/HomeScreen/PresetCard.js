@@ -1,10 +1,10 @@
 import { memo, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES, TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePresetChanges } from "../../context/userData";
 import { getPreset, isPresetModified } from "../../domain/presets";
 import { sumSegments } from "../../domain/segments";
@@ -22,7 +22,7 @@ import { WorkoutCard } from "./WorkoutCard";
 
 export const PresetCard = memo(function PresetCard({ presetId, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isTablet } = useLayout();
   // The editor covers Home while it changes a preset, so this card does not delay a value step.
   const changes = useDeferredValue(usePresetChanges(presetId));

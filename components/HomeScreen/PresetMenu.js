@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePreset } from "../../hooks/shared/usePreset";
 import { Menu } from "../../ui/Menu";
 
 export function PresetMenu({ presetId, onStart, onEdit, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { plan, restorePreset, saveAsRoutine } = usePreset(presetId);
 
   const actions = [

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { Dialog } from "../../ui/Dialog";
 
 /** Says what could not be read, and why. `readErrors` maps a collection's name to its error. */
 export function ReadErrorDialog({ readErrors }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { dismissReadErrors } = useServices().userData;
 
   const sentences = [...new Set(Object.values(readErrors))].map((readError) => {

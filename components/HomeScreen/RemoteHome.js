@@ -1,8 +1,8 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING, TV_SAFE_MARGIN } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { useScrollToNewest } from "../../hooks/HomeScreen/useScrollToNewest";
 import { createStyles } from "../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../ui/FocusGroup";
@@ -18,7 +18,7 @@ const BUTTON_HINTS = { ok: "select" };
 /** Home on a TV: a row of presets, and a row of routines that scrolls under the side margins. */
 export function RemoteHome({ header, presets, routineList, onNew, onOpen, onStart, onOpenMenu }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { routines, limitName, readError } = routineList;
   const listRef = useScrollToNewest(routines[0]?.id);
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
 import { MAX_NAME_LENGTH } from "../../constants/limits";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { useRoutines } from "../../context/userData";
 import { getUniqueName, normalizeName } from "../../domain/routines";
 import { AppText } from "../../ui/AppText";
@@ -17,7 +17,7 @@ import { ToastSlot } from "../../ui/ToastSlot";
 /** Takes a typed name on a phone. It sits at the top of the screen, clear of the keyboard. */
 export function RenameDialog({ routine, onRename, onClose }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [text, setText] = useState(routine.name);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const name = normalizeName(text);

@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useRoutineDetails } from "../../hooks/HomeScreen/useRoutineDetails";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
@@ -25,7 +25,7 @@ export const RoutineListItem = memo(function RoutineListItem({
   onOpenMenu,
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const { plan, totalText, sizeText, exerciseIds } = useRoutineDetails(routine);
   const { id, name } = routine;

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { MAX_ROUTINE_COUNT } from "../../constants/limits";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { createRoutinePlan } from "../../domain/routines";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Menu } from "../../ui/Menu";
 import { RenameDialog } from "./RenameDialog";
 
 export function RoutineMenu({ routine, routineList, onStart, onEdit, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const [dialogName, setDialogName] = useState(null);
   const { limitName, duplicateRoutine, renameRoutine, removeRoutine } = routineList;

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
+import { useTranslate } from "../../context/TranslationContext";
 import { AppText } from "../../ui/AppText";
 
 /** What shows in place of the routines: the first-run hint, or why they cannot be read. */
 export function RoutinesHint({ readError, align }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <AppText variant="label" align={align} color={readError ? COLORS.warning : COLORS.text}>

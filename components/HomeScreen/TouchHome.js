@@ -1,11 +1,11 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useScrollToRoutine } from "../../hooks/HomeScreen/useScrollToRoutine";
 import { useShowLimit } from "../../hooks/shared/useShowLimit";
 import { Button } from "../../ui/Button";
@@ -23,7 +23,7 @@ const HINT_FIGURE_IDS = ["squats", "push-ups", "jumping-jacks"];
 
 function RoutinesHeader({ routineList: { limitName }, onNew }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showLimit = useShowLimit();
 
   return (
@@ -54,7 +54,7 @@ export function TouchHome({
   onOpenMenu,
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait, getColumnCount } = useLayout();
   const { routines, readError } = routineList;
   const listRef = useScrollToRoutine(routines, focusRequest);

@@ -1,9 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { WORKOUTS } from "../../domain/workouts";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -22,7 +22,7 @@ const MIN_WIDTH_WITH_ALL_FIGURES = 385;
 /** The card that opens the ready-made workouts on a phone. */
 export function WorkoutsBanner({ onPress }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { hasLargeText, isPortrait, width } = useLayout();
   const title = t("workouts.title");
   const subtitle = t("workouts.count", { count: WORKOUTS.length });

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { useFocusScope } from "../../context/FocusScopeContext";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useRingProgress } from "../../hooks/PlayerScreen/useRingProgress";
 import { usePhase, usePhaseTextColor } from "../../hooks/PlayerScreen/useSessionValue";
 import { usePressFilter } from "../../hooks/shared/usePressFilter";
@@ -23,7 +23,7 @@ function PhaseRing({ session, ...ringProps }) {
 }
 
 function DialReadout({ session, size }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { scale } = useLayout();
   const phase = usePhase(session);
   const color = PHASE_COLORS[phase.kind].text;

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { isRepPhase } from "../../domain/phases";
 import { useIsPaused, usePhase, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { AppText } from "../../ui/AppText";
@@ -45,7 +45,7 @@ function Notice({ session, size, text }) {
 
 /** The line under the numerals: a notice of `adjustment` or a pause, else the time taken or the cap. */
 export function DialFootnote({ session, size, color, adjustment }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { scale } = useLayout();
   const isPaused = useIsPaused(session);
   const hasElapsedTime = usePhase(session, isRepPhase);

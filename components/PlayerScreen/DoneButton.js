@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
@@ -20,7 +20,7 @@ export function getDoneLabel(t, phase, isPaused) {
 /** On a TV this only shows what OK does; the Player's full-screen control takes the press. */
 export function DoneButton({ phase, isPaused, onPress }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const label = getDoneLabel(t, phase, isPaused);
   const { text: backgroundColor } = PHASE_COLORS[phase.kind];

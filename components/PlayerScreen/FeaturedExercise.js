@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { getSide } from "../../domain/progress";
 import { useIsPaused, useSessionValue } from "../../hooks/PlayerScreen/useSessionValue";
 import { describeItem, getExerciseName } from "../../i18n/describeWorkout";
@@ -66,7 +66,7 @@ export function FeaturedExercise({
   hasStarted,
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const side = useSessionValue(session, (snapshot) => getSide(phase, snapshot));
   const color = PHASE_COLORS[phase.kind].text;

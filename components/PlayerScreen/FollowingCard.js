@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { FORMAT_ICONS } from "../../constants/formatIcons";
 import { RADII } from "../../constants/radii";
 import { ICON_SIZES, SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { isListed } from "../../domain/blocks";
 import { isPlainInterval } from "../../domain/exercises";
 import { describeItem, getBlockTitle } from "../../i18n/describeWorkout";
@@ -44,7 +44,7 @@ export const FollowingCard = memo(function FollowingCard({
   followingPhase,
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const color = PHASE_COLORS[phase.kind].text;
   const { title, figureId, icon } = describePhase(t, followingPhase);

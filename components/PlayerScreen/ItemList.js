@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { getWorkSec } from "../../domain/blocks";
 import { getItemName } from "../../i18n/describeWorkout";
 import { AppText, getFontSize } from "../../ui/AppText";
@@ -60,7 +60,7 @@ function fitRows({ width, height, amounts, names }, maxNameSize) {
 /** All items of `listPhase` at once, as large as the box allows. A small phone scrolls them. */
 export const ItemList = memo(function ItemList({ width, height, phase, listPhase }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const { scale } = layout;
   const { block, items } = listPhase;

@@ -1,9 +1,9 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { PHASE_COLORS } from "../../constants/colors";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { isListed } from "../../domain/blocks";
 import { usePlayerControls } from "../../hooks/PlayerScreen/usePlayerControls";
 import { useDonePhase, useIsPaused, usePhase } from "../../hooks/PlayerScreen/useSessionValue";
@@ -34,7 +34,7 @@ function PhaseStatusBar({ session, hasDialog }) {
 
 /** Takes OK on a TV. Android TV delivers no key events while no view has focus, so it stays mounted. */
 function FullScreenControl({ session, onPress }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const donePhase = useDonePhase(session);
   const isPaused = useIsPaused(session);
   const pauseLabel = t(isPaused ? "player.resume" : "player.pause");

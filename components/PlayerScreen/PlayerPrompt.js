@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { useSetting } from "../../context/userData";
 import { getRoundPosition } from "../../domain/progress";
@@ -11,7 +11,7 @@ import { PromptVolumes } from "./PromptVolumes";
 
 /** "End workout?" after Back, or "Resume?" after an interruption. The session is paused. */
 export function PlayerPrompt({ workout: { plan, session }, controls }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const phase = usePhase(session);
   const lapsMs = useSessionValue(session, (snapshot) => snapshot.lapsMs);
   const isEndPrompt = controls.prompt === "end";

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { getTotalSec } from "../../domain/phases";
 import { getLastLapSec, getRoundPosition } from "../../domain/progress";
 import { getContentKey } from "../../domain/scores";
@@ -38,7 +38,7 @@ function Stat({ label, value, align = "left", color, variant, testID }) {
 }
 
 function TimeLeftStat({ session, ...statProps }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t(useLayout().isTV ? "player.timeLeft" : "player.left");
   return (
     <Stat
@@ -53,7 +53,7 @@ function TimeLeftStat({ session, ...statProps }) {
 
 /** The best score to beat in a scored block, if there is one, and otherwise the time left. */
 function GoalStat({ plan, ...statProps }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scoredBlockIndex = usePhase(statProps.session, (phase) =>
     phase.hasLaps ? phase.blockIndex : null,
   );
@@ -72,7 +72,7 @@ function GoalStat({ plan, ...statProps }) {
 }
 
 function RoundStats({ session, ...statProps }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const phase = usePhase(session);
   const { isTV } = useLayout();
   const lapsMs = useSessionValue(session, (snapshot) => snapshot.lapsMs);
@@ -136,7 +136,7 @@ function PhaseStats({ plan, session }) {
 /** The round, the exercise and the time left, after a phone's button that ends the workout. */
 export function PlayerStats({ workout: { plan, session }, controls }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const color = usePhaseTextColor(session);
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { VOLUME_NAMES } from "../../domain/settings";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -11,7 +11,7 @@ import { VolumeControl } from "../shared/VolumeControl";
 /** The three volumes, in the "End workout?" dialog. */
 export function PromptVolumes() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <View style={styles.list}>

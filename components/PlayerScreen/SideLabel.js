@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { PHASE_COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { ICON_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
 import { Icon } from "../../ui/Icon";
@@ -11,7 +11,7 @@ import { Row } from "../../ui/Row";
 /** `side` is "left", "right", or "switch" just after the midpoint. */
 export function SideLabel({ side, kind }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { text, background } = PHASE_COLORS[kind];
 
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import {
   useBlockPosition,
   useDonePhase,
@@ -19,7 +19,7 @@ import { PlayerButton } from "./PlayerButton";
 export function TouchControls({ workout, controls }) {
   const { session } = workout;
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const donePhase = useDonePhase(session);
   const blockText = useBlockPosition(workout);

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { MAX_BLOCK_ITEM_COUNT } from "../../constants/limits";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePresetEditor } from "../../hooks/PresetEditorScreen/usePresetEditor";
 import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
@@ -43,7 +43,7 @@ function PresetPicker({ editor }) {
 /** Keeps its width while it is empty, so that the title wraps the same way. */
 function ModifiedMark({ isModified }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait } = useLayout();
 
   return (
@@ -60,7 +60,7 @@ function ModifiedMark({ isModified }) {
 
 export function PresetEditor({ presetId, onStart, onBack, onPickerToggle }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, isPhoneLandscape } = useLayout();
   const scope = useNewFocusScope("start");
   const editor = usePresetEditor(presetId, onPickerToggle);

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { listExerciseIds } from "../../domain/blocks";
 import { describeEquipment, getExerciseName } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
@@ -11,7 +11,7 @@ import { createStyles } from "../../ui/createStyles";
 /** The exercises that a preset's `plan` will really play, and what they need. */
 export function PresetExercises({ plan }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const names = listExerciseIds(plan.blocks).map((exerciseId) => getExerciseName(t, exerciseId));
   if (names.length === 0) return null;
 

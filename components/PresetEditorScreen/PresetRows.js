@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { VALUE_LIMITS } from "../../constants/limits";
@@ -6,6 +5,7 @@ import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePresetValue } from "../../context/userData";
 import { useValueControl } from "../../hooks/shared/useValueControl";
 import { getExerciseName } from "../../i18n/describeWorkout";
@@ -67,7 +67,7 @@ function ValueRow({ preset, field, label, onChange, onLongPress }) {
 
 function ExercisesRow({ exerciseIds, ...focusableProps }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t("fields.exercises");
   const names = exerciseIds.map((exerciseId) => getExerciseName(t, exerciseId)).join(", ");
 
@@ -101,7 +101,7 @@ function ExercisesRow({ exerciseIds, ...focusableProps }) {
 /** The adjustable rows of a preset. Holding OK on any of them restores the original values. */
 export function PresetRows({ preset, exerciseIds, onChange, onOpenPicker, onRestore }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const onLongPress = useLayout().isTV ? onRestore : undefined;
 
   return (

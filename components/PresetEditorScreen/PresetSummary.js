@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { listExerciseIds } from "../../domain/blocks";
 import { getTotalSecByKind } from "../../domain/segments";
 import { useSegments } from "../../hooks/shared/useSegments";
@@ -19,7 +19,7 @@ const MAX_EXERCISE_COUNT_WITH_LARGE_TOTAL = 6;
 
 function LegendItem({ kind, totalSec }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Row gap={SPACING.xs} style={styles.legendItem}>

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 
 export function DiscardDialog({ builder }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ConfirmDialog
       title={t("builder.discardTitle")}

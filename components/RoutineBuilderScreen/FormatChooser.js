@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { FORMAT_ICONS } from "../../constants/formatIcons";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { FORMATS } from "../../domain/blocks";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { createStyles } from "../../ui/createStyles";
@@ -15,7 +15,7 @@ import { ChoiceCard } from "./ChoiceCard";
 /** Replaces the builder's content while a format is chosen. Back keeps `format`. */
 export function FormatChooser({ format, onChoose }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scope = useNewFocusScope(format);
   const keepFormat = () => onChoose(format);
 

@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { roundToLimits } from "../../domain/values";
 import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { formatValue, useValueControl } from "../../hooks/shared/useValueControl";
@@ -32,7 +32,7 @@ function listCommonValues(unit, limits) {
 
 const ValueChip = memo(function ValueChip({ focusId, value, unit, isSelected, onSelect }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const text = formatValue(t, value, unit === "reps" ? "count" : unit);
 
   return (

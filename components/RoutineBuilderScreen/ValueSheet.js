@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { Button } from "../../ui/Button";
 import { Sheet } from "../../ui/Sheet";
 import { ValueEditor } from "./ValueEditor";
 
 /** The sheet that edits a tapped value, under `children`. Each change applies at once. */
 export function ValueSheet({ valueProps, isEditable = true, onClose, children }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait } = useLayout();
 
   return (

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { Focusable } from "../../ui/Focusable";
 import { Icon } from "../../ui/Icon";
 import { SettingTitle } from "./SettingTitle";
@@ -6,7 +6,7 @@ import { useRowStyles } from "./useRowStyles";
 
 export function ActionRow({ name, isDanger = false, ...focusableProps }) {
   const rowStyles = useRowStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Focusable

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
@@ -6,6 +5,7 @@ import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { SETTING_OPTIONS } from "../../domain/settings";
 import { useSettingControl } from "../../hooks/shared/useSettingControl";
 import { Adjustable } from "../../ui/Adjustable";
@@ -40,7 +40,7 @@ function RemoteOptions({ options, value, getLabel, isFocused }) {
 export function ChoiceRow({ name, onFocus }) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { audio } = useServices();
   const [value, setValue] = useSettingControl(name);

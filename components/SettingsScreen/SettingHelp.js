@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { useSettingDescription } from "../../hooks/SettingsScreen/useSettingDescription";
 import { AppText } from "../../ui/AppText";
@@ -13,7 +13,7 @@ import { SETTING_ICONS } from "./settingIcons";
 /** Describes the setting in the observable `focusedName`, on a TV. */
 export function SettingHelp({ focusedName }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = useObservable(focusedName);
   const description = useSettingDescription(name);
 

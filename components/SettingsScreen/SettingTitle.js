@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { TILE_SIZES } from "../../constants/sizes";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useSettingDescription } from "../../hooks/SettingsScreen/useSettingDescription";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -14,7 +14,7 @@ import { hasStackedRows } from "./useRowStyles";
 /** A row's icon and title. A phone has no help panel, so it shows the description here. */
 export function SettingTitle({ name, isFocused, isDanger = false, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const { isTV } = layout;
   const description = useSettingDescription(name);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { VOLUME_NAMES } from "../../domain/settings";
 import { useDeleteRoutines } from "../../hooks/SettingsScreen/useDeleteRoutines";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
@@ -19,7 +19,7 @@ const PHONE_CHOICE_NAMES = [...WORKOUT_CHOICE_NAMES, "vibration", "keepRunning",
 const HINTS = { leftRight: "change", back: "home" };
 
 export function Settings({ onBack, onOpenAbout }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio, isTV } = useServices();
   const choiceNames = isTV ? TV_CHOICE_NAMES : PHONE_CHOICE_NAMES;
   const scope = useNewFocusScope(VOLUME_NAMES[0]);

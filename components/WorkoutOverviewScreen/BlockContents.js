@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { describeItemWithTime } from "../../i18n/describeWorkout";
 import { createStyles } from "../../ui/createStyles";
 import { Focusable } from "../../ui/Focusable";
@@ -12,7 +12,7 @@ const HINTS = { upDown: "scroll" };
 /** A block and its items. It takes focus so that the D-pad can scroll to it. */
 export function BlockContents({ block, index }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const itemTexts = block.items.map((item) => describeItemWithTime(t, block, item));
 
   return (

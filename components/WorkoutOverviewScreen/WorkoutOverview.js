@@ -1,8 +1,8 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS, PHASE_COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
 import { useSaveCopy } from "../../hooks/shared/useSaveCopy";
 import { useWorkoutPlan } from "../../hooks/shared/useWorkoutPlan";
@@ -26,7 +26,7 @@ const SCREEN_HINTS = { playPause: "start", back: "workouts" };
 /** A ready-made workout, read-only, with every exercise by name. */
 export function WorkoutOverview({ workout, onStart, onBack }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const scope = useNewFocusScope(START_FOCUS_ID);
   const saveCopy = useSaveCopy();

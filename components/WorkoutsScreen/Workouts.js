@@ -1,9 +1,9 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { WORKOUT_CATEGORIES, WORKOUTS } from "../../domain/workouts";
 import { useLatestCallback } from "../../hooks/shared/useLatestCallback";
 import { useNewFocusScope } from "../../hooks/shared/useNewFocusScope";
@@ -32,7 +32,7 @@ const WORKOUTS_BY_TAB = {
 
 export function Workouts(props) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, getColumnCount } = useLayout();
   const scope = useNewFocusScope(WORKOUTS[0].id);
   const [tabId, setTabId] = useState("all");

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { listExerciseIds } from "../../domain/blocks";
 import { getBlockSegments, sumSegments } from "../../domain/segments";
 import { describeBlock, getBlockTitle } from "../../i18n/describeWorkout";
@@ -29,7 +29,7 @@ export function getBlockLabel(t, block, index) {
 /** The title, description, first pictograms and total of `block`. */
 export function BlockHeading({ block, isFocused = false, hasPictograms = true }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait, width, fontScale } = useLayout();
   const listWidth = isPortrait ? width : width / 2;
   const isWide = isTV || listWidth / fontScale >= MIN_WIDTH_WITH_PICTOGRAM;

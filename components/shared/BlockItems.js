@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { describeItemWithTime } from "../../i18n/describeWorkout";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -16,7 +16,7 @@ const MAX_TWO_COLUMN_ITEM_COUNT = 12;
 /** Every item of `block`, by pictogram and name. */
 export function BlockItems({ block, isFocused }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, hasLargeText, select } = useLayout();
   let columnCount = hasLargeText ? 1 : 2;
   if (isTV && block.items.length > MAX_TWO_COLUMN_ITEM_COUNT) columnCount = 3;

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useSegments } from "../../hooks/shared/useSegments";
 import { describeEquipment, describeSize } from "../../i18n/describeWorkout";
 import { Badge } from "../../ui/Badge";
@@ -21,7 +21,7 @@ export const START_FOCUS_ID = "start";
  */
 export function OverviewLayout({ blocks, badgeLabel, startLabel, onStart, actions, renderList }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, isPortrait } = useLayout();
   const segments = useSegments(blocks);
 

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
@@ -6,6 +5,7 @@ import { TIMELINE_HEIGHTS } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
 import { LINE_HEIGHT_RATIO } from "../../constants/typography";
 import { useLayout } from "../../context/LayoutContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { sumSegments } from "../../domain/segments";
 import { AppText, getFontSize } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -17,7 +17,7 @@ const MAX_FULL_SIZE_TOTAL_LENGTH = 5;
 /** The live total and timeline of `segments`, above `children`. No total changes its height. */
 export function PlanSummary({ segments, totalVariant = "numeralTotal", style, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const totalText = formatTotal(sumSegments(segments));
   const fullSize = getFontSize(totalVariant, layout);

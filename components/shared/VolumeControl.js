@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../constants/colors";
 import { VOLUME_LIMITS } from "../../constants/limits";
 import { SIZES } from "../../constants/sizes";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { stepValue } from "../../domain/values";
 import { useSettingControl } from "../../hooks/shared/useSettingControl";
 import { Adjustable } from "../../ui/Adjustable";
@@ -14,7 +14,7 @@ import { Slider } from "../../ui/Slider";
 /** The volume setting `name`: `renderTitle(isFocused)`, then a slider and its value. */
 export function VolumeControl({ name, renderTitle, sliderStyle, ...adjustableProps }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio } = useServices();
   const [volume, setVolume] = useSettingControl(name);
   const { min, max } = VOLUME_LIMITS;

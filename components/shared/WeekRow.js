@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/radii";
 import { SIZES } from "../../constants/sizes";
 import { SPACING } from "../../constants/spacing";
+import { useTranslate } from "../../context/TranslationContext";
 import { getDayStart } from "../../domain/calendar";
 import { AppText } from "../../ui/AppText";
 import { createStyles } from "../../ui/createStyles";
@@ -21,7 +21,7 @@ function getDayColor({ minutes, isFuture }) {
 /** The initials of the days of `week`, above its WeekRow. */
 export function WeekdayRow({ week }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const initials = t("history.dayInitials", { returnObjects: true });
 
   return (
@@ -44,7 +44,7 @@ export function WeekdayRow({ week }) {
 /** The minutes of each day of `week`, brighter for a longer day. Today is outlined. */
 export function WeekRow({ week, style }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Row gap={SPACING.xs} style={[styles.row, style]}>

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { createPresetPlan, PRESETS } from "../../domain/presets";
 import { findRecord } from "../../domain/records";
@@ -8,7 +8,7 @@ import { createWorkoutPlan, WORKOUTS } from "../../domain/workouts";
 
 /** Returns the current plan of the workout that `entry` records, or undefined if it is gone. */
 export function useEntryPlan(entry) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { userData } = useServices();
   const createPlan = (preset, changes) =>
     createPresetPlan(preset, changes, (values) => t(`presets.${preset.id}.name`, values));

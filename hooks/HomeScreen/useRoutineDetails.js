@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { useSetting } from "../../context/userData";
 import { listFeaturedExerciseIds } from "../../domain/blocks";
 import { createRoutinePlan } from "../../domain/routines";
@@ -8,7 +8,7 @@ import { formatTotal } from "../../utils/formatDuration";
 
 /** Returns the plan of `routine`, and what its card shows. */
 export function useRoutineDetails(routine) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getReadySec = useSetting("getReadySec");
   return {
     plan: createRoutinePlan(routine),

@@ -1,6 +1,6 @@
 import { useDeferredValue, useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
 import { PHASE_COLORS } from "../../constants/colors";
+import { useTranslate } from "../../context/TranslationContext";
 import { hasDoneButton } from "../../domain/phases";
 import { describeBlockPosition } from "../../i18n/describeWorkout";
 import { subscribeTo } from "../../utils/subscribeTo";
@@ -37,7 +37,7 @@ export function useIsPaused(session) {
 
 /** Returns "Block 2 of 4 · Circuit", or null in a workout of one block. */
 export function useBlockPosition({ plan, session }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return usePhase(session, (phase) =>
     plan.blocks.length > 1 ? describeBlockPosition(t, plan, phase) : null,
   );

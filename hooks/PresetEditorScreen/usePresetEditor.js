@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePreset } from "../shared/usePreset";
 
 /** Every change is saved at once, so leaving, starting and backgrounding have nothing to flush. */
 export function usePresetEditor(presetId, onPickerToggle) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
   const presetProps = usePreset(presetId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

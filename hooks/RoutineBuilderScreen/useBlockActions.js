@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import {
   addBlock,
   BLOCK_TEMPLATES,
@@ -14,7 +14,7 @@ import { useUndoableRemoval } from "./useUndoableRemoval";
 
 /** The overview's changes to the list of blocks. Each leaves focus on the block that it concerns. */
 export function useBlockActions({ scope, draft, openNewBlock }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const removeWithUndo = useUndoableRemoval(draft);
 
   function focusBlock({ key }) {

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { moveEntry, replaceEntry } from "../../domain/draft/keys";
 import { getItemName } from "../../i18n/describeWorkout";
 import { useLatestCallback } from "../shared/useLatestCallback";
@@ -7,7 +7,7 @@ import { useUndoableRemoval } from "./useUndoableRemoval";
 
 /** The changes to the items of the open block. */
 export function useItemActions({ scope, draft, block }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const removeWithUndo = useUndoableRemoval(draft);
   const changeItems = (applyChange) => (blocks) =>
     replaceEntry(blocks, block.key, (current) => ({

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { countItems } from "../../domain/blocks";
 import { createRoutinePlan } from "../../domain/routines";
 import { useLatestCallback } from "../shared/useLatestCallback";
@@ -12,7 +12,7 @@ import { useRoutineDraft } from "./useRoutineDraft";
 
 /** The builder's draft, view and open `dialog`, and the ways forward, back and out. */
 export function useRoutineBuilder({ routineId, defaultFocusId, onSaved, onStart, onLeave }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showToast = useShowToast();
   const scope = useNewFocusScope(defaultFocusId);
   const draft = useRoutineDraft(routineId, onLeave);

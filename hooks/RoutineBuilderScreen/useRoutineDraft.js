@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useObservable } from "../../context/useObservable";
 import { useRoutines } from "../../context/userData";
 import { normalizeBlock } from "../../domain/blocks";
@@ -19,7 +19,7 @@ function serializeBlocks(blocks) {
 
 /** Holds the unsaved copy of routine `routineId`, or of a new routine when that is null. */
 export function useRoutineDraft(routineId, onRoutineDeleted) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { userData, createId } = useServices();
   const showLimit = useShowLimit();
   const savedRoutine = useRoutines((routines) => findRecord(routines, routineId));

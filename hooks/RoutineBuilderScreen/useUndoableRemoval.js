@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useCurrentToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 
 /** Returns removeWithUndo(name, applyChange). Undo restores the blocks, until they change again. */
 export function useUndoableRemoval(draft) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const currentToast = useCurrentToast();
 
   return function removeWithUndo(name, applyChange) {

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useReadError, useRoutines } from "../../context/userData";
 
 /** The "Delete all my routines" action and its confirmation. */
 export function useDeleteRoutines() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { userData } = useServices();
   const showToast = useShowToast();
   const routineCount = useRoutines((routines) => routines.length);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { listEquipment } from "../../domain/blocks";
 import { sumSegments } from "../../domain/segments";
 import { describeEquipment } from "../../i18n/describeWorkout";
@@ -8,7 +8,7 @@ import { useWorkoutPlan } from "../shared/useWorkoutPlan";
 
 /** Returns the plan of the ready-made `workout`, and the texts that describe it. */
 export function useWorkoutDetails(workout) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = useWorkoutPlan(workout);
   const segments = useSegments(plan.blocks);
   const totalText = formatTotal(sumSegments(segments));

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { usePresetChanges } from "../../context/userData";
 import {
   convertPresetBlock,
@@ -14,7 +14,7 @@ import { useSaveCopy } from "./useSaveCopy";
 
 /** Returns a preset with the user's values, and the functions that change and save them. */
 export function usePreset(presetId) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { userData } = useServices();
   const showToast = useShowToast();
   const preset = getPreset(presetId);

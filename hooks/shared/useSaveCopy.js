@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { useRoutineLimit } from "./useRoutineLimit";
 import { useShowLimit } from "./useShowLimit";
 
 /** Returns saveCopy({ name, blocks }), which adds a routine and shows it on Home. */
 export function useSaveCopy() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { createId, userData } = useServices();
   const showToast = useShowToast();

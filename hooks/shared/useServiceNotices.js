@@ -1,12 +1,12 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { useServices } from "../../context/ServicesContext";
 import { useShowToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 import { subscribeTo } from "../../utils/subscribeTo";
 
 /** Shows a toast when saving fails or recovers, and when the background track or execution fails. */
 export function useServiceNotices() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio, backgroundExecution, isAppleTV, userData } = useServices();
   const showToast = useShowToast();
 

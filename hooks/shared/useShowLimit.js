@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import * as limits from "../../constants/limits";
 import { useServices } from "../../context/ServicesContext";
 import { useCurrentToast } from "../../context/ToastContext";
+import { useTranslate } from "../../context/TranslationContext";
 
 const COUNTS_BY_LIMIT = {
   blocks: limits.MAX_BLOCK_COUNT,
@@ -13,7 +13,7 @@ const COUNTS_BY_LIMIT = {
 
 /** Returns showLimit(name, values), which sounds the limit tone and says why, from "limits" in the locale. */
 export function useShowLimit() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { audio } = useServices();
   const currentToast = useCurrentToast();
 

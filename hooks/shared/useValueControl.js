@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../context/TranslationContext";
 import { stepValue } from "../../domain/values";
 import { formatDuration } from "../../utils/formatDuration";
 import { useLatestCallback } from "./useLatestCallback";
@@ -12,7 +12,7 @@ export function formatValue(t, value, unit) {
 
 /** Returns the props that an Adjustable and its Stepper share, for a `value` within `limits`. */
 export function useValueControl({ focusId, label, value, unit, limits, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const showLimit = useShowLimit();
   const valueText = formatValue(t, value, unit);
 

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { FORMAT_ICONS } from "../../../constants/formatIcons";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { getFormat } from "../../../domain/blocks";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { useItemActions } from "../../../hooks/RoutineBuilderScreen/useItemActions";
@@ -19,7 +19,7 @@ import { TouchItemRow } from "./TouchItemRow";
 
 export function ExercisesStep({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { block, moveMode } = builder;
   const itemActions = useItemActions(builder);

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { hasWorkOverride } from "../../../domain/blocks";
 import {
   clearSide,
@@ -16,7 +16,7 @@ import { formatDuration } from "../../../utils/formatDuration";
 import { listMoveActions } from "../moveActions";
 
 export function ItemMenu({ builder }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { block, dialog } = builder;
   const { changeItem, moveItem, removeItem } = useItemActions(builder);

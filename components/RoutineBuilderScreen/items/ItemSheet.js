@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
+import { useTranslate } from "../../../context/TranslationContext";
 import { clearWorkOverride, setRepCount } from "../../../domain/draft/items";
 import { findKeyIndex } from "../../../domain/draft/keys";
 import { getItemValueProps } from "../../../hooks/RoutineBuilderScreen/getItemValueProps";
@@ -13,7 +13,7 @@ const UNITS = ["seconds", "reps"];
 
 /** Edits an item's time or reps on a phone. */
 export function ItemSheet({ builder }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { block, dialog } = builder;
   const { changeItem } = useItemActions(builder);
   const item = block.items[findKeyIndex(block.items, dialog.key)];

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { hasWorkOverride } from "../../../domain/blocks";
 import { getExerciseName } from "../../../i18n/describeWorkout";
 import { AppText } from "../../../ui/AppText";
@@ -14,7 +14,7 @@ import { Pictogram } from "../../shared/Pictogram";
 /** The pictogram and name of `item`, with its side and whether it has its own time. */
 export function ItemTitle({ block, item, isFocused = false }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV, hasLargeText } = useLayout();
   const notes = [
     item.side && t(`item.sides.${item.side}`),

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { getItemValueProps } from "../../../hooks/RoutineBuilderScreen/getItemValueProps";
 import { useValueControl } from "../../../hooks/shared/useValueControl";
@@ -23,7 +23,7 @@ const HINTS_BY_UNIT = {
 /** A row on a TV: OK picks it up and drops it, Left and Right set its value, held OK opens its menu. */
 export function RemoteItemRow({ builder, itemActions, item, index }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { block, moveMode } = builder;
   const { movingKey } = moveMode;
   const isMoving = movingKey === item.key;

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
+import { useTranslate } from "../../../context/TranslationContext";
 import { getItemValueProps } from "../../../hooks/RoutineBuilderScreen/getItemValueProps";
 import { formatValue } from "../../../hooks/shared/useValueControl";
 import { getItemName } from "../../../i18n/describeWorkout";
@@ -19,7 +19,7 @@ import { ItemTitle } from "./ItemTitle";
 /** A row on a phone: its handle drags, its value opens a sheet, and its dots open the menu. */
 export function TouchItemRow({ builder, itemActions, item, index }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { block } = builder;
   const { value, unit } = getItemValueProps(block, item, itemActions.changeItem);
   const name = getItemName(t, item);

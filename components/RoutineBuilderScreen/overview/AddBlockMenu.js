@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslate } from "../../../context/TranslationContext";
 import { BLOCK_TEMPLATES } from "../../../domain/draft/blocks";
 import { Menu } from "../../../ui/Menu";
 
@@ -10,7 +10,7 @@ const TEMPLATE_ICONS = {
 };
 
 export function AddBlockMenu({ builder, blockActions }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   const actions = [
     {

@@ -1,10 +1,10 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { Button } from "../../../ui/Button";
 import { createStyles } from "../../../ui/createStyles";
@@ -17,7 +17,7 @@ import { RecoveryRow } from "./RecoveryRow";
 /** The blocks, the recoveries between them, and "Add a block". */
 export function BlockList({ builder, blockActions, header }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { blocks } = builder.draft;
   const isMoving = builder.moveMode.movingKey !== null;

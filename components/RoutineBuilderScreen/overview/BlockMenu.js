@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { FORMAT_ICONS } from "../../../constants/formatIcons";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { getFormat } from "../../../domain/blocks";
 import { findKeyIndex } from "../../../domain/draft/keys";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
@@ -9,7 +9,7 @@ import { Menu } from "../../../ui/Menu";
 import { listMoveActions } from "../moveActions";
 
 export function BlockMenu({ builder, blockActions }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { blocks } = builder.draft;
   const index = findKeyIndex(blocks, builder.dialog.key);

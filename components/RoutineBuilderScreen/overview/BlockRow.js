@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { createStyles } from "../../../ui/createStyles";
 import { Focusable } from "../../../ui/Focusable";
@@ -35,7 +35,7 @@ function BlockSummary({ blocks, block, isFocused }) {
 
 export function RemoteBlockRow({ builder, blockActions, block, index }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { movingKey, drop } = builder.moveMode;
   const isMoving = movingKey === block.key;
 
@@ -63,7 +63,7 @@ export function RemoteBlockRow({ builder, blockActions, block, index }) {
 export function TouchBlockRow({ builder, blockActions, block, index }) {
   const { blocks } = builder.draft;
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Row gap={0} style={styles.card}>

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS, PHASE_COLORS } from "../../../constants/colors";
 import { VALUE_LIMITS } from "../../../constants/limits";
@@ -6,6 +5,7 @@ import { RADII } from "../../../constants/radii";
 import { ICON_SIZES, SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { findKeyIndex } from "../../../domain/draft/keys";
 import { useValueControl } from "../../../hooks/shared/useValueControl";
 import { Adjustable } from "../../../ui/Adjustable";
@@ -36,7 +36,7 @@ function getValueProps(t, draft, index) {
 /** The recovery after the block at `index`. In move mode it takes no focus. */
 export function RecoveryRow({ builder, block, index }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const control = useValueControl(getValueProps(t, builder.draft, index));
 
@@ -76,7 +76,7 @@ export function RecoveryRow({ builder, block, index }) {
 }
 
 export function RecoverySheet({ builder }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { draft, dialog } = builder;
   const valueProps = getValueProps(t, draft, findKeyIndex(draft.blocks, dialog.key));
   return <ValueSheet valueProps={valueProps} onClose={builder.closeDialog} />;

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { useBlockActions } from "../../../hooks/RoutineBuilderScreen/useBlockActions";
 import { Button } from "../../../ui/Button";
@@ -26,7 +26,7 @@ const DIALOGS = {
 /** A routine's blocks and total, from which it is started, named, saved and edited. */
 export function RoutineOverview({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { scope, draft, moveMode } = builder;
   const blockActions = useBlockActions(builder);

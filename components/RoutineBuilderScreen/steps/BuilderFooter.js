@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { Button } from "../../../ui/Button";
 import { createStyles } from "../../../ui/createStyles";
@@ -31,7 +31,7 @@ function listActions(t, { isWizard, isLastStep, advance, finish, goBack, leaveWi
 
 const StepActions = memo(function StepActions({ onKey, ...step }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait } = useLayout();
 
   return (

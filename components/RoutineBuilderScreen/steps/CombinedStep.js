@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { createStyles } from "../../../ui/createStyles";
 import { FocusGroup, HORIZONTAL_DIRECTIONS } from "../../../ui/FocusGroup";
@@ -17,7 +17,7 @@ const OPTIONS = [
 /** Whether each slot of an EMOM plays one item or all. On a TV, choosing also advances. */
 export function CombinedStep({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { block, draft } = builder;
 

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { TIMELINE_HEIGHTS } from "../../../constants/sizes";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { sumSegments } from "../../../domain/segments";
 import { useSegments } from "../../../hooks/shared/useSegments";
 import { AppText } from "../../../ui/AppText";
@@ -14,7 +14,7 @@ import { Timeline } from "../../shared/Timeline";
 /** The live total and timeline of the draft's `blocks`. */
 export function DraftTotal({ blocks }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait, isTablet } = useLayout();
   const segments = useSegments(blocks);
 

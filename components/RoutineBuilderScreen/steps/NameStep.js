@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { useRoutines } from "../../../context/userData";
 import { NAME_COLUMNS, NO_WORD_INDEXES, offsetWordIndex } from "../../../domain/nameWords";
 import { getUniqueName } from "../../../domain/routines";
@@ -25,7 +25,7 @@ const OVERVIEW_HINTS = { ...WIZARD_HINTS, ok: "done" };
 
 export function NameStep({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const layout = useLayout();
   const { isTV, isPhoneLandscape } = layout;
   const { draft, scope } = builder;

@@ -1,15 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { AppText } from "../../../ui/AppText";
 import { createStyles } from "../../../ui/createStyles";
 
 /** The title and description of `step`, and a `note` on when its value does not apply. */
 export function StepQuestion({ step, format, note }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
 
   return (

@@ -1,7 +1,7 @@
 import { useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { VALUE_STEPS } from "../../../domain/draft/steps";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { createStyles } from "../../../ui/createStyles";
@@ -24,7 +24,7 @@ const DIALOGS = { discard: DiscardDialog, itemMenu: ItemMenu, itemValue: ItemShe
 
 function StepLayout({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPortrait } = useLayout();
   const { scope, view, isWizard, block, blockIndex } = builder;
   const Step = STEP_COMPONENTS[view.step] ?? ValueStep;

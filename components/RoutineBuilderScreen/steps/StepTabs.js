@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { ICON_SIZES, SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { FOCUS_IDS } from "../../../hooks/RoutineBuilderScreen/focusIds";
 import { AppText } from "../../../ui/AppText";
 import { createStyles } from "../../../ui/createStyles";
@@ -37,7 +37,7 @@ function StepLabel({ number, label, isCurrent, isPassed, isFocused }) {
 
 function StepTab({ step, index, currentIndex, isWizard, isInteractive, onOpen }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t(`fields.${step}`);
   const isCurrent = index === currentIndex;
   const isPassed = isWizard && index < currentIndex;

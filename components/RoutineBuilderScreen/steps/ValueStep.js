@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { COLORS } from "../../../constants/colors";
 import { RADII } from "../../../constants/radii";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { useObservable } from "../../../context/useObservable";
 import { hasWorkOverride } from "../../../domain/blocks";
 import { getBlockValue, setBlockValue, VALUE_STEPS } from "../../../domain/draft/steps";
@@ -29,7 +29,7 @@ function getOverrideNote(t, block) {
 
 /** Returns the props of the step's value, which is current even while `builder` is deferred. */
 function useValueProps({ view, blockIndex, block, draft }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { field, limits } = VALUE_STEPS[view.step];
   const value = useObservable(draft.blockStore, (blocks) =>
     getBlockValue(blocks[blockIndex], field),
@@ -69,7 +69,7 @@ function RemoteValue({ builder }) {
 
 export function ValueStep({ builder }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTV } = useLayout();
   const { view, block } = builder;
   const note = view.step === "workSec" && getOverrideNote(t, block);

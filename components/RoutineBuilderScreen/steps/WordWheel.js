@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLORS } from "../../../constants/colors";
 import { SIZES } from "../../../constants/sizes";
 import { SPACING } from "../../../constants/spacing";
 import { useLayout } from "../../../context/LayoutContext";
+import { useTranslate } from "../../../context/TranslationContext";
 import { offsetWordIndex } from "../../../domain/nameWords";
 import { useWheelDrag } from "../../../hooks/RoutineBuilderScreen/useWheelDrag";
 import { AppText } from "../../../ui/AppText";
@@ -30,7 +30,7 @@ export function WordWheel({
   const { isTV, height, scale, select } = useLayout();
   const dragProps = useWheelDrag(SIZES.touchTarget * scale, onTurn);
   const neighbourOffsets = isTV || height >= select(SIZES.tallScreenHeight) ? [1, 2] : [1];
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   /** Returns the text and the accessible label of the word `offset` from the chosen one. */
   function describeWord(offset) {
