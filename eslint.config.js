@@ -32,6 +32,10 @@ module.exports = defineConfig([
     rules: {
       "react-native/no-color-literals": "error",
       curly: ["error", "multi-line"],
+      "no-restricted-imports": [
+        "error",
+        { name: "react-i18next", message: "Import useTranslate from context/TranslationContext." },
+      ],
       "react-hooks/exhaustive-deps": "error",
       "import/order": [
         "error",
@@ -56,6 +60,7 @@ module.exports = defineConfig([
       "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@expo/*", "@react*/*"] }],
     },
   },
+  { files: ["context/TranslationContext.js"], rules: { "no-restricted-imports": "off" } },
   { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.browser } } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

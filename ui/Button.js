@@ -39,8 +39,8 @@ const APPEARANCES = {
 
 /**
  * A pill button, a round one with `isIconOnly`, or a left-aligned one with `isMenuRow`. With
- * `isDisabled` it is dimmed and sounds the limit tone or calls `onDisabledPress`. It sets no disabled state, because Android
- * cannot focus a disabled view.
+ * `isDisabled` it is dimmed and sounds the limit tone or calls `onDisabledPress`. It sets no
+ * disabled state, because Android cannot focus a disabled view.
  */
 export function Button({
   label,

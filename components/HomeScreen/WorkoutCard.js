@@ -21,7 +21,6 @@ export function WorkoutCard({
   children,
 }) {
   const styles = useStyles();
-
   const { isTV } = useLayout();
 
   return (

@@ -68,7 +68,6 @@ export function BlockList({ builder, blockActions, header }) {
 const useStyles = createStyles(() => ({
   list: { flex: 1 },
   content: { gap: 0 },
-
   addButton: {
     marginTop: SPACING.md,
     borderWidth: SIZES.border,
