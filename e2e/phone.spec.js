@@ -1,4 +1,5 @@
 import { createRoutine, createRoutines, MIXED_ROUTINE, SAMPLE_ROUTINES } from "../dev/sampleData";
+import { openState } from "../test/states";
 import { DEVICES } from "./support/devices";
 import { expect, test } from "./support/test";
 
@@ -28,6 +29,13 @@ for (const deviceName of ["smallPortrait", "portrait", "landscape", "tablet", "t
       await app.open({ data: { routines: SAMPLE_ROUTINES } });
 
       await expect(app.getControl("New routine")).toBeInViewport({ ratio: 1 });
+    });
+
+    test("the last of a for-time's six items shows without scrolling", async ({ app }) => {
+      await openState(app, "player-for-time");
+
+      // The rows fill their box, whose edge is at a fraction of a pixel.
+      await expect(app.getByTestId("list-item").nth(5)).toBeInViewport({ ratio: 0.99 });
     });
 
     test("a routine starts with one tap", async ({ app }) => {
